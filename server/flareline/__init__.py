@@ -1,0 +1,51 @@
+from pathlib import Path
+
+from flask import Flask, Response
+from flask_cors import CORS
+from flask_jwt_extended import JWTManager
+from flask_migrate import Migrate
+
+from flareline.api.error_handlers import register_error_handlers
+from flareline.auth.tokens import ACCESS_TOKEN_LIFETIME, SESSION_LIFETIME
+from flareline.blueprints import register_blueprints
+from flareline.database import ENGINE_OPTIONS, db
+from flareline.files.storage import DiskStorage, register_storage
+from flareline.settings import Settings, load_settings
+from flareline.users.commands import create_admin_command
+
+MAX_JSON_BODY_BYTES = 128 * 1024
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+
+def create_app(settings: Settings | None = None) -> Flask:
+    """Build the application from settings, which default to the environment."""
+    settings = settings or load_settings()
+    app = Flask(__name__, static_folder=None)
+    app.config.update(
+        SECRET_KEY=settings.secret_key.get_secret_value(),
+        SQLALCHEMY_DATABASE_URI=settings.sqlalchemy_url,
+        SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
+        JWT_ACCESS_TOKEN_EXPIRES=ACCESS_TOKEN_LIFETIME,
+        JWT_REFRESH_TOKEN_EXPIRES=SESSION_LIFETIME,
+        MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
+    )
+
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    JWTManager(app)
+    if settings.cors_origins:
+        CORS(app, origins=settings.cors_origins, expose_headers=["Content-Disposition", "Date"])
+
+    register_storage(app, DiskStorage(settings.upload_directory))
+    register_blueprints(app)
+    register_error_handlers(app)
+    app.after_request(add_security_headers)
+    app.cli.add_command(create_admin_command)
+    return app
+
+
+def add_security_headers(response: Response) -> Response:
+    # A phone's HTTP cache is shared by every user who signs in on it.
+    response.headers["Cache-Control"] = "no-store"
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    return response

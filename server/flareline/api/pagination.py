@@ -1,0 +1,63 @@
+"""Keyset pagination. A cursor is the sort key of a page's last item, as base64url-encoded JSON."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated, Generic, TypeVar
+from uuid import UUID
+
+from pydantic import Field, TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import ColumnElement, select, tuple_
+
+from flareline.api.schemas import ResponseSchema, Schema, Timestamp, TrimmedOrNone
+from flareline.database import Record, db
+from flareline.errors import InvalidFieldsError
+
+ItemT = TypeVar("ItemT")
+SortKeyT = TypeVar("SortKeyT")
+RecordT = TypeVar("RecordT", bound=Record)
+
+RECORD_SORT_KEY: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[Timestamp, UUID])
+
+
+class PageQuery(Schema):
+    q: Annotated[str | None, Field(max_length=100), TrimmedOrNone] = None
+    cursor: Annotated[str | None, Field(max_length=2000), TrimmedOrNone] = None
+    limit: Annotated[int, Field(ge=1, le=100)] = 20
+
+
+class PageResponse(ResponseSchema, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class Page(Generic[ItemT]):
+    items: Sequence[ItemT]
+    next_cursor: str | None
+
+
+def decode_cursor(cursor: str, sort_key_type: TypeAdapter[SortKeyT]) -> SortKeyT:
+    try:
+        return sort_key_type.validate_json(urlsafe_b64decode(cursor))
+    except ValueError:
+        raise InvalidFieldsError({"cursor": "cursor is not a nextCursor of this list"}) from None
+
+
+def build_page(rows: Sequence[ItemT], *, limit: int, get_sort_key: Callable[[ItemT], object]) -> Page[ItemT]:
+    """Build a page from up to limit + 1 rows. The extra row shows that a next page exists."""
+    items = rows[:limit]
+    next_cursor = urlsafe_b64encode(to_json(get_sort_key(items[-1]))).decode() if len(rows) > limit else None
+    return Page(items=items, next_cursor=next_cursor)
+
+
+def paginate_newest_first(
+    model: type[RecordT], *, conditions: Sequence[ColumnElement[bool]], query: PageQuery
+) -> Page[RecordT]:
+    statement = select(model).where(*conditions).order_by(model.created_at.desc(), model.id.desc())
+    if query.cursor:
+        statement = statement.where(tuple_(model.created_at, model.id) < decode_cursor(query.cursor, RECORD_SORT_KEY))
+    rows = db.session.scalars(statement.limit(query.limit + 1)).all()
+    return build_page(rows, limit=query.limit, get_sort_key=lambda row: (row.created_at, row.id))

@@ -1,0 +1,40 @@
+from collections.abc import Callable
+from functools import wraps
+from typing import ParamSpec, TypeVar
+
+from flask import g, request
+
+from flareline.auth.service import authenticate_session
+from flareline.auth.tokens import read_bearer_token
+from flareline.database import db
+from flareline.errors import ApiError, ErrorCode
+from flareline.users.models import Role, User
+
+Parameters = ParamSpec("Parameters")
+ResponseT = TypeVar("ResponseT")
+
+
+def require_role(*roles: Role) -> Callable[[Callable[Parameters, ResponseT]], Callable[Parameters, ResponseT]]:
+    """Admit only an active user who has an access token and one of roles, as read from the database."""
+
+    def decorator(view: Callable[Parameters, ResponseT]) -> Callable[Parameters, ResponseT]:
+        @wraps(view)
+        def wrapper(*args: Parameters.args, **kwargs: Parameters.kwargs) -> ResponseT:
+            user = authenticate_session(claims=read_bearer_token(is_refresh_token=False)).user
+            if user.role not in roles:
+                raise ApiError(ErrorCode.FORBIDDEN, f"role={user.role} is not allowed, expected {' or '.join(roles)}")
+            g.current_user = user
+            if request.method != "GET":
+                # Return the connection to the pool, because a body can take minutes to arrive on a weak signal.
+                db.session.commit()
+            return view(*args, **kwargs)
+
+        return wrapper
+
+    return decorator
+
+
+def get_current_user() -> User:
+    """Return the user whom require_role admitted."""
+    user: User = g.current_user
+    return user

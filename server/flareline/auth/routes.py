@@ -1,0 +1,51 @@
+from flask import Blueprint
+
+from flareline.api.operations import define_operation
+from flareline.auth import service
+from flareline.auth.schemas import LoginRequest, LoginResponse, TokenPairResponse
+from flareline.auth.tokens import create_token_pair, read_bearer_token
+from flareline.users import service as user_service
+from flareline.users.schemas import RegisterRequest, UserResponse
+
+blueprint = Blueprint("auth", __name__)
+
+
+@blueprint.post("/auth/register")
+@define_operation("register", {201: UserResponse}, errors=(409,), is_public=True)
+def register_user(json: RegisterRequest) -> tuple[UserResponse, int]:
+    """Create an account that awaits approval."""
+    return UserResponse.model_validate(user_service.register_user(registration=json)), 201
+
+
+@blueprint.post("/auth/login")
+@define_operation("login", {200: LoginResponse}, errors=(401, 403), is_public=True)
+def create_session(json: LoginRequest) -> LoginResponse:
+    """Start a session."""
+    session = service.create_session(email=json.email, password=json.password)
+    tokens = create_token_pair(session)
+    return LoginResponse(
+        access_token=tokens.access_token,
+        refresh_token=tokens.refresh_token,
+        user=UserResponse.model_validate(session.user),
+    )
+
+
+@blueprint.post("/auth/refresh")
+@define_operation("refreshSession", {200: TokenPairResponse})
+def refresh_session() -> TokenPairResponse:
+    """Extend the session of the refresh token sent as the bearer token.
+
+    Earlier refresh tokens stay valid, because this response can be lost.
+    """
+    session = service.authenticate_session(claims=read_bearer_token(is_refresh_token=True))
+    service.extend_session(session_id=session.id)
+    return TokenPairResponse.model_validate(create_token_pair(session))
+
+
+@blueprint.post("/auth/logout")
+@define_operation("logout", {204: None})
+def revoke_session() -> tuple[str, int]:
+    """Revoke the session of the refresh token sent as the bearer token."""
+    session = service.authenticate_session(claims=read_bearer_token(is_refresh_token=True))
+    service.revoke_session(session_id=session.id)
+    return "", 204

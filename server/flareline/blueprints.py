@@ -1,0 +1,17 @@
+from flask import Flask
+
+from flareline.auth import routes as auth_routes
+from flareline.dashboard import routes as dashboard_routes
+from flareline.files import routes as file_routes
+from flareline.health import routes as health_routes
+from flareline.reports import routes as report_routes
+from flareline.users import routes as user_routes
+
+
+def register_blueprints(app: Flask) -> None:
+    app.register_blueprint(auth_routes.blueprint)
+    app.register_blueprint(user_routes.blueprint)
+    app.register_blueprint(file_routes.blueprint)
+    app.register_blueprint(report_routes.blueprint)
+    app.register_blueprint(dashboard_routes.blueprint)
+    app.register_blueprint(health_routes.blueprint)

@@ -1,0 +1,33 @@
+from dataclasses import dataclass
+from datetime import datetime
+
+from sqlalchemy import ColumnElement, ScalarSelect, func, select
+
+from flareline.database import db, get_current_time
+from flareline.reports.models import Report, ReportStatus
+
+
+@dataclass(frozen=True)
+class ReportCounts:
+    open: int
+    in_progress: int
+    closed_today: int
+
+    @property
+    def total_active(self) -> int:
+        return self.open + self.in_progress
+
+
+def count_reports(*, day_start: datetime | None) -> ReportCounts:
+    """Count in one statement, so that the counts share a snapshot. day_start defaults to midnight UTC."""
+    day_start = day_start or get_current_time().replace(hour=0, minute=0, second=0, microsecond=0)
+    statement = select(
+        _select_count(Report.status == ReportStatus.OPEN),
+        _select_count(Report.status == ReportStatus.IN_PROGRESS),
+        _select_count(Report.closed_at >= day_start),
+    )
+    return ReportCounts(*db.session.execute(statement).one())
+
+
+def _select_count(condition: ColumnElement[bool]) -> ScalarSelect[int]:
+    return select(func.count()).where(condition).scalar_subquery()

@@ -1,0 +1,57 @@
+from datetime import UTC, datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import DateTime, Enum, MetaData, Text, func, select
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
+
+ENGINE_OPTIONS = {
+    "pool_size": 10,
+    "max_overflow": 0,
+    "pool_timeout": 10,
+    "pool_pre_ping": True,
+    "hide_parameters": True,
+    "connect_args": {"options": "-c timezone=UTC"},
+}
+
+NAMING_CONVENTION = {
+    "pk": "pk_%(table_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "ck": "ck_%(table_name)s_%(constraint_name)s",
+}
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(naming_convention=NAMING_CONVENTION),
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            StrEnum: Enum(StrEnum, values_callable=lambda members: [member.value for member in members]),
+        },
+    )
+
+
+class Record(Base):
+    """A row with a UUID and a creation time."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+# Routes serialize a row after its service has committed, which would otherwise reload the row.
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def acquire_transaction_lock(name: str) -> None:
+    """Wait for the advisory lock called name, and hold it until the transaction ends."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))

@@ -1,0 +1,56 @@
+"""Converts an uploaded image to an upright JPEG or PNG without EXIF, XMP or text metadata."""
+
+from dataclasses import dataclass
+from io import BytesIO
+
+from PIL import Image, ImageOps
+from pillow_heif import register_heif_opener
+
+MAX_IMAGE_PIXELS = 120_000_000
+MAX_IMAGE_SIZE = (2048, 2048)
+MAX_THUMBNAIL_SIZE = (400, 400)
+JPEG_QUALITY = 85
+
+register_heif_opener()
+# Pillow only warns above this value and raises at twice the value, so normalize_image also checks it.
+Image.MAX_IMAGE_PIXELS = MAX_IMAGE_PIXELS
+
+
+@dataclass(frozen=True)
+class NormalizedImage:
+    mime_type: str
+    content: bytes
+    thumbnail: bytes
+
+
+def normalize_image(content: bytes) -> NormalizedImage:
+    with Image.open(BytesIO(content), formats=["JPEG", "PNG", "HEIF"]) as source:
+        if source.width * source.height > MAX_IMAGE_PIXELS:
+            raise Image.DecompressionBombError
+        output_format = "PNG" if source.format == "PNG" else "JPEG"
+        # A CMYK or grayscale profile does not describe the converted pixels.
+        icc_profile = source.info.get("icc_profile") if source.mode in ("RGB", "RGBA") else None
+        # Decoding at a reduced scale needs a fraction of the memory.
+        source.draft(None, MAX_IMAGE_SIZE)
+        image = _convert_to_rgb(source)
+
+    image.thumbnail(MAX_IMAGE_SIZE)
+    ImageOps.exif_transpose(image, in_place=True)
+    image.info.clear()
+    normalized_content = _encode_image(image, output_format, icc_profile)
+    image.thumbnail(MAX_THUMBNAIL_SIZE)
+    thumbnail = _encode_image(image, output_format, icc_profile)
+    return NormalizedImage(mime_type=Image.MIME[output_format], content=normalized_content, thumbnail=thumbnail)
+
+
+def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # convert() clips 16-bit samples instead of scaling them.
+        image = image.point(lambda sample: sample / 256)
+    return image.convert("RGBA" if image.format == "PNG" and image.has_transparency_data else "RGB")
+
+
+def _encode_image(image: Image.Image, output_format: str, icc_profile: bytes | None) -> bytes:
+    output = BytesIO()
+    image.save(output, output_format, quality=JPEG_QUALITY, icc_profile=icc_profile)
+    return output.getvalue()

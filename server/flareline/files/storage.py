@@ -1,0 +1,61 @@
+import os
+from pathlib import Path
+from typing import IO, Protocol
+
+from flask import Flask, current_app
+
+from flareline.concurrency import run_in_thread
+
+
+class FileStorage(Protocol):
+    """Stores bytes under keys that the server generates. Methods raise OSError on failure."""
+
+    def save_file(self, key: str, content: bytes) -> None:
+        """Store content durably, either completely or not at all."""
+
+    def open_file(self, key: str) -> IO[bytes]:
+        """Open the stored content for reading. The caller closes it."""
+
+
+class DiskStorage:
+    def __init__(self, root_directory: Path) -> None:
+        self._root_directory = root_directory.resolve()
+
+    def save_file(self, key: str, content: bytes) -> None:
+        run_in_thread(_write_atomically, self._get_path(key), content)
+
+    def open_file(self, key: str) -> IO[bytes]:
+        return self._get_path(key).open("rb")
+
+    def _get_path(self, key: str) -> Path:
+        # Keys are random, so their prefixes spread the files evenly over subdirectories.
+        return self._root_directory / key[:2] / key
+
+
+def register_storage(app: Flask, storage: FileStorage) -> None:
+    app.extensions["file_storage"] = storage
+
+
+def get_storage() -> FileStorage:
+    storage: FileStorage = current_app.extensions["file_storage"]
+    return storage
+
+
+def _write_atomically(path: Path, content: bytes) -> None:
+    path.parent.mkdir(parents=True, exist_ok=True)
+    temporary_path = path.with_name(f"{path.name}.partial")
+    try:
+        temporary_path.write_bytes(content)
+        _flush_to_disk(temporary_path)
+        temporary_path.replace(path)
+    finally:
+        temporary_path.unlink(missing_ok=True)
+    _flush_to_disk(path.parent)
+
+
+def _flush_to_disk(path: Path) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)

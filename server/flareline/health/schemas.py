@@ -1,0 +1,7 @@
+from typing import Literal
+
+from flareline.api.schemas import ResponseSchema
+
+
+class HealthResponse(ResponseSchema):
+    status: Literal["ok"]

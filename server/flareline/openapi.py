@@ -1,0 +1,26 @@
+"""Rewrites openapi.json from the routes: python -m flareline.openapi"""
+
+import json
+from pathlib import Path
+
+from flask import Flask
+
+from flareline.api.operations import api_specification
+from flareline.blueprints import register_blueprints
+
+OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
+
+
+def render_document() -> str:
+    app = Flask(__name__, static_folder=None)
+    register_blueprints(app)
+    with app.app_context():
+        document = api_specification.spec
+    # SpecTree describes JSON responses only.
+    download_response = document["paths"]["/files/{path}"]["get"]["responses"]["200"]
+    download_response["content"] = {"*/*": {"schema": {"type": "string", "format": "binary"}}}
+    return json.dumps(document, indent=2) + "\n"
+
+
+if __name__ == "__main__":
+    OPENAPI_PATH.write_text(render_document(), encoding="utf-8", newline="\n")

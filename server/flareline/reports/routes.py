@@ -1,0 +1,70 @@
+from uuid import UUID
+
+from flask import Blueprint
+
+from flareline.api.operations import define_operation
+from flareline.api.pagination import PageQuery
+from flareline.auth.guards import get_current_user, require_role
+from flareline.reports import companies, service
+from flareline.reports.models import Report
+from flareline.reports.schemas import (
+    CompanyPage,
+    CreateReportRequest,
+    CreateUpdateRequest,
+    ReportDetail,
+    ReportListQuery,
+    ReportPage,
+    ReportResponse,
+    UpdateResponse,
+)
+from flareline.reports.transitions import get_allowed_statuses
+from flareline.users.models import STAFF_ROLES, Role
+
+blueprint = Blueprint("reports", __name__)
+
+
+@blueprint.get("/reports")
+@require_role(*Role)
+@define_operation("listReports", {200: ReportPage})
+def list_reports(query: ReportListQuery) -> ReportPage:
+    """List the reports that the caller may read, newest first."""
+    return ReportPage.model_validate(service.list_reports(reader=get_current_user(), query=query))
+
+
+@blueprint.post("/reports")
+@require_role(Role.SUPPLIER)
+@define_operation("createReport", {200: ReportResponse, 201: ReportResponse}, errors=(404, 409))
+def create_report(json: CreateReportRequest) -> tuple[ReportResponse, int]:
+    """File a report. A repeated request returns the stored report with status 200."""
+    report, is_created = service.create_report(supplier=get_current_user(), content=json)
+    return _serialize_report(report), 201 if is_created else 200
+
+
+@blueprint.get("/reports/<uuid:report_id>")
+@require_role(*Role)
+@define_operation("getReport", {200: ReportResponse}, errors=(404,))
+def get_report(report_id: UUID) -> ReportResponse:
+    """Get a report with its timeline."""
+    return _serialize_report(service.get_report(report_id=report_id, reader=get_current_user()))
+
+
+@blueprint.post("/reports/<uuid:report_id>/updates")
+@require_role(*STAFF_ROLES)
+@define_operation("createUpdate", {200: UpdateResponse, 201: UpdateResponse}, errors=(404, 409))
+def create_update(report_id: UUID, json: CreateUpdateRequest) -> tuple[UpdateResponse, int]:
+    """Append an update to a report. A repeated request returns the stored update with status 200."""
+    update, is_created = service.create_update(report_id=report_id, author=get_current_user(), content=json)
+    return UpdateResponse.model_validate(update), 201 if is_created else 200
+
+
+@blueprint.get("/companies")
+@require_role(*STAFF_ROLES)
+@define_operation("listCompanies", {200: CompanyPage})
+def list_companies(query: PageQuery) -> CompanyPage:
+    """List the company names stored on reports, alphabetically."""
+    return CompanyPage.model_validate(companies.list_companies(query=query))
+
+
+def _serialize_report(report: Report) -> ReportResponse:
+    allowed_statuses = get_allowed_statuses(report.status, get_current_user().role)
+    return ReportResponse(**dict(ReportDetail.model_validate(report)), allowed_statuses=allowed_statuses)

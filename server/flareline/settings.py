@@ -1,0 +1,38 @@
+from pathlib import Path
+from typing import Annotated
+
+from pydantic import Field, RedisDsn, SecretStr, ValidationError, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import URL, make_url
+
+
+class Settings(BaseSettings):
+    """Each field is read from the environment variable of the same name in upper case."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg2)?://", repr=False)
+    redis_url: RedisDsn = Field(repr=False)
+    # RFC 7518 requires an HS256 key of at least 256 bits.
+    secret_key: SecretStr = Field(min_length=32)
+    upload_directory: Path
+    cors_origins: Annotated[list[str], NoDecode] = []
+
+    @field_validator("cors_origins", mode="before")
+    @classmethod
+    def split_origins(cls, value: object) -> object:
+        return value.replace(",", " ").split() if isinstance(value, str) else value
+
+    @property
+    def sqlalchemy_url(self) -> URL:
+        # SQLAlchemy maps a plain postgresql:// address to psycopg 3.
+        return make_url(self.database_url).set(drivername="postgresql+psycopg2")
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with one line for each missing or invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        lines = [f"Environment variable {str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("\n".join(lines)) from None

@@ -1,0 +1,76 @@
+from uuid import UUID
+
+from flask import Blueprint
+
+from flareline.api.operations import define_operation
+from flareline.auth.guards import get_current_user, require_role
+from flareline.users import service
+from flareline.users.models import Role
+from flareline.users.schemas import (
+    ApproveUserRequest,
+    RejectUserRequest,
+    UpdateUserRequest,
+    UserCountsResponse,
+    UserListQuery,
+    UserPage,
+    UserResponse,
+)
+
+blueprint = Blueprint("users", __name__)
+
+
+@blueprint.get("/me")
+@require_role(*Role)
+@define_operation("getMe", {200: UserResponse})
+def get_me() -> UserResponse:
+    """Get the caller's account."""
+    return UserResponse.model_validate(get_current_user())
+
+
+@blueprint.get("/users")
+@require_role(Role.ADMIN)
+@define_operation("listUsers", {200: UserPage})
+def list_users(query: UserListQuery) -> UserPage:
+    """List accounts, newest first."""
+    return UserPage.model_validate(service.list_users(query=query))
+
+
+@blueprint.get("/users/counts")
+@require_role(Role.ADMIN)
+@define_operation("getUserCounts", {200: UserCountsResponse})
+def get_user_counts() -> UserCountsResponse:
+    """Count the registrations that await a decision."""
+    return UserCountsResponse(pending=service.count_pending_users())
+
+
+@blueprint.get("/users/<uuid:user_id>")
+@require_role(Role.ADMIN)
+@define_operation("getUser", {200: UserResponse}, errors=(404,))
+def get_user(user_id: UUID) -> UserResponse:
+    """Get an account."""
+    return UserResponse.model_validate(service.get_user(user_id=user_id))
+
+
+@blueprint.post("/users/<uuid:user_id>/approve")
+@require_role(Role.ADMIN)
+@define_operation("approveUser", {200: UserResponse}, errors=(404, 409))
+def approve_user(user_id: UUID, json: ApproveUserRequest) -> UserResponse:
+    """Activate a pending or rejected account with a role."""
+    user = service.approve_user(user_id=user_id, role=json.role, approver=get_current_user())
+    return UserResponse.model_validate(user)
+
+
+@blueprint.post("/users/<uuid:user_id>/reject")
+@require_role(Role.ADMIN)
+@define_operation("rejectUser", {200: UserResponse}, errors=(404, 409))
+def reject_user(user_id: UUID, json: RejectUserRequest) -> UserResponse:
+    """Reject a pending account."""
+    return UserResponse.model_validate(service.reject_user(user_id=user_id, reason=json.reason))
+
+
+@blueprint.patch("/users/<uuid:user_id>")
+@require_role(Role.ADMIN)
+@define_operation("updateUser", {200: UserResponse}, errors=(404, 409))
+def update_user(user_id: UUID, json: UpdateUserRequest) -> UserResponse:
+    """Change an account's role, status, company or supplier code."""
+    return UserResponse.model_validate(service.update_user(user_id=user_id, changes=json))

@@ -1,0 +1,74 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from email_validator import validate_email
+from pydantic import AfterValidator, Field
+
+from flareline.api.pagination import PageQuery, PageResponse
+from flareline.api.schemas import Omittable, ResponseSchema, Schema, Trimmed, TrimmedOrNone, Untrimmed
+from flareline.users.models import Role, UserStatus
+
+MAX_PASSWORD_LENGTH = 128
+MAX_COMPANY_NAME_LENGTH = 120
+
+
+def normalize_email(email: str) -> str:
+    # Only the syntax is checked. test_environment also admits the reserved top-level domain "test".
+    return validate_email(email, check_deliverability=False, test_environment=True).normalized.lower()
+
+
+Email = Annotated[str, Field(max_length=254), Trimmed, AfterValidator(normalize_email)]
+CompanyName = Annotated[str, Field(min_length=1, max_length=MAX_COMPANY_NAME_LENGTH), Trimmed]
+SupplierCode = Annotated[str | None, Field(max_length=40), TrimmedOrNone]
+
+
+class RegisterRequest(Schema):
+    full_name: Annotated[str, Field(min_length=1, max_length=100), Trimmed]
+    email: Email
+    password: Annotated[str, Field(min_length=8, max_length=MAX_PASSWORD_LENGTH, repr=False), Untrimmed]
+    company_name: CompanyName
+    supplier_code: SupplierCode = None
+
+
+class ApproveUserRequest(Schema):
+    role: Role
+
+
+class RejectUserRequest(Schema):
+    reason: Annotated[str | None, Field(max_length=500), TrimmedOrNone] = None
+
+
+class UpdateUserRequest(Schema):
+    """An omitted field keeps its value. A null or empty supplierCode clears it."""
+
+    role: Omittable[Role] = None
+    status: Omittable[Literal[UserStatus.ACTIVE, UserStatus.DISABLED]] = None
+    company_name: Omittable[CompanyName] = None
+    supplier_code: SupplierCode = None
+
+
+class UserListQuery(PageQuery):
+    status: UserStatus | None = None
+    role: Role | None = None
+
+
+class UserResponse(ResponseSchema):
+    id: UUID
+    email: str
+    full_name: str
+    company_name: str
+    supplier_code: str | None
+    role: Role | None
+    status: UserStatus
+    reject_reason: str | None
+    created_at: datetime
+    approved_by: UUID | None
+
+
+class UserPage(PageResponse[UserResponse]):
+    pass
+
+
+class UserCountsResponse(ResponseSchema):
+    pending: int
