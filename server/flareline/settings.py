@@ -4,6 +4,7 @@ from typing import Annotated
 from pydantic import Field, RedisDsn, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import ArgumentError
 
 
 class Settings(BaseSettings):
@@ -17,6 +18,15 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     upload_directory: Path
     cors_origins: Annotated[list[str], NoDecode] = []
+
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, value: str) -> str:
+        try:
+            make_url(value)
+        except ArgumentError:
+            raise ValueError("expected postgresql://user:password@host:port/database") from None
+        return value
 
     @field_validator("cors_origins", mode="before")
     @classmethod

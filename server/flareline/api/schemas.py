@@ -2,12 +2,10 @@
 
 import re
 from datetime import UTC, datetime
-from typing import Annotated, TypeVar
+from typing import Annotated, Any, TypeVar
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field, Strict
 from pydantic.alias_generators import to_camel
-from pydantic.config import JsonDict
-from pydantic.json_schema import SkipJsonSchema
 
 from flareline.errors import ErrorCode
 
@@ -54,8 +52,10 @@ def reject_null(value: object) -> object:
     return value
 
 
-def remove_default(schema: JsonDict) -> None:
-    schema.pop("default", None)
+def remove_null_variant(schema: dict[str, Any]) -> None:
+    value_schema, _null_schema = schema.pop("anyOf")
+    del schema["default"]
+    schema.update(value_schema)
 
 
 # Put these after Field(...) in an annotation, so that length limits apply to the trimmed text.
@@ -67,9 +67,7 @@ Timestamp = Annotated[AwareDatetime, Strict(), BeforeValidator(parse_iso_time), 
 
 ValueT = TypeVar("ValueT")
 # A field that may be absent from the JSON object (None in Python) but is never null.
-Omittable = Annotated[
-    ValueT | SkipJsonSchema[None], BeforeValidator(reject_null), Field(json_schema_extra=remove_default)
-]
+Omittable = Annotated[ValueT | None, BeforeValidator(reject_null), Field(json_schema_extra=remove_null_variant)]
 
 
 class Schema(BaseModel):

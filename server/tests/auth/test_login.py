@@ -1,0 +1,54 @@
+import pytest
+
+from flareline.users.models import UserStatus
+from tests.factories import PASSWORD, UserFactory
+from tests.helpers import build_registration, create_client, get_error
+
+
+def post_login(client, email, password=PASSWORD):
+    return client.post("/auth/login", json={"email": email, "password": password})
+
+
+def test_login_returns_an_access_token_for_the_user(app, anonymous_client, supplier):
+    body = post_login(anonymous_client, supplier.email).json
+
+    assert create_client(app, body["accessToken"]).get("/me").json == body["user"]
+
+
+def test_email_is_trimmed_and_case_insensitive(anonymous_client, supplier):
+    response = post_login(anonymous_client, f" {supplier.email.upper()} ")
+
+    assert response.json["user"]["id"] == str(supplier.id)
+
+
+@pytest.mark.parametrize(
+    ("password", "expected_code"),
+    [(" padded password ", "awaiting_approval"), ("padded password", "invalid_credentials")],
+)
+def test_password_is_taken_as_typed(anonymous_client, password, expected_code):
+    user = anonymous_client.post("/auth/register", json=build_registration(password=" padded password ")).json
+
+    assert post_login(anonymous_client, user["email"], password).json["code"] == expected_code
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_code"),
+    [("pending", "awaiting_approval"), ("rejected", "access_denied"), ("disabled", "access_denied")],
+)
+def test_inactive_account_is_refused(anonymous_client, status, expected_code):
+    user = UserFactory(status=status)
+
+    assert get_error(post_login(anonymous_client, user.email)) == (403, expected_code)
+
+
+@pytest.mark.parametrize("status", UserStatus)
+def test_wrong_password_does_not_reveal_the_account_status(anonymous_client, status):
+    user = UserFactory(status=status)
+
+    assert get_error(post_login(anonymous_client, user.email, "wrong")) == (401, "invalid_credentials")
+
+
+def test_unknown_email_gets_the_response_of_a_wrong_password(anonymous_client, supplier):
+    expected_body = post_login(anonymous_client, supplier.email, "wrong").json
+
+    assert post_login(anonymous_client, "unknown@example.com").json == expected_body

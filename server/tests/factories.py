@@ -1,0 +1,60 @@
+from factory import LazyAttribute, LazyFunction, SelfAttribute, Sequence, SubFactory
+from factory.alchemy import SQLAlchemyModelFactory
+from sqlalchemy.orm import scoped_session, sessionmaker
+from werkzeug.security import generate_password_hash
+
+from flareline.auth.models import UserSession
+from flareline.database import get_current_time
+from flareline.reports.models import Report, ReportStatus, ReportType
+from flareline.users.models import Role, User, UserStatus
+
+PASSWORD = "correct horse battery"
+
+# Separate from the application's session, so that tests see only committed rows.
+factory_session = scoped_session(sessionmaker(expire_on_commit=False))
+
+
+class BaseFactory(SQLAlchemyModelFactory):
+    class Meta:
+        abstract = True
+        sqlalchemy_session = factory_session
+        sqlalchemy_session_persistence = "commit"
+
+
+class UserFactory(BaseFactory):
+    class Meta:
+        model = User
+
+    email = Sequence(lambda index: f"user{index}@example.com")
+    password_hash = generate_password_hash(PASSWORD, method="pbkdf2:sha256:1")
+    full_name = Sequence(lambda index: f"User {index}")
+    company_name = "Acme Castings"
+    status = UserStatus.ACTIVE
+    role = LazyAttribute(lambda user: None if user.status in ("pending", "rejected") else Role.SUPPLIER)
+
+
+class UserSessionFactory(BaseFactory):
+    class Meta:
+        model = UserSession
+
+    user = SubFactory(UserFactory)
+
+
+class ReportFactory(BaseFactory):
+    class Meta:
+        model = Report
+
+    class Params:
+        supplier = SubFactory(UserFactory)
+
+    supplier_id = SelfAttribute("supplier.id")
+    supplier_name = SelfAttribute("supplier.full_name")
+    company_name = SelfAttribute("supplier.company_name")
+    type = ReportType.FIRE
+    location = "Hall 2"
+    description = "Smoke in the paint shop"
+    status = ReportStatus.OPEN
+    created_at = LazyFunction(get_current_time)
+    occurred_at = SelfAttribute("created_at")
+    updated_at = SelfAttribute("created_at")
+    closed_at = LazyAttribute(lambda report: report.created_at if report.status == ReportStatus.CLOSED else None)

@@ -1,0 +1,81 @@
+from concurrent.futures import ThreadPoolExecutor
+from io import BytesIO
+from threading import Barrier
+from uuid import uuid4
+
+from sqlalchemy import func, select
+
+from tests.factories import PASSWORD, factory_session
+from tests.sample_files import PDF_CONTENT
+
+
+def create_client(app, token):
+    client = app.test_client()
+    client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token}"
+    return client
+
+
+def build_registration(**overrides):
+    return {"fullName": "Mai Tran", "email": "mai@example.com", "password": PASSWORD, "companyName": "Acme"} | overrides
+
+
+def build_report(**overrides):
+    return {
+        "id": str(uuid4()),
+        "type": "fire",
+        "occurredAt": "2025-03-09T06:30:00Z",
+        "location": "Hall 2",
+        "description": "Smoke in the paint shop",
+    } | overrides
+
+
+def post_file(client, content=PDF_CONTENT, name="document.pdf", **fields):
+    return client.post("/files", data={"file": (BytesIO(content), name, "application/octet-stream"), **fields})
+
+
+def upload_file(client, content=PDF_CONTENT):
+    """Return the path of the stored file."""
+    return post_file(client, content).json["path"]
+
+
+def post_update(client, report, **body):
+    return client.post(f"/reports/{report.id}/updates", json=body)
+
+
+def get_error(response):
+    return response.status_code, response.json.get("code")
+
+
+def get_invalid_fields(response):
+    assert get_error(response) == (422, "validation_error")
+    return list(response.json["fieldErrors"])
+
+
+def get_item_ids(response):
+    return [item["id"] for item in response.json["items"]]
+
+
+def fetch_pages(client, path, **query):
+    pages = [client.get(path, query_string=query).json]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append(client.get(path, query_string=query | {"cursor": cursor}).json)
+    return [page["items"] for page in pages]
+
+
+def count_rows(model):
+    return factory_session.scalar(select(func.count()).select_from(model))
+
+
+def run_concurrently(functions):
+    barrier = Barrier(len(functions))
+
+    def run_after_barrier(function):
+        barrier.wait()
+        return function()
+
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(run_after_barrier, functions))
+
+
+def get_sorted_statuses(responses):
+    return sorted(response.status_code for response in responses)

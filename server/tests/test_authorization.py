@@ -1,0 +1,98 @@
+"""Every route against every kind of caller. The report and the file belong to "supplier"."""
+
+from io import BytesIO
+
+import pytest
+
+from flareline.users.models import UserStatus
+from tests.factories import PASSWORD, UserFactory
+from tests.helpers import build_registration, build_report, create_client, upload_file
+from tests.sample_files import PDF_CONTENT
+
+CALLERS = ("anonymous", "disabled", "supplier", "other_supplier", "monitor", "admin")
+
+# fmt: off
+EXPECTED_STATUSES = {
+    "GET /health":                            (200, 200, 200, 200, 200, 200),
+    "POST /auth/register":                    (201, 201, 201, 201, 201, 201),
+    "POST /auth/login":                       (200, 200, 200, 200, 200, 200),
+    "POST /auth/refresh":                     (401, 403, 200, 200, 200, 200),
+    "POST /auth/logout":                      (401, 403, 204, 204, 204, 204),
+    "GET /me":                                (401, 403, 200, 200, 200, 200),
+    "GET /users":                             (401, 403, 403, 403, 403, 200),
+    "GET /users/counts":                      (401, 403, 403, 403, 403, 200),
+    "GET /users/<uuid:user_id>":              (401, 403, 403, 403, 403, 200),
+    "PATCH /users/<uuid:user_id>":            (401, 403, 403, 403, 403, 200),
+    "POST /users/<uuid:user_id>/approve":     (401, 403, 403, 403, 403, 200),
+    "POST /users/<uuid:user_id>/reject":      (401, 403, 403, 403, 403, 200),
+    "POST /files":                            (401, 403, 201, 201, 201, 201),
+    "GET /files/<uuid:path>":                 (401, 403, 200, 404, 200, 200),
+    "GET /reports":                           (401, 403, 200, 200, 200, 200),
+    "POST /reports":                          (401, 403, 201, 201, 403, 403),
+    "GET /reports/<uuid:report_id>":          (401, 403, 200, 404, 200, 200),
+    "POST /reports/<uuid:report_id>/updates": (401, 403, 403, 403, 201, 201),
+    "GET /companies":                         (401, 403, 403, 403, 200, 200),
+    "GET /dashboard/counts":                  (401, 403, 403, 403, 200, 200),
+}
+# fmt: on
+
+REFRESH_TOKEN_ROUTES = ("POST /auth/refresh", "POST /auth/logout")
+
+
+@pytest.fixture
+def create_caller_client(app, issue_tokens, supplier, monitor, admin):
+    users = {
+        "disabled": UserFactory(role=admin.role, status=UserStatus.DISABLED),
+        "supplier": supplier,
+        "other_supplier": UserFactory(company_name=supplier.company_name),
+        "monitor": monitor,
+        "admin": admin,
+    }
+
+    def create_caller_client(caller, route):
+        if caller == "anonymous":
+            return app.test_client()
+        tokens = issue_tokens(users[caller])
+        return create_client(app, tokens.refresh_token if route in REFRESH_TOKEN_ROUTES else tokens.access_token)
+
+    return create_caller_client
+
+
+@pytest.fixture
+def send_valid_request(supplier, supplier_client):
+    file_path = upload_file(supplier_client)
+    path_values = {
+        "<uuid:path>": file_path,
+        "<uuid:report_id>": supplier_client.post("/reports", json=build_report(attachmentPaths=[file_path])).json["id"],
+        "<uuid:user_id>": str(UserFactory(status=UserStatus.PENDING).id),
+    }
+    bodies = {
+        "POST /auth/register": {"json": build_registration()},
+        "POST /auth/login": {"json": {"email": supplier.email, "password": PASSWORD}},
+        "PATCH /users/<uuid:user_id>": {"json": {"companyName": "Nordic Seals"}},
+        "POST /users/<uuid:user_id>/approve": {"json": {"role": "supplier"}},
+        "POST /files": {"data": {"file": (BytesIO(PDF_CONTENT), "document.pdf")}},
+        "POST /reports": {"json": build_report()},
+        "POST /reports/<uuid:report_id>/updates": {"json": {"note": "Called the site"}},
+    }
+
+    def send_valid_request(client, route):
+        method, rule = route.split()
+        path = "/".join(path_values.get(segment, segment) for segment in rule.split("/"))
+        return client.open(path, method=method, buffered=True, **bodies.get(route, {}))
+
+    return send_valid_request
+
+
+@pytest.mark.parametrize("caller", CALLERS)
+@pytest.mark.parametrize("route", EXPECTED_STATUSES)
+def test_route_returns_the_expected_status_for_caller(route, caller, create_caller_client, send_valid_request):
+    response = send_valid_request(create_caller_client(caller, route), route)
+
+    assert response.status_code == EXPECTED_STATUSES[route][CALLERS.index(caller)]
+
+
+def test_table_lists_every_route(app):
+    routes = {f"{method} {rule}" for rule in app.url_map.iter_rules() for method in rule.methods - {"HEAD", "OPTIONS"}}
+
+    assert set(EXPECTED_STATUSES) == routes

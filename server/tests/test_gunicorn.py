@@ -1,0 +1,102 @@
+"""Concurrency within one real worker process, which Flask's test client cannot show."""
+
+import os
+import socket
+import subprocess
+import sys
+import time
+from contextlib import ExitStack, closing
+from datetime import timedelta
+from http.client import HTTPConnection
+from io import BytesIO
+
+import pytest
+from sqlalchemy import text
+from werkzeug.datastructures import FileStorage
+from werkzeug.test import encode_multipart
+
+from flareline.database import ENGINE_OPTIONS
+from tests.factories import factory_session
+from tests.sample_files import PDF_CONTENT
+
+TIMEOUT_SECONDS = 20
+BOUNDARY, UPLOAD_BODY = encode_multipart({"file": FileStorage(BytesIO(PDF_CONTENT), "document.pdf")})
+
+
+@pytest.fixture(scope="module")
+def server_address(app, environment, pytestconfig):
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        command = [
+            sys.executable,
+            "-m",
+            "gunicorn",
+            "--workers=1",
+            f"--bind=fd://{listener.fileno()}",
+            "flareline:create_app()",
+        ]
+        with subprocess.Popen(
+            command, cwd=pytestconfig.rootpath, env=os.environ | environment, pass_fds=[listener.fileno()]
+        ) as process:
+            yield listener.getsockname()
+            process.terminate()
+
+
+@pytest.fixture
+def start_request(server_address):
+    with ExitStack() as connections:
+
+        def start_request(method, path, **options):
+            connection = connections.enter_context(closing(HTTPConnection(*server_address, timeout=TIMEOUT_SECONDS)))
+            connection.request(method, path, **options)
+            return connection
+
+        # Returns when the worker has started.
+        start_request("GET", "/health").getresponse().read()
+        yield start_request
+
+
+def start_upload(start_request, access_token):
+    headers = {
+        "Authorization": f"Bearer {access_token}",
+        "Content-Type": f"multipart/form-data; boundary={BOUNDARY}",
+        "Content-Length": len(UPLOAD_BODY),
+    }
+    return start_request("POST", "/files", headers=headers, body=UPLOAD_BODY[:10])
+
+
+def finish_upload(connection):
+    connection.send(UPLOAD_BODY[10:])
+    return connection.getresponse()
+
+
+def wait_for_blocked_query():
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    statement = text("SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+    while not factory_session.scalar(statement):
+        assert time.monotonic() < deadline
+        time.sleep(0.01)
+
+
+def test_upload_completes_after_its_access_token_expires(app, monkeypatch, start_request, issue_tokens, supplier):
+    monkeypatch.setitem(app.config, "JWT_ACCESS_TOKEN_EXPIRES", timedelta(seconds=3))
+    upload = start_upload(start_request, issue_tokens(supplier).access_token)
+
+    time.sleep(3)
+
+    assert finish_upload(upload).status == 201
+
+
+def test_unfinished_uploads_hold_no_database_connection(start_request, issue_tokens, supplier):
+    access_token = issue_tokens(supplier).access_token
+    uploads = [start_upload(start_request, access_token) for _ in range(ENGINE_OPTIONS["pool_size"] * 2)]
+
+    assert {finish_upload(upload).status for upload in reversed(uploads)} == {201}
+
+
+def test_blocked_query_does_not_block_other_requests(start_request, issue_tokens, supplier):
+    headers = {"Authorization": f"Bearer {issue_tokens(supplier).access_token}"}
+    factory_session.execute(text("LOCK TABLE reports"))
+    start_request("GET", "/reports", headers=headers)
+    wait_for_blocked_query()
+
+    assert start_request("GET", "/me", headers=headers).getresponse().status == 200

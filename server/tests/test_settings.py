@@ -1,0 +1,45 @@
+import pytest
+
+from flareline.settings import load_settings
+
+
+@pytest.fixture(autouse=True)
+def set_environment(environment, monkeypatch):
+    for name, value in environment.items():
+        monkeypatch.setenv(name, value)
+
+
+@pytest.mark.parametrize("name", ["DATABASE_URL", "REDIS_URL", "SECRET_KEY", "UPLOAD_DIRECTORY"])
+def test_missing_variable_is_named(monkeypatch, name):
+    monkeypatch.delenv(name)
+
+    with pytest.raises(SystemExit, match=f"{name}: Field required"):
+        load_settings()
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("DATABASE_URL", "sqlite:///flareline.db"),
+        ("DATABASE_URL", "postgresql://localhost:port/flareline"),
+        ("REDIS_URL", "localhost"),
+        ("SECRET_KEY", "short"),
+    ],
+)
+def test_invalid_variable_is_named(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(SystemExit, match=name):
+        load_settings()
+
+
+def test_plain_postgresql_address_selects_psycopg2(monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", "postgresql:///flareline")
+
+    assert load_settings().sqlalchemy_url.get_driver_name() == "psycopg2"
+
+
+def test_cors_origins_are_comma_separated(monkeypatch):
+    monkeypatch.setenv("CORS_ORIGINS", "https://a.example.com, https://b.example.com")
+
+    assert load_settings().cors_origins == ["https://a.example.com", "https://b.example.com"]
