@@ -1,0 +1,30 @@
+import { registerRootComponent } from 'expo'
+
+import { App } from '@/App'
+import { getApiUrl } from '@/config/environment'
+import { createHttpClient } from '@/services/api/httpClient'
+import type { AppServices } from '@/services/AppServices'
+import { expoFilePicker } from '@/services/device/filePicker'
+import { expoHaptics } from '@/services/device/haptics'
+import { expoImageResizer } from '@/services/device/imageResizer'
+import { asyncStorageStore } from '@/services/device/keyValueStore'
+
+import { browserConnectivity } from './standIns/browserConnectivity'
+import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker'
+import { createBrowserFileStore } from './standIns/browserFileStore'
+import './preview.css'
+
+const services: AppServices = {
+  httpClient: createHttpClient(getApiUrl()),
+  secureStore: asyncStorageStore,
+  localStore: asyncStorageStore,
+  draftFileStore: createBrowserFileStore('drafts'),
+  downloadStore: createBrowserFileStore('downloads'),
+  filePicker: expoFilePicker,
+  imageResizer: expoImageResizer,
+  connectivity: browserConnectivity,
+  haptics: expoHaptics,
+  DateTimePicker: BrowserDateTimePicker,
+}
+
+registerRootComponent(() => <App services={services} />)

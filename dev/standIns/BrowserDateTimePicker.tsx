@@ -1,0 +1,31 @@
+import { format } from 'date-fns/format'
+import { useState, type ReactNode } from 'react'
+
+import { Button } from '@/components/ui/Button'
+import { Sheet } from '@/components/ui/Sheet'
+import type { DateTimePickerProps } from '@/services/device/DateTimePicker'
+import { useColors } from '@/theme/useColors'
+
+export function BrowserDateTimePicker({ title, value, onConfirm, onDismiss }: DateTimePickerProps): ReactNode {
+  const colors = useColors()
+  const [inputValue, setInputValue] = useState(format(value, "yyyy-MM-dd'T'HH:mm"))
+  return (
+    <Sheet title={title} onClose={onDismiss}>
+      <input
+        type="datetime-local"
+        aria-label="Date and time"
+        value={inputValue}
+        onChange={(event) => setInputValue(event.target.value)}
+        style={{
+          font: '16px Roboto, system-ui',
+          padding: 14,
+          borderRadius: 16,
+          border: `1px solid ${colors.borderStrong}`,
+          background: colors.surface,
+          colorScheme: 'light dark',
+        }}
+      />
+      <Button label="Done" isDisabled={inputValue === ''} onPress={() => onConfirm(new Date(inputValue))} />
+    </Sheet>
+  )
+}

@@ -1,0 +1,31 @@
+import { useEffect, useState, type ReactNode } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { Provider as StoreProvider } from 'react-redux'
+
+import { RootNavigator } from '@/navigation/RootNavigator'
+import { ServicesContext, type AppServices } from '@/services/AppServices'
+import { createStore } from '@/store/createStore'
+import { startApp } from '@/store/startApp'
+import '@/theme/global.css'
+
+export function App({ services }: { services: AppServices }): ReactNode {
+  const [store] = useState(() => createStore(services))
+
+  useEffect(() => store.dispatch(startApp()), [store])
+
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <RootNavigator />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </StoreProvider>
+    </ServicesContext>
+  )
+}

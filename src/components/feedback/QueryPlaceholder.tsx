@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react'
+
+import { useAsyncAction } from '@/hooks/useAsyncAction'
+import { getErrorMessage } from '@/services/AppError'
+
+import type { QueryState } from './queryState'
+import { SkeletonCards } from '../ui/SkeletonCards'
+import { StateMessage } from '../ui/StateMessage'
+
+type Props = { query: QueryState; errorTitle: string }
+
+/** Stands for a query that has no data: skeletons while it loads, and a retry after it fails. */
+export function QueryPlaceholder({ query, errorTitle }: Props): ReactNode {
+  const retry = useAsyncAction(query.refetch)
+  if (query.error === undefined || retry.isRunning) return <SkeletonCards />
+  return (
+    <StateMessage
+      icon="cloud-offline-outline"
+      tone="warning"
+      title={errorTitle}
+      message={getErrorMessage(query.error)}
+      action={{ label: 'Try again', onPress: retry.run }}
+    />
+  )
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { useDateTimeFormat } from '@/hooks/useDateTimeFormat'
+import { getErrorCode } from '@/services/AppError'
+import { selectClockOffsetMs, selectIsOnline } from '@/store/connectivitySlice'
+import { useAppSelector } from '@/store/hooks'
+
+import type { QueryState } from './queryState'
+import { Banner } from '../ui/Banner'
+
+/** Sits above the scrolling content, so that stale data is never on screen without it. */
+export function StaleDataBanner({ query }: { query: QueryState }): ReactNode {
+  const isOnline = useAppSelector(selectIsOnline)
+  const clockOffsetMs = useAppSelector(selectClockOffsetMs)
+  const { formatDateTime } = useDateTimeFormat()
+
+  const isStale = !isOnline || query.error !== undefined
+  if (!isStale || query.fulfilledTimeStamp === undefined) return null
+
+  const isUnreachable = !isOnline || getErrorCode(query.error) === 'network_error'
+  return (
+    <View className="w-full max-w-readable self-center px-4 pt-3">
+      <Banner
+        tone="warning"
+        icon="cloud-offline"
+        title={isUnreachable ? 'Offline' : 'Couldn’t refresh'}
+        message={`Last updated: ${formatDateTime(query.fulfilledTimeStamp + clockOffsetMs)}`}
+        action={isOnline ? { label: 'Retry', onPress: query.refetch } : undefined}
+      />
+    </View>
+  )
+}

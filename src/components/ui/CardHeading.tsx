@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react'
+import { Text, View } from 'react-native'
+
+type Props = {
+  leading: ReactNode
+  title: string
+  subtitle: string
+  /** Omit to show the whole subtitle. */
+  subtitleLineCount?: number
+  trailing?: ReactNode
+}
+
+/** `trailing` moves under the title when both do not fit, so neither is truncated. */
+export function CardHeading({ leading, title, subtitle, subtitleLineCount, trailing }: Props): ReactNode {
+  return (
+    <View className="flex-row items-center gap-3">
+      {leading}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text className="max-w-full text-heading font-bold text-textPrimary">{title}</Text>
+          {trailing}
+        </View>
+        {subtitle !== '' && (
+          <Text numberOfLines={subtitleLineCount} className="text-secondary text-textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { Button } from './Button'
+import { Sheet } from './Sheet'
+
+type Props = {
+  title: string
+  message: string
+  confirmLabel: string
+  isLoading?: boolean
+  onConfirm: () => void
+  onClose: () => void
+  children?: ReactNode
+}
+
+export function ConfirmSheet({ confirmLabel, isLoading, onConfirm, children, ...sheetProps }: Props): ReactNode {
+  return (
+    <Sheet {...sheetProps}>
+      {children}
+      <View className="gap-1">
+        <Button label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
+        <Button label="Cancel" variant="plain" onPress={sheetProps.onClose} />
+      </View>
+    </Sheet>
+  )
+}

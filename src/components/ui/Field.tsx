@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react'
+import { Text, View } from 'react-native'
+
+import { Icon } from './Icon'
+
+export type FieldProps = { label: string; hint?: string; error?: string; children: ReactNode }
+
+export function Field({ label, hint, error, children }: FieldProps): ReactNode {
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-end justify-between gap-2">
+        <Text className="shrink text-secondary font-bold text-textPrimary">{label}</Text>
+        {hint !== undefined && <Text className="text-caption text-textMuted">{hint}</Text>}
+      </View>
+      {children}
+      {error !== undefined && <FieldError message={error} />}
+    </View>
+  )
+}
+
+export function FieldError({ message }: { message: string }): ReactNode {
+  return (
+    <View role="alert" aria-live="polite" className="flex-row gap-1.5">
+      <Icon name="alert-circle" size={17} color="errorText" />
+      <Text className="flex-1 text-caption text-errorText">{message}</Text>
+    </View>
+  )
+}

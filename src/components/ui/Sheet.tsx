@@ -1,0 +1,94 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import type { ReactNode } from 'react'
+import { Modal, Pressable, Text, useWindowDimensions, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useColors } from '@/theme/useColors'
+
+const MAX_WIDTH = 560
+
+type Props = {
+  title: string
+  message?: string
+  trailing?: ReactNode
+  /** Whether a swipe or a tap outside closes the sheet. Android back always calls `onClose`. */
+  isDismissible?: boolean
+  onClose: () => void
+  children: ReactNode
+}
+
+/** Open while it is rendered. The Modal supplies Android back handling and confines screen reader focus. */
+export function Sheet({ title, message, trailing, isDismissible = true, onClose, children }: Props): ReactNode {
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
+  const { width } = useWindowDimensions()
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType="fade"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <GestureHandlerRootView>
+          <Pressable
+            role="button"
+            aria-label="Dismiss"
+            disabled={!isDismissible}
+            onPress={onClose}
+            className="flex-1 bg-black/50"
+          />
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose={isDismissible}
+            enableContentPanningGesture={false}
+            onClose={onClose}
+            topInset={insets.top + 8}
+            handleComponent={SheetHandle}
+            backgroundComponent={null}
+            style={{
+              marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2),
+              backgroundColor: colors.surface,
+              borderTopLeftRadius: 24,
+              borderTopRightRadius: 24,
+            }}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View className="gap-4 px-5" style={{ paddingBottom: insets.bottom + 16 }}>
+                <View className="gap-1">
+                  <View className="flex-row items-center gap-2">
+                    <Text role="heading" className="flex-1 text-title font-bold text-textPrimary">
+                      {title}
+                    </Text>
+                    {trailing}
+                  </View>
+                  {message !== undefined && (
+                    <Text aria-live="polite" className="text-secondary text-textSecondary">
+                      {message}
+                    </Text>
+                  )}
+                </View>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  )
+}
+
+function SheetHandle(): ReactNode {
+  return (
+    <View className="items-center pb-4 pt-2.5">
+      <View className="h-1 w-10 rounded-full bg-borderStrong" />
+    </View>
+  )
+}

@@ -1,0 +1,21 @@
+/** Lengths count Unicode code points. A test compares these values with the server's OpenAPI file. */
+export const LIMITS = {
+  fullNameMaxLength: 100,
+  emailMaxLength: 254,
+  passwordMinLength: 8,
+  passwordMaxLength: 128,
+  companyNameMaxLength: 120,
+  supplierCodeMaxLength: 40,
+  rejectReasonMaxLength: 500,
+  locationMaxLength: 200,
+  descriptionMinLength: 10,
+  descriptionMaxLength: 2000,
+  actionMaxLength: 200,
+  noteMaxLength: 2000,
+  attachmentMaxCount: 10,
+}
+
+export const ATTACHMENT_MAX_MEGABYTES = 15
+export const ATTACHMENT_MAX_BYTES = ATTACHMENT_MAX_MEGABYTES * 1024 ** 2
+export const IMAGE_MAX_EDGE = 2048
+export const OCCURRED_AT_MAX_FUTURE_MINUTES = 5

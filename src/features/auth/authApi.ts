@@ -1,0 +1,5 @@
+import { generatedApi } from '@/services/api/generated'
+
+export const authApi = generatedApi
+
+export const { useLoginMutation, useRegisterMutation } = authApi

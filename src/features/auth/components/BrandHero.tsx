@@ -1,0 +1,44 @@
+import { clsx } from 'clsx'
+import { StatusBar } from 'expo-status-bar'
+import type { ReactNode } from 'react'
+import { Image, Text, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { BrandGradient } from '@/components/ui/BrandGradient'
+import { SHADOWS } from '@/theme/tokens'
+
+import logo from '../../../../assets/logo.png'
+
+const RING_DIAMETERS = [180, 300, 430]
+const FULL_HERO_MIN_WINDOW_HEIGHT = 700
+
+export function BrandHero(): ReactNode {
+  const insets = useSafeAreaInsets()
+  const isFullSize = useWindowDimensions().height >= FULL_HERO_MIN_WINDOW_HEIGHT
+  return (
+    <View className="overflow-hidden bg-brandTint" style={{ paddingTop: insets.top }}>
+      <StatusBar style="auto" />
+      <View className={clsx('items-center justify-center gap-4 px-6', isFullSize ? 'pb-9 pt-16' : 'flex-row py-4')}>
+        <View className="items-center justify-center">
+          {RING_DIAMETERS.map((diameter) => (
+            <View
+              key={diameter}
+              className="absolute rounded-full bg-brand opacity-[0.04]"
+              style={{ width: diameter, height: diameter }}
+            />
+          ))}
+          <View className="h-20 w-20 items-center justify-center overflow-hidden rounded-3xl" style={SHADOWS.brand}>
+            <BrandGradient />
+            <Image source={logo} alt="" style={{ width: 52, height: 52 }} />
+          </View>
+        </View>
+        <View className={clsx('shrink', isFullSize && 'items-center')}>
+          <Text role="heading" maxFontSizeMultiplier={1.2} className="text-wordmark font-bold text-textPrimary">
+            Flareline
+          </Text>
+          <Text className="text-secondary text-textSecondary">One line from your site to the monitoring team</Text>
+        </View>
+      </View>
+    </View>
+  )
+}

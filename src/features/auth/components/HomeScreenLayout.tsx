@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react'
+
+import { Avatar } from '@/components/ui/Avatar'
+import { Screen } from '@/components/ui/Screen'
+
+import { useCurrentUser } from '../useCurrentUser'
+import { RolePill } from './RolePill'
+
+type Props = { title: string; overline: string; children: ReactNode }
+
+/** A role's first screen, whose header shows who is signed in. */
+export function HomeScreenLayout(props: Props): ReactNode {
+  const { fullName, role } = useCurrentUser()
+  return (
+    <Screen {...props} leading={<Avatar fullName={fullName} variant="header" />} trailing={<RolePill role={role} />} />
+  )
+}

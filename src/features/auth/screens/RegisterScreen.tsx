@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react'
+import { Text } from 'react-native'
+
+import { EmailField } from '@/components/form/EmailField'
+import { FormScreen } from '@/components/form/FormScreen'
+import { PasswordField } from '@/components/form/PasswordField'
+import { SubmitButton } from '@/components/form/SubmitButton'
+import { TextInputField } from '@/components/form/TextInputField'
+import type { AuthScreenProps } from '@/navigation/types'
+
+import { useRegisterForm } from '../useRegisterForm'
+
+export function RegisterScreen({ navigation }: AuthScreenProps<'Register'>): ReactNode {
+  const form = useRegisterForm(({ email }) => navigation.replace('RegistrationSent', { email }))
+  const { control, setFocus } = form
+  return (
+    <FormScreen
+      title="Register"
+      onBack={() => navigation.goBack()}
+      footer={<SubmitButton form={form} label="Request access" />}
+    >
+      <Text className="text-body text-textSecondary">
+        An administrator checks every request before you can sign in.
+      </Text>
+      <TextInputField
+        control={control}
+        name="fullName"
+        label="Full name"
+        icon="person-outline"
+        autoComplete="name"
+        autoCapitalize="words"
+        onSubmitEditing={() => setFocus('email')}
+      />
+      <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
+      <PasswordField
+        control={control}
+        name="password"
+        label="Password"
+        isNew
+        onSubmitEditing={() => setFocus('companyName')}
+      />
+      <TextInputField
+        control={control}
+        name="companyName"
+        label="Company name"
+        icon="business-outline"
+        autoComplete="organization"
+        autoCapitalize="words"
+        onSubmitEditing={() => setFocus('supplierCode')}
+      />
+      <TextInputField
+        control={control}
+        name="supplierCode"
+        label="Supplier code"
+        hint="Optional"
+        icon="barcode-outline"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+      />
+    </FormScreen>
+  )
+}

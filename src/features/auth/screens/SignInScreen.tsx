@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react'
+import { Text, View } from 'react-native'
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { EmailField } from '@/components/form/EmailField'
+import { PasswordField } from '@/components/form/PasswordField'
+import { Button } from '@/components/ui/Button'
+import { TextButton } from '@/components/ui/TextButton'
+import type { AuthScreenProps } from '@/navigation/types'
+import { useWindowLayout } from '@/theme/useWindowLayout'
+
+import { BrandHero } from '../components/BrandHero'
+import { SignInErrorBanner } from '../components/SignInErrorBanner'
+import { useSignInForm } from '../useSignInForm'
+
+// The space under the focused field that keeps the Sign in button above the keyboard.
+const BUTTON_CLEARANCE = 150
+
+export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactNode {
+  const insets = useSafeAreaInsets()
+  const { isCompact } = useWindowLayout()
+  const { control, error, isSubmitting, submit, setFocus } = useSignInForm()
+  return (
+    <View className="flex-1 bg-surface">
+      <KeyboardAwareScrollView
+        bottomOffset={isCompact ? 16 : BUTTON_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
+      >
+        <BrandHero />
+        <View className="w-full max-w-md grow gap-4 self-center p-6">
+          <SignInErrorBanner error={error} />
+          <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
+          <PasswordField
+            control={control}
+            name="password"
+            label="Password"
+            returnKeyType="go"
+            onSubmitEditing={submit}
+          />
+          <Button label="Sign in" isLoading={isSubmitting} onPress={submit} className="mt-2" />
+          <View className="flex-row flex-wrap items-center justify-center">
+            <Text className="text-secondary text-textSecondary">New here?</Text>
+            <TextButton label="Register" onPress={() => navigation.navigate('Register')} />
+          </View>
+        </View>
+      </KeyboardAwareScrollView>
+    </View>
+  )
+}

@@ -1,0 +1,112 @@
+import type { LoginResponse } from '@/services/api/generated'
+import { createAuthorizationHeader } from '@/services/api/httpClient'
+import type { TokenPair, User } from '@/services/api/types'
+import { getErrorCode, toErrorData, type AppErrorData } from '@/services/AppError'
+import type { AppThunk } from '@/store/createStore'
+
+import { authApi } from './authApi'
+import { roleChanged, selectUser, sessionEnded, sessionStarted, userUpdated } from './sessionSlice'
+
+function isSessionRejected(error: unknown): boolean {
+  return ['unauthorized', 'access_denied', 'awaiting_approval'].includes(getErrorCode(error))
+}
+
+export function restoreSession(): AppThunk {
+  return async (dispatch, _getState, { storage }) => {
+    // The secure store rejects when its encryption key is gone, as after a reinstall.
+    const [tokens, user] = await Promise.all([storage.tokens.load(), storage.user.load()]).catch(() => [null, null])
+    await dispatch(tokens && user ? startSession(user, tokens) : endSession(null))
+  }
+}
+
+export function completeSignIn({ user, ...tokens }: LoginResponse): AppThunk {
+  return async (dispatch, _getState, { storage }) => {
+    await storage.user.save(user)
+    await storage.tokens.save(tokens)
+    await dispatch(startSession(user, tokens))
+  }
+}
+
+export function signOut(): AppThunk {
+  return async (dispatch, _getState, { storage, apiClient }) => {
+    const tokens = apiClient.getTokens()
+    if (tokens === null) return
+    await dispatch(endSession(null))
+    await storage.unrevokedTokens.save([...(await dispatch(loadUnrevokedTokens())), tokens.refreshToken])
+    await dispatch(revokeEndedSessions())
+  }
+}
+
+/** Brings the device and the server into agreement, at launch, on foreground and on reconnect. */
+export function syncSession(): AppThunk {
+  return async (dispatch) => {
+    await Promise.all([dispatch(refreshUser()), dispatch(revokeEndedSessions())])
+  }
+}
+
+export function handleSessionError(error: unknown): AppThunk {
+  return async (dispatch) => {
+    if (isSessionRejected(error)) await dispatch(endSession(toErrorData(error)))
+    // The app offers only what the role allows, so `forbidden` means that the role has changed.
+    if (getErrorCode(error) === 'forbidden') await dispatch(refreshUser())
+  }
+}
+
+export function saveUser(user: User): AppThunk {
+  return async (dispatch, getState, { storage, apiClient }) => {
+    const previousUser = selectUser(getState())
+    if (previousUser?.id !== user.id) return
+    if (previousUser.role === user.role) {
+      dispatch(userUpdated(user))
+    } else {
+      // Restarting the client's session discards the responses that are in flight for the previous role.
+      apiClient.setTokens(apiClient.getTokens())
+      dispatch(roleChanged(user))
+    }
+    await storage.user.save(user)
+  }
+}
+
+function startSession(user: User, tokens: TokenPair): AppThunk {
+  return async (dispatch, _getState, { storage, apiClient }) => {
+    const drafts = (await storage.getDrafts(user.id).load()) ?? []
+    apiClient.setTokens(tokens)
+    dispatch(sessionStarted({ user, drafts }))
+  }
+}
+
+function endSession(error: AppErrorData | null): AppThunk {
+  return async (dispatch, _getState, { storage, apiClient }) => {
+    apiClient.setTokens(null)
+    dispatch(sessionEnded(error))
+    await storage.tokens.remove()
+    await storage.user.remove()
+  }
+}
+
+function refreshUser(): AppThunk {
+  return async (dispatch, getState) => {
+    if (selectUser(getState()) === null) return
+    const result = await dispatch(authApi.endpoints.getMe.initiate(undefined, { subscribe: false, forceRefetch: true }))
+    if (result.isSuccess) await dispatch(saveUser(result.data))
+  }
+}
+
+function loadUnrevokedTokens(): AppThunk<Promise<string[]>> {
+  return async (_dispatch, _getState, { storage }) => (await storage.unrevokedTokens.load().catch(() => null)) ?? []
+}
+
+function revokeEndedSessions(): AppThunk {
+  return async (dispatch, _getState, { storage, apiClient }) => {
+    for (const refreshToken of await dispatch(loadUnrevokedTokens())) {
+      try {
+        const headers = createAuthorizationHeader(refreshToken)
+        await apiClient.sendAnonymousRequest({ method: 'POST', url: '/auth/logout', headers })
+      } catch (error) {
+        if (!isSessionRejected(error)) return
+      }
+      const unrevokedTokens = await dispatch(loadUnrevokedTokens())
+      await storage.unrevokedTokens.save(unrevokedTokens.filter((token) => token !== refreshToken))
+    }
+  }
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactNode } from 'react'
+
+import { FormScreen } from '@/components/form/FormScreen'
+import { SubmitButton } from '@/components/form/SubmitButton'
+import { Banner } from '@/components/ui/Banner'
+import type { Draft } from '@/storage/draft'
+import { selectIsOnline } from '@/store/connectivitySlice'
+import { useAppSelector } from '@/store/hooks'
+
+import { selectHasSaveFailed } from '../draftsSlice'
+import type { DraftForm } from '../useDraftForm'
+import { AlreadySentSheet } from './AlreadySentSheet'
+import { AttachmentsField } from './AttachmentsField'
+import { UploadSheet } from './UploadSheet'
+
+type Props<Values extends Draft['values']> = {
+  title: string
+  submitLabel: string
+  form: DraftForm<Values>
+  children: ReactNode
+}
+
+/** Surrounds a draft's own fields with attachments, the submit button and the sending states. */
+export function DraftScreen<Values extends Draft['values']>({
+  title,
+  submitLabel,
+  form,
+  children,
+}: Props<Values>): ReactNode {
+  const navigation = useNavigation()
+  const isOnline = useAppSelector(selectIsOnline)
+  const hasSaveFailed = useAppSelector(selectHasSaveFailed)
+  const { draftId, attachmentPicker } = form
+  return (
+    <>
+      <FormScreen
+        title={title}
+        onClose={() => navigation.goBack()}
+        isLocked={form.isSubmitting}
+        footer={<SubmitButton form={form} label={submitLabel} isDisabled={!isOnline || attachmentPicker.isRunning} />}
+      >
+        {hasSaveFailed && (
+          <Banner
+            tone="error"
+            icon="alert-circle"
+            title="Draft not saved"
+            message="This device may be out of storage. Keep the app open until you have sent it."
+          />
+        )}
+        {!isOnline && !hasSaveFailed && (
+          <Banner
+            tone="warning"
+            icon="cloud-offline"
+            title="Offline"
+            message="Your draft is saved on this device and has not been sent."
+          />
+        )}
+        {children}
+        <AttachmentsField draftId={draftId} picker={attachmentPicker} />
+      </FormScreen>
+      {form.error?.code === 'content_mismatch' ? (
+        <AlreadySentSheet draftId={draftId} />
+      ) : (
+        <UploadSheet draftId={draftId} />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,43 @@
+import { generatedApi } from '@/services/api/generated'
+import type { Draft, ReportDraft, UpdateDraft } from '@/storage/draft'
+import type { AppThunk } from '@/store/createStore'
+
+const recordsApi = generatedApi.enhanceEndpoints({
+  endpoints: {
+    createReport: { invalidatesTags: ['ReportList'] },
+    createUpdate: {
+      invalidatesTags: (_result, _error, { reportId }) => ['ReportList', { type: 'Report', id: reportId }],
+    },
+  },
+})
+
+/** Stores the draft on the server with the attachments that have been uploaded. */
+export function createRecord(draft: Draft): AppThunk {
+  const attachmentPaths = draft.attachments.flatMap(({ uploadedPath }) => uploadedPath ?? [])
+  switch (draft.kind) {
+    case 'report':
+      return createReport(draft, attachmentPaths)
+    case 'update':
+      return createUpdate(draft, attachmentPaths)
+  }
+}
+
+function createReport({ recordId, values }: ReportDraft, attachmentPaths: string[]): AppThunk {
+  return async (dispatch) => {
+    if (values.type === null) throw new Error(`The draft with recordId=${recordId} has no type`)
+    const createReportRequest = { ...values, type: values.type, id: recordId, attachmentPaths }
+    const report = await dispatch(recordsApi.endpoints.createReport.initiate({ createReportRequest })).unwrap()
+    // The detail screen can then show the report without another round trip.
+    dispatch(
+      recordsApi.util.upsertQueryEntries([{ endpointName: 'getReport', arg: { reportId: report.id }, value: report }]),
+    )
+  }
+}
+
+function createUpdate({ recordId, reportId, values }: UpdateDraft, attachmentPaths: string[]): AppThunk {
+  return async (dispatch) => {
+    const { statusChange, ...texts } = values
+    const createUpdateRequest = { ...texts, ...statusChange, id: recordId, attachmentPaths }
+    await dispatch(recordsApi.endpoints.createUpdate.initiate({ reportId, createUpdateRequest })).unwrap()
+  }
+}

@@ -1,0 +1,91 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+import { shallowEqual } from 'react-redux'
+
+import { sessionEnded, sessionStarted } from '@/features/auth/sessionSlice'
+import type { Draft, DraftAttachment } from '@/storage/draft'
+
+type DraftsState = {
+  /** The signed-in user's unsent reports and updates. */
+  items: Draft[]
+  hasSaveFailed: boolean
+}
+
+type DraftAction<Payload = object> = PayloadAction<{ draftId: string } & Payload>
+
+const initialState: DraftsState = { items: [], hasSaveFailed: false }
+const NO_ATTACHMENTS: DraftAttachment[] = []
+
+function findDraft(state: DraftsState, draftId: string): Draft | undefined {
+  return state.items.find(({ id }) => id === draftId)
+}
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    draftOpened(state, { payload }: PayloadAction<Draft>) {
+      if (!findDraft(state, payload.id)) state.items.push(payload)
+    },
+    draftClosed(state, { payload }: DraftAction) {
+      state.items = state.items.filter(({ id, isEdited }) => id !== payload.draftId || isEdited)
+    },
+    draftRemoved(state, { payload }: DraftAction) {
+      state.items = state.items.filter(({ id }) => id !== payload.draftId)
+    },
+    valuesChanged(state, { payload }: DraftAction<{ values: Draft['values'] }>) {
+      const draft = findDraft(state, payload.draftId)
+      if (!draft || shallowEqual(draft.values, payload.values)) return
+      draft.values = payload.values
+      draft.isEdited = true
+    },
+    recordIdChanged(state, { payload }: DraftAction<{ recordId: string }>) {
+      const draft = findDraft(state, payload.draftId)
+      if (draft) draft.recordId = payload.recordId
+    },
+    attachmentAdded(state, { payload }: DraftAction<{ attachment: DraftAttachment }>) {
+      const draft = findDraft(state, payload.draftId)
+      if (!draft) return
+      draft.attachments.push(payload.attachment)
+      draft.isEdited = true
+    },
+    attachmentRemoved(state, { payload }: DraftAction<{ localPath: string }>) {
+      const draft = findDraft(state, payload.draftId)
+      if (draft) draft.attachments = draft.attachments.filter(({ localPath }) => localPath !== payload.localPath)
+    },
+    uploadedPathChanged(state, { payload }: DraftAction<{ localPath: string; uploadedPath: string | null }>) {
+      const draft = findDraft(state, payload.draftId)
+      const attachment = draft?.attachments.find(({ localPath }) => localPath === payload.localPath)
+      if (attachment) attachment.uploadedPath = payload.uploadedPath
+    },
+    saveFinished(state, { payload }: PayloadAction<{ hasFailed: boolean }>) {
+      state.hasSaveFailed = payload.hasFailed
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(sessionStarted, (_state, { payload }) => ({ ...initialState, items: payload.drafts }))
+      .addCase(sessionEnded, () => initialState)
+  },
+  selectors: {
+    selectDrafts: (state) => state.items,
+    selectDraft: findDraft,
+    selectAttachments: (state, draftId: string) => findDraft(state, draftId)?.attachments ?? NO_ATTACHMENTS,
+    selectReportDraft: (state) =>
+      state.items.filter((draft) => draft.kind === 'report').find(({ isEdited }) => isEdited),
+    selectUpdateDraft: (state, reportId: string) =>
+      state.items
+        .filter((draft) => draft.kind === 'update')
+        .find((draft) => draft.isEdited && draft.reportId === reportId),
+    selectHasSaveFailed: (state) => state.hasSaveFailed,
+  },
+})
+
+export const draftActions = draftsSlice.actions
+export const {
+  selectDrafts,
+  selectDraft,
+  selectAttachments,
+  selectReportDraft,
+  selectUpdateDraft,
+  selectHasSaveFailed,
+} = draftsSlice.selectors

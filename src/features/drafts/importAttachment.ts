@@ -1,0 +1,46 @@
+import { randomUUID } from 'expo-crypto'
+
+import { ATTACHMENT_MAX_BYTES, IMAGE_MAX_EDGE } from '@/config/limits'
+import { AppError } from '@/services/AppError'
+import type { AppServices } from '@/services/AppServices'
+import type { PickedFile } from '@/services/device/filePicker'
+import type { AttachmentSource, DraftAttachment } from '@/storage/draft'
+
+type NamedFile = PickedFile & { fileName: string }
+
+/** Checks a picked file and moves it out of the cache directory, which the system may clear at any time. */
+export async function importAttachment(
+  services: AppServices,
+  file: NamedFile,
+  source: AttachmentSource,
+): Promise<DraftAttachment> {
+  if (source !== 'camera' && (file.sizeBytes ?? 0) > ATTACHMENT_MAX_BYTES) {
+    throw new AppError({
+      code: 'file_too_large',
+      message: `sizeBytes=${file.sizeBytes} exceeds ${ATTACHMENT_MAX_BYTES}`,
+    })
+  }
+  try {
+    return await (source === 'document' ? importDocument(services, file) : importImage(services, file))
+  } catch (error) {
+    throw new AppError({ code: 'file_unreadable', message: String(error) })
+  }
+}
+
+async function importImage({ imageResizer, draftFileStore }: AppServices, file: NamedFile): Promise<DraftAttachment> {
+  const format = file.mimeType === 'image/png' ? 'png' : 'jpeg'
+  const localPath = `${randomUUID()}.${format}`
+  const resizedUri = await imageResizer.resizeImage(file.uri, { maxEdge: IMAGE_MAX_EDGE, format })
+  const { sizeBytes } = await draftFileStore.importFile(resizedUri, localPath)
+  const fileName = file.fileName.replace(/\.(heic|heif|webp|gif|avif)$/i, '.jpg')
+  return { localPath, fileName, mimeType: `image/${format}`, sizeBytes, kind: 'image', uploadedPath: null }
+}
+
+async function importDocument({ draftFileStore }: AppServices, file: NamedFile): Promise<DraftAttachment> {
+  const { fileName, mimeType = 'application/octet-stream' } = file
+  const localPath = randomUUID()
+  const { sizeBytes } = await draftFileStore.importFile(file.uri, localPath)
+  // This only selects the icon. The server decides the real type from the content.
+  const kind = /\.xlsx?$/i.test(fileName) ? 'spreadsheet' : 'pdf'
+  return { localPath, fileName, mimeType, sizeBytes, kind, uploadedPath: null }
+}

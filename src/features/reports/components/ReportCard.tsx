@@ -1,0 +1,46 @@
+import { memo, type ReactNode } from 'react'
+import { Text, View } from 'react-native'
+
+import { PressableCard } from '@/components/ui/Card'
+import { Divider } from '@/components/ui/Divider'
+import { Icon } from '@/components/ui/Icon'
+import { RelativeTime } from '@/components/ui/RelativeTime'
+import { isStaff } from '@/features/auth/roles'
+import { useCurrentUser } from '@/features/auth/useCurrentUser'
+import type { ReportSummary } from '@/services/api/types'
+import { joinDetails } from '@/utils/text'
+
+import { ReportHeading } from './ReportHeading'
+
+type Props = { report: ReportSummary; isSelected?: boolean; onPress: (reportId: string) => void }
+
+/** Staff scan by company and age. A supplier recognizes a report by its description and looks for news. */
+export const ReportCard = memo(function ReportCard({ report, isSelected, onPress }: Props): ReactNode {
+  const isStaffView = isStaff(useCurrentUser())
+  return (
+    <PressableCard isSelected={isSelected} onPress={() => onPress(report.id)} className="gap-3">
+      <ReportHeading
+        report={report}
+        subtitle={isStaffView ? report.companyName : report.location}
+        subtitleLineCount={1}
+      />
+      {!isStaffView && (
+        <Text numberOfLines={2} className="text-secondary text-textPrimary">
+          {report.description}
+        </Text>
+      )}
+      <Divider />
+      <View className="flex-row items-center gap-1.5">
+        <Text numberOfLines={1} className="flex-1 text-caption font-semibold text-textMuted">
+          {isStaffView ? joinDetails(report.reference, report.location) : report.reference}
+        </Text>
+        {isStaffView ? (
+          <RelativeTime instant={report.createdAt} />
+        ) : (
+          <RelativeTime instant={report.updatedAt} prefix="Updated " />
+        )}
+        <Icon name="chevron-forward" size={16} />
+      </View>
+    </PressableCard>
+  )
+})

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react'
+import { Text, View } from 'react-native'
+
+import { Card } from '@/components/ui/Card'
+import { IconText } from '@/components/ui/IconText'
+import { AttachmentList } from '@/features/attachments/components/AttachmentList'
+import { useDateTimeFormat } from '@/hooks/useDateTimeFormat'
+import type { Report } from '@/services/api/types'
+
+import { ReportHeading } from './ReportHeading'
+
+export function ReportOverviewCard({ report }: { report: Report }): ReactNode {
+  const { formatDateTime } = useDateTimeFormat()
+  return (
+    <Card className="gap-3">
+      <ReportHeading report={report} subtitle={report.companyName} />
+      <Text selectable className="text-body text-textPrimary">
+        {report.description}
+      </Text>
+      <View className="gap-2">
+        {report.location !== '' && <IconText icon="location-outline" text={report.location} />}
+        <IconText icon="time-outline" text={formatDateTime(report.occurredAt)} />
+        <IconText icon="person-outline" text={`Reported by ${report.supplierName}`} />
+      </View>
+      <AttachmentList attachments={report.attachments} />
+    </Card>
+  )
+}

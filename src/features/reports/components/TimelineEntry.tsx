@@ -1,0 +1,51 @@
+import { clsx } from 'clsx'
+import type { ReactNode } from 'react'
+import { Text, View } from 'react-native'
+
+import { Icon } from '@/components/ui/Icon'
+import { IconBadge } from '@/components/ui/IconBadge'
+import { Pill } from '@/components/ui/Pill'
+import { AttachmentList } from '@/features/attachments/components/AttachmentList'
+import { useDateTimeFormat } from '@/hooks/useDateTimeFormat'
+import type { ReportUpdate } from '@/services/api/types'
+import { joinDetails } from '@/utils/text'
+
+import { STATUS_APPEARANCES } from '../appearances'
+import { getUpdateTitle } from '../updateTitle'
+
+const NOTE_MARKER = { icon: 'chatbubble-ellipses', tone: 'neutral' } as const
+
+export function TimelineEntry({ update, isLast }: { update: ReportUpdate; isLast: boolean }): ReactNode {
+  const { formatDateTime } = useDateTimeFormat()
+  const { fromStatus, toStatus } = update
+  const { icon, tone } = toStatus ? STATUS_APPEARANCES[toStatus] : NOTE_MARKER
+  return (
+    <View role="listitem" className="flex-row gap-3">
+      <View className="items-center">
+        <IconBadge icon={icon} tone={tone} size={32} shape="circle" />
+        {!isLast && <View className="w-0.5 flex-1 bg-border" />}
+      </View>
+      <View className={clsx('flex-1 gap-2', !isLast && 'pb-5')}>
+        <View>
+          <Text className="text-body font-bold text-textPrimary">{getUpdateTitle(update)}</Text>
+          <Text className="text-caption text-textMuted">
+            {joinDetails(update.authorName, formatDateTime(update.createdAt))}
+          </Text>
+        </View>
+        {fromStatus && toStatus && (
+          <View className="flex-row flex-wrap items-center gap-1.5">
+            <Pill {...STATUS_APPEARANCES[fromStatus]} />
+            <Icon name="arrow-forward" size={14} />
+            <Pill {...STATUS_APPEARANCES[toStatus]} />
+          </View>
+        )}
+        {update.note !== null && (
+          <Text selectable className="text-body text-textPrimary">
+            {update.note}
+          </Text>
+        )}
+        <AttachmentList attachments={update.attachments} />
+      </View>
+    </View>
+  )
+}

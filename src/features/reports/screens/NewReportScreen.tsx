@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react'
+
+import { ChoiceField } from '@/components/form/ChoiceField'
+import { TextInputField } from '@/components/form/TextInputField'
+import { createChoices } from '@/components/ui/ChoiceTiles'
+import { LIMITS } from '@/config/limits'
+import { DraftScreen } from '@/features/drafts/components/DraftScreen'
+import type { AppScreenProps } from '@/navigation/types'
+
+import { REPORT_TYPES, TYPE_APPEARANCES } from '../appearances'
+import { OccurredAtField } from '../components/OccurredAtField'
+import { useReportForm } from '../useReportForm'
+
+const TYPE_CHOICES = createChoices(REPORT_TYPES, TYPE_APPEARANCES)
+
+export function NewReportScreen({ navigation }: AppScreenProps<'NewReport'>): ReactNode {
+  const form = useReportForm((reportId) => navigation.replace('ReportDetail', { reportId }))
+  const { control, setFocus } = form
+  return (
+    <DraftScreen title="New Report" submitLabel="Submit" form={form}>
+      <ChoiceField control={control} name="type" label="What happened?" choices={TYPE_CHOICES} />
+      <OccurredAtField control={control} />
+      <TextInputField
+        control={control}
+        name="location"
+        label="Where"
+        icon="location-outline"
+        placeholder="Site or area"
+        onSubmitEditing={() => setFocus('description')}
+      />
+      <TextInputField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="What is happening, and what is affected?"
+        counterLimit={LIMITS.descriptionMaxLength}
+        multiline
+      />
+    </DraftScreen>
+  )
+}

@@ -1,0 +1,37 @@
+import { useEffect } from 'react'
+
+import { createBaseDraft } from '@/features/drafts/createBaseDraft'
+import { selectReportDraft } from '@/features/drafts/draftsSlice'
+import { useDraftForm, type DraftForm } from '@/features/drafts/useDraftForm'
+import type { ReportDraft, ReportDraftValues } from '@/storage/draft'
+import { getServerTime } from '@/store/connectivitySlice'
+import type { AppThunk } from '@/store/createStore'
+import { useAppDispatch } from '@/store/hooks'
+
+import { reportsApi } from './reportsApi'
+import { createReportSchema } from './reportSchemas'
+
+const selectOwnReports = reportsApi.endpoints.listReportPages.select({})
+
+function getReportDraft(): AppThunk<ReportDraft> {
+  return (dispatch, getState) => {
+    const occurredAt = dispatch(getServerTime()).toISOString()
+    const location = selectOwnReports(getState()).data?.pages[0]?.items[0]?.location ?? ''
+    const values = { type: null, occurredAt, location, description: '' }
+    return selectReportDraft(getState()) ?? { ...createBaseDraft(), kind: 'report', values }
+  }
+}
+
+export function useReportForm(onSent: (reportId: string) => void): DraftForm<ReportDraftValues> {
+  const dispatch = useAppDispatch()
+  const schema = createReportSchema(() => dispatch(getServerTime()))
+  const form = useDraftForm({ getDraft: getReportDraft(), schema, onSent })
+  const { error, trigger } = form
+
+  useEffect(() => {
+    // The server's response has corrected the clock offset, so the form's own rule now finds the same error.
+    if (error?.fieldErrors?.occurredAt) void trigger('occurredAt', { shouldFocus: true })
+  }, [error, trigger])
+
+  return form
+}

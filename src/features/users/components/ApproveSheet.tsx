@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react'
+
+import { FormSheet } from '@/components/form/FormSheet'
+import { useSubmitForm } from '@/components/form/useSubmitForm'
+import type { User } from '@/services/api/types'
+import { joinDetails } from '@/utils/text'
+
+import { useApproveUserMutation } from '../usersApi'
+import { approvalSchema } from '../userSchemas'
+import { RoleField } from './RoleField'
+
+export function ApproveSheet({ user, onClose }: { user: User; onClose: () => void }): ReactNode {
+  const [approveUser] = useApproveUserMutation()
+  const form = useSubmitForm({
+    schema: approvalSchema,
+    defaultValues: { role: 'supplier' },
+    onSubmit: (approveUserRequest) => approveUser({ userId: user.id, approveUserRequest }).unwrap().then(onClose),
+  })
+  return (
+    <FormSheet
+      title={`Approve ${user.fullName}`}
+      message={joinDetails(user.companyName, user.email)}
+      submitLabel="Approve account"
+      form={form}
+      onClose={onClose}
+    >
+      <RoleField control={form.control} name="role" />
+    </FormSheet>
+  )
+}

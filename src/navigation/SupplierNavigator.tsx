@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react'
+
+import { MyReportsScreen } from '@/features/reports/screens/MyReportsScreen'
+import { NewReportScreen } from '@/features/reports/screens/NewReportScreen'
+
+import { RoleStack, RoleTabs, Stack, Tab } from './navigators'
+
+function SupplierTabs(): ReactNode {
+  return (
+    <RoleTabs>
+      <Tab.Screen name="MyReports" component={MyReportsScreen} options={{ title: 'My Reports' }} />
+    </RoleTabs>
+  )
+}
+
+export function SupplierNavigator(): ReactNode {
+  return (
+    <RoleStack tabs={SupplierTabs}>
+      <Stack.Screen name="NewReport" component={NewReportScreen} />
+    </RoleStack>
+  )
+}

@@ -1,0 +1,37 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+
+export type AuthStackParamList = {
+  SignIn: undefined
+  Register: undefined
+  RegistrationSent: { email: string }
+}
+
+export type TabParamList = {
+  MyReports: undefined
+  Dashboard: undefined
+  Requests: undefined
+  Profile: undefined
+}
+
+export type AppStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined
+  ReportDetail: { reportId: string }
+  NewReport: undefined
+  PostUpdate: { reportId: string }
+}
+
+export type AuthScreenProps<Name extends keyof AuthStackParamList> = NativeStackScreenProps<AuthStackParamList, Name>
+export type AppScreenProps<Name extends keyof AppStackParamList> = NativeStackScreenProps<AppStackParamList, Name>
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  NativeStackScreenProps<AppStackParamList>
+>
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation reads this interface.
+    interface RootParamList extends AppStackParamList {}
+  }
+}

@@ -1,0 +1,18 @@
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react'
+
+import type { AppErrorData } from '../AppError'
+import { runQueryThunk } from './runQueryThunk'
+
+type ApiRequest = { url: string; method?: string; body?: unknown; params?: Record<string, unknown> }
+
+const sendApiRequest: BaseQueryFn<ApiRequest, unknown, AppErrorData> = ({ body, ...request }, api) =>
+  runQueryThunk(api, (_dispatch, _getState, { apiClient }) => apiClient.sendRequest({ ...request, data: body }))
+
+export const baseApi = createApi({
+  baseQuery: sendApiRequest,
+  tagTypes: ['ReportList', 'Report', 'User'],
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+})

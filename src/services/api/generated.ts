@@ -1,0 +1,404 @@
+import { baseApi as api } from './baseApi'
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    register: build.mutation<RegisterApiResponse, RegisterApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/register`,
+        method: 'POST',
+        body: queryArg.registerRequest,
+      }),
+    }),
+    login: build.mutation<LoginApiResponse, LoginApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/login`,
+        method: 'POST',
+        body: queryArg.loginRequest,
+      }),
+    }),
+    refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
+      query: () => ({ url: `/auth/refresh`, method: 'POST' }),
+    }),
+    logout: build.mutation<LogoutApiResponse, LogoutApiArg>({
+      query: () => ({ url: `/auth/logout`, method: 'POST' }),
+    }),
+    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
+      query: (queryArg) => ({
+        url: `/users`,
+        params: {
+          q: queryArg.q,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          status: queryArg.status,
+          role: queryArg.role,
+        },
+      }),
+    }),
+    getUserCounts: build.query<GetUserCountsApiResponse, GetUserCountsApiArg>({
+      query: () => ({ url: `/users/counts` }),
+    }),
+    getUser: build.query<GetUserApiResponse, GetUserApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.userId))}`,
+      }),
+    }),
+    updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.userId))}`,
+        method: 'PATCH',
+        body: queryArg.updateUserRequest,
+      }),
+    }),
+    approveUser: build.mutation<ApproveUserApiResponse, ApproveUserApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.userId))}/approve`,
+        method: 'POST',
+        body: queryArg.approveUserRequest,
+      }),
+    }),
+    rejectUser: build.mutation<RejectUserApiResponse, RejectUserApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.userId))}/reject`,
+        method: 'POST',
+        body: queryArg.rejectUserRequest,
+      }),
+    }),
+    uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
+      query: (queryArg) => ({
+        url: `/files`,
+        method: 'POST',
+        body: queryArg.uploadFileRequest,
+      }),
+    }),
+    downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
+      query: (queryArg) => ({
+        url: `/files/${encodeURIComponent(String(queryArg.path))}`,
+        params: {
+          size: queryArg.size,
+        },
+      }),
+    }),
+    listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
+      query: (queryArg) => ({
+        url: `/reports`,
+        params: {
+          q: queryArg.q,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          status: queryArg.status,
+          type: queryArg['type'],
+          supplier: queryArg.supplier,
+          isActive: queryArg.isActive,
+          closedSince: queryArg.closedSince,
+        },
+      }),
+    }),
+    createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
+      query: (queryArg) => ({
+        url: `/reports`,
+        method: 'POST',
+        body: queryArg.createReportRequest,
+      }),
+    }),
+    getReport: build.query<GetReportApiResponse, GetReportApiArg>({
+      query: (queryArg) => ({
+        url: `/reports/${encodeURIComponent(String(queryArg.reportId))}`,
+      }),
+    }),
+    createUpdate: build.mutation<CreateUpdateApiResponse, CreateUpdateApiArg>({
+      query: (queryArg) => ({
+        url: `/reports/${encodeURIComponent(String(queryArg.reportId))}/updates`,
+        method: 'POST',
+        body: queryArg.createUpdateRequest,
+      }),
+    }),
+    listCompanies: build.query<ListCompaniesApiResponse, ListCompaniesApiArg>({
+      query: (queryArg) => ({
+        url: `/companies`,
+        params: {
+          q: queryArg.q,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getDashboardCounts: build.query<GetDashboardCountsApiResponse, GetDashboardCountsApiArg>({
+      query: (queryArg) => ({
+        url: `/dashboard/counts`,
+        params: {
+          dayStart: queryArg.dayStart,
+        },
+      }),
+    }),
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+  }),
+  overrideExisting: false,
+})
+export { injectedRtkApi as generatedApi }
+export type RegisterApiResponse = /** status 201 Created */ UserResponse
+export type RegisterApiArg = {
+  registerRequest: RegisterRequest
+}
+export type LoginApiResponse = /** status 200 OK */ LoginResponse
+export type LoginApiArg = {
+  loginRequest: LoginRequest
+}
+export type RefreshSessionApiResponse = /** status 200 OK */ TokenPairResponse
+export type RefreshSessionApiArg = void
+export type LogoutApiResponse = unknown
+export type LogoutApiArg = void
+export type GetMeApiResponse = /** status 200 OK */ UserResponse
+export type GetMeApiArg = void
+export type ListUsersApiResponse = /** status 200 OK */ UserPage
+export type ListUsersApiArg = {
+  q?: string | null
+  cursor?: string | null
+  limit?: number
+  status?: UserStatus | null
+  role?: Role | null
+}
+export type GetUserCountsApiResponse = /** status 200 OK */ UserCountsResponse
+export type GetUserCountsApiArg = void
+export type GetUserApiResponse = /** status 200 OK */ UserResponse
+export type GetUserApiArg = {
+  userId: string
+}
+export type UpdateUserApiResponse = /** status 200 OK */ UserResponse
+export type UpdateUserApiArg = {
+  userId: string
+  updateUserRequest: UpdateUserRequest
+}
+export type ApproveUserApiResponse = /** status 200 OK */ UserResponse
+export type ApproveUserApiArg = {
+  userId: string
+  approveUserRequest: ApproveUserRequest
+}
+export type RejectUserApiResponse = /** status 200 OK */ UserResponse
+export type RejectUserApiArg = {
+  userId: string
+  rejectUserRequest: RejectUserRequest
+}
+export type UploadFileApiResponse = /** status 201 Created */ AttachmentResponse
+export type UploadFileApiArg = {
+  uploadFileRequest: UploadFileRequest
+}
+export type DownloadFileApiResponse = /** status 200 OK */ Blob
+export type DownloadFileApiArg = {
+  path: string
+  size?: 'thumbnail' | null
+}
+export type ListReportsApiResponse = /** status 200 OK */ ReportPage
+export type ListReportsApiArg = {
+  q?: string | null
+  cursor?: string | null
+  limit?: number
+  status?: ReportStatus | null
+  type?: ReportType | null
+  supplier?: string | null
+  isActive?: boolean | null
+  closedSince?: string | null
+}
+export type CreateReportApiResponse = /** status 200 OK */ ReportResponse | /** status 201 Created */ ReportResponse
+export type CreateReportApiArg = {
+  createReportRequest: CreateReportRequest
+}
+export type GetReportApiResponse = /** status 200 OK */ ReportResponse
+export type GetReportApiArg = {
+  reportId: string
+}
+export type CreateUpdateApiResponse = /** status 200 OK */ UpdateResponse | /** status 201 Created */ UpdateResponse
+export type CreateUpdateApiArg = {
+  reportId: string
+  createUpdateRequest: CreateUpdateRequest
+}
+export type ListCompaniesApiResponse = /** status 200 OK */ CompanyPage
+export type ListCompaniesApiArg = {
+  q?: string | null
+  cursor?: string | null
+  limit?: number
+}
+export type GetDashboardCountsApiResponse = /** status 200 OK */ DashboardCountsResponse
+export type GetDashboardCountsApiArg = {
+  dayStart?: string | null
+}
+export type GetHealthApiResponse = /** status 200 OK */ HealthResponse
+export type GetHealthApiArg = void
+export type Role = 'supplier' | 'monitor' | 'admin'
+export type UserStatus = 'pending' | 'active' | 'rejected' | 'disabled'
+export type UserResponse = {
+  id: string
+  email: string
+  fullName: string
+  companyName: string
+  supplierCode: string | null
+  role: Role | null
+  status: UserStatus
+  rejectReason: string | null
+  createdAt: string
+  approvedBy: string | null
+}
+export type ErrorCode =
+  | 'invalid_credentials'
+  | 'unauthorized'
+  | 'awaiting_approval'
+  | 'access_denied'
+  | 'forbidden'
+  | 'not_found'
+  | 'attachment_not_found'
+  | 'method_not_allowed'
+  | 'conflict'
+  | 'content_mismatch'
+  | 'email_taken'
+  | 'invalid_transition'
+  | 'invalid_user_status'
+  | 'last_admin'
+  | 'file_too_large'
+  | 'request_too_large'
+  | 'unsupported_file_type'
+  | 'validation_error'
+  | 'internal_error'
+  | 'service_unavailable'
+export type ErrorResponse = {
+  code: ErrorCode
+  message: string
+  fieldErrors?: {
+    [key: string]: string
+  }
+}
+export type RegisterRequest = {
+  fullName: string
+  email: string
+  password: string
+  companyName: string
+  supplierCode?: string | null
+}
+export type LoginResponse = {
+  accessToken: string
+  refreshToken: string
+  user: UserResponse
+}
+export type LoginRequest = {
+  email: string
+  password: string
+}
+export type TokenPairResponse = {
+  accessToken: string
+  refreshToken: string
+}
+export type UserPage = {
+  items: UserResponse[]
+  nextCursor: string | null
+}
+export type UserCountsResponse = {
+  pending: number
+}
+export type UpdateUserRequest = {
+  role?: Role
+  status?: 'active' | 'disabled'
+  companyName?: string
+  supplierCode?: string | null
+}
+export type ApproveUserRequest = {
+  role: Role
+}
+export type RejectUserRequest = {
+  reason?: string | null
+}
+export type AttachmentKind = 'image' | 'pdf' | 'spreadsheet'
+export type AttachmentResponse = {
+  path: string
+  fileName: string
+  mimeType: string
+  sizeBytes: number
+  kind: AttachmentKind
+}
+export type UploadFileRequest = {
+  file: Blob
+  fileName?: string | null
+}
+export type ReportType = 'fire' | 'flood' | 'stoppage' | 'safety' | 'other'
+export type ReportStatus = 'open' | 'in_progress' | 'closed'
+export type ReportSummaryResponse = {
+  id: string
+  reference: string
+  supplierId: string
+  companyName: string
+  type: ReportType
+  occurredAt: string
+  location: string
+  description: string
+  status: ReportStatus
+  createdAt: string
+  updatedAt: string
+  closedAt: string | null
+}
+export type ReportPage = {
+  items: ReportSummaryResponse[]
+  nextCursor: string | null
+}
+export type UpdateResponse = {
+  id: string
+  reportId: string
+  authorId: string
+  authorName: string
+  fromStatus: ReportStatus | null
+  toStatus: ReportStatus | null
+  action: string | null
+  note: string | null
+  attachments: AttachmentResponse[]
+  createdAt: string
+}
+export type ReportResponse = {
+  id: string
+  reference: string
+  supplierId: string
+  companyName: string
+  type: ReportType
+  occurredAt: string
+  location: string
+  description: string
+  status: ReportStatus
+  createdAt: string
+  updatedAt: string
+  closedAt: string | null
+  supplierName: string
+  attachments: AttachmentResponse[]
+  updates: UpdateResponse[]
+  allowedStatuses: ReportStatus[]
+}
+export type CreateReportRequest = {
+  id?: string
+  type: ReportType
+  occurredAt: string
+  location: string
+  description: string
+  attachmentPaths?: string[]
+}
+export type CreateUpdateRequest = {
+  id?: string
+  fromStatus?: ReportStatus | null
+  toStatus?: ReportStatus | null
+  action?: string | null
+  note?: string | null
+  attachmentPaths?: string[]
+}
+export type CompanyResponse = {
+  name: string
+}
+export type CompanyPage = {
+  items: CompanyResponse[]
+  nextCursor: string | null
+}
+export type DashboardCountsResponse = {
+  open: number
+  inProgress: number
+  closedToday: number
+  totalActive: number
+}
+export type HealthResponse = {
+  status: 'ok'
+}

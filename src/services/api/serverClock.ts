@@ -1,0 +1,16 @@
+import { isAxiosError, type AxiosInstance, type AxiosResponse } from 'axios'
+
+/** Reports server time minus device time for each JSON response, error responses included. */
+export function observeClockOffset(httpClient: AxiosInstance, onOffset: (offsetMs: number) => void): void {
+  function readDateHeader(response: AxiosResponse): AxiosResponse {
+    const serverTime = Date.parse(String(response.headers.date))
+    const isFromApi = response.headers['content-type'] === 'application/json'
+    if (isFromApi && !Number.isNaN(serverTime)) onOffset(serverTime - Date.now())
+    return response
+  }
+
+  httpClient.interceptors.response.use(readDateHeader, (error: unknown) => {
+    if (isAxiosError(error) && error.response) readDateHeader(error.response)
+    throw error
+  })
+}

@@ -1,0 +1,48 @@
+import { ATTACHMENT_MAX_MEGABYTES, LIMITS } from '@/config/limits'
+
+import type { ErrorCode } from './api/generated'
+
+type ClientErrorCode =
+  | 'network_error'
+  | 'timeout'
+  | 'cancelled'
+  | 'camera_denied'
+  | 'gallery_denied'
+  | 'file_unreadable'
+  | 'too_many_files'
+  | 'unknown_error'
+
+export type AppErrorCode = ErrorCode | ClientErrorCode
+
+const GENERIC_MESSAGE = 'Something went wrong. Try again.'
+
+export const ERROR_MESSAGES: Record<AppErrorCode, string> = {
+  access_denied: 'This account can’t use Flareline. Contact your administrator.',
+  attachment_not_found: 'A file is no longer on the server. Try again.',
+  awaiting_approval: 'You can sign in once an administrator has approved your account.',
+  camera_denied: 'Flareline needs camera access to take photos of the incident. You can allow it in Settings.',
+  cancelled: 'The request was cancelled.',
+  conflict: GENERIC_MESSAGE,
+  content_mismatch: 'An earlier version was already sent. Your latest changes were not.',
+  email_taken: 'An account with this email already exists.',
+  file_too_large: `This file is too large. The limit is ${ATTACHMENT_MAX_MEGABYTES} MB.`,
+  file_unreadable: 'This file can’t be read.',
+  forbidden: 'Your role doesn’t allow this.',
+  gallery_denied: 'Flareline needs photo access to attach photos from your gallery. You can allow it in Settings.',
+  internal_error: 'The server had a problem. Try again.',
+  invalid_credentials: 'The email or password is incorrect.',
+  invalid_transition: 'Someone else changed the status first. Check it, then save again.',
+  invalid_user_status: 'Another administrator has already changed this account.',
+  last_admin: 'Flareline needs one active administrator. Make someone else an administrator first.',
+  method_not_allowed: GENERIC_MESSAGE,
+  network_error: 'Can’t reach the server. Check your connection and try again.',
+  not_found: 'This doesn’t exist, or you don’t have access to it.',
+  request_too_large: 'This is too long to send. Shorten it and try again.',
+  service_unavailable: 'The server is unavailable. Try again in a moment.',
+  timeout: 'The server took too long to answer. Try again.',
+  too_many_files: `You can attach up to ${LIMITS.attachmentMaxCount} files.`,
+  unauthorized: 'Your session has ended. Sign in again.',
+  unknown_error: GENERIC_MESSAGE,
+  unsupported_file_type: 'Only JPEG, PNG, HEIC, PDF and Excel (XLS, XLSX) files can be attached.',
+  validation_error: 'Some details weren’t accepted. Check them and try again.',
+}

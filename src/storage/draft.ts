@@ -1,0 +1,34 @@
+import type { AttachmentKind, ReportStatus, ReportType } from '@/services/api/types'
+
+export type DraftAttachment = {
+  /** The file's path in the draft file store. It also identifies the attachment. */
+  localPath: string
+  fileName: string
+  mimeType: string
+  sizeBytes: number
+  kind: AttachmentKind
+  /** The server's storage key, once the server has confirmed the upload. */
+  uploadedPath: string | null
+}
+
+export type BaseDraft = {
+  id: string
+  /** The id under which the server stores the record. It makes a repeated request harmless. */
+  recordId: string
+  attachments: DraftAttachment[]
+  /** False until the user changes something. An unedited draft is dropped when its form closes. */
+  isEdited: boolean
+}
+
+export type ReportDraftValues = { type: ReportType | null; occurredAt: string; location: string; description: string }
+export type ReportDraft = BaseDraft & { kind: 'report'; values: ReportDraftValues }
+
+/** `fromStatus` is the status that the author saw when choosing `toStatus`. */
+export type StatusChange = { fromStatus: ReportStatus; toStatus: ReportStatus }
+export type UpdateDraftValues = { statusChange: StatusChange | null; action: string; note: string }
+export type UpdateDraft = BaseDraft & { kind: 'update'; reportId: string; values: UpdateDraftValues }
+
+export type Draft = ReportDraft | UpdateDraft
+
+export type AttachmentSource = 'camera' | 'gallery' | 'document'
+export type PendingPick = { draftId: string; source: AttachmentSource }

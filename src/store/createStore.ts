@@ -1,0 +1,56 @@
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit'
+import type { Store, ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit'
+
+import { fileApi } from '@/features/attachments/fileApi'
+import { sessionSlice } from '@/features/auth/sessionSlice'
+import { handleSessionError } from '@/features/auth/sessionThunks'
+import { addDraftListeners } from '@/features/drafts/draftListeners'
+import { draftsSlice } from '@/features/drafts/draftsSlice'
+import { submissionsSlice } from '@/features/drafts/submissionsSlice'
+import { createApiClient, type ApiClient } from '@/services/api/apiClient'
+import { baseApi } from '@/services/api/baseApi'
+import type { AppServices } from '@/services/AppServices'
+import { createAppStorage, type AppStorage } from '@/storage/appStorage'
+
+import { addCacheListeners } from './cacheListeners'
+import { connectivitySlice } from './connectivitySlice'
+
+const rootReducer = combineSlices(sessionSlice, connectivitySlice, draftsSlice, submissionsSlice, baseApi, fileApi)
+
+export type RootState = ReturnType<typeof rootReducer>
+export type ThunkExtra = {
+  services: AppServices
+  storage: AppStorage
+  apiClient: ApiClient
+  /** The controller of each draft's latest submission, by draft id. */
+  uploadControllers: Map<string, AbortController>
+}
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>
+export type AppStore = Store<RootState> & { dispatch: AppDispatch }
+export type AppThunk<Result = Promise<void>> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>
+/** Reads no state. An API that is itself part of RootState cannot refer to AppThunk. */
+export type ServiceThunk<Result> = ThunkAction<Result, unknown, ThunkExtra, UnknownAction>
+export type StartListening = TypedStartListening<RootState, AppDispatch, ThunkExtra>
+
+export function createStore(services: AppServices): AppStore {
+  const storage = createAppStorage(services)
+  const apiClient = createApiClient({
+    httpClient: services.httpClient,
+    onTokensRenewed: (tokens) => void storage.tokens.save(tokens),
+    onSessionError: (error) => void store.dispatch(handleSessionError(error)),
+  })
+  const extra: ThunkExtra = { services, storage, apiClient, uploadControllers: new Map() }
+
+  const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({ extra })
+  addCacheListeners(listeners.startListening)
+  addDraftListeners(listeners.startListening)
+
+  const store: AppStore = configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument: extra }, immutableCheck: false, serializableCheck: false })
+        .prepend(listeners.middleware)
+        .concat(baseApi.middleware, fileApi.middleware),
+  })
+  return store
+}

@@ -1,0 +1,57 @@
+import { AppState } from 'react-native'
+
+import { restoreSession, syncSession } from '@/features/auth/sessionThunks'
+import { baseApi } from '@/services/api/baseApi'
+import { observeClockOffset } from '@/services/api/serverClock'
+
+import { clockOffsetChanged, connectivityChanged, selectClockOffsetMs, selectIsOnline } from './connectivitySlice'
+import type { AppThunk } from './createStore'
+
+// The Date header has one-second resolution and arrives late, so a smaller change is noise.
+const CLOCK_TOLERANCE_MS = 5000
+
+const { onFocus, onFocusLost, onOnline, onOffline } = baseApi.internalActions
+
+/** Connects the store to the device's events and restores the stored state. Returns the cleanup function. */
+export function startApp(): AppThunk<() => void> {
+  return (dispatch, getState, { services }) => {
+    observeClockOffset(services.httpClient, (offsetMs) => void dispatch(saveClockOffset(offsetMs)))
+
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') dispatch(onFocusLost())
+      if (appState !== 'active') return
+      dispatch(onFocus())
+      void dispatch(syncSession())
+    })
+
+    const unsubscribeConnectivity = services.connectivity.subscribe((isOnline) => {
+      if (isOnline === selectIsOnline(getState())) return
+      dispatch(connectivityChanged(isOnline))
+      dispatch(isOnline ? onOnline() : onOffline())
+      if (isOnline) void dispatch(syncSession())
+    })
+
+    void dispatch(restoreStoredState())
+
+    return () => {
+      appStateSubscription.remove()
+      unsubscribeConnectivity()
+    }
+  }
+}
+
+function restoreStoredState(): AppThunk {
+  return async (dispatch, _getState, { storage }) => {
+    dispatch(clockOffsetChanged((await storage.clockOffsetMs.load()) ?? 0))
+    await dispatch(restoreSession())
+    await dispatch(syncSession())
+  }
+}
+
+function saveClockOffset(offsetMs: number): AppThunk {
+  return async (dispatch, getState, { storage }) => {
+    if (Math.abs(offsetMs - selectClockOffsetMs(getState())) < CLOCK_TOLERANCE_MS) return
+    dispatch(clockOffsetChanged(offsetMs))
+    await storage.clockOffsetMs.save(offsetMs)
+  }
+}

@@ -1,0 +1,29 @@
+import type { Config } from 'tailwindcss'
+import plugin from 'tailwindcss/plugin'
+
+import { COLORS, FONT_SIZES, type Colors } from './src/theme/tokens'
+
+function createColorVariables(colors: Colors): Record<string, string> {
+  return Object.fromEntries(Object.entries(colors).map(([name, value]) => [`--color-${name}`, value]))
+}
+
+const colorSchemePlugin = plugin((api) => {
+  api.addBase({
+    ':root': createColorVariables(COLORS.light),
+    '@media (prefers-color-scheme: dark)': { ':root': createColorVariables(COLORS.dark) },
+  })
+})
+
+export default {
+  content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's typings declare no exports.
+  presets: [require('nativewind/preset')],
+  plugins: [colorSchemePlugin],
+  theme: {
+    extend: {
+      colors: Object.fromEntries(Object.keys(COLORS.light).map((name) => [name, `var(--color-${name})`])),
+      fontSize: FONT_SIZES,
+      maxWidth: { readable: '640px' },
+    },
+  },
+} satisfies Config
