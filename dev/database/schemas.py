@@ -1,0 +1,71 @@
+"""Reads and validates the files in data/."""
+
+import tomllib
+from datetime import timedelta
+from pathlib import Path
+
+from pydantic import TypeAdapter
+
+from flareline.api.schemas import Schema
+from flareline.reports.models import ReportStatus, ReportType
+from flareline.users.models import Role, UserStatus
+
+DATA_DIRECTORY = Path(__file__).parent / "data"
+
+Table = list[list[str | int]]
+
+
+class SampleSchema(Schema, extra="forbid"):
+    pass
+
+
+class SampleUser(SampleSchema):
+    email: str
+    full_name: str
+    company_name: str
+    supplier_code: str | None = None
+    role: Role = Role.SUPPLIER
+    status: UserStatus = UserStatus.ACTIVE
+    reject_reason: str | None = None
+    age: timedelta = timedelta(days=180)
+
+
+class SampleAccounts(SampleSchema):
+    password: str
+    test_logins: dict[Role, SampleUser]
+    other_users: list[SampleUser]
+
+
+class SampleUpdate(SampleSchema):
+    author: str
+    delay: timedelta
+    to_status: ReportStatus | None = None
+    action: str | None = None
+    note: str | None = None
+    files: tuple[str, ...] = ()
+
+
+class SampleReport(SampleSchema):
+    supplier: str
+    age: timedelta
+    type: ReportType
+    location: str
+    description: str
+    files: tuple[str, ...] = ()
+    updates: tuple[SampleUpdate, ...] = ()
+
+
+def read_accounts() -> SampleAccounts:
+    return SampleAccounts.model_validate_json((DATA_DIRECTORY / "accounts.json").read_bytes())
+
+
+def read_reports() -> list[SampleReport]:
+    return TypeAdapter(list[SampleReport]).validate_python(_read_toml("reports.toml")["reports"])
+
+
+def read_documents() -> dict[str, Table]:
+    return TypeAdapter(dict[str, Table]).validate_python(_read_toml("documents.toml"))
+
+
+def _read_toml(file_name: str) -> dict[str, object]:
+    return tomllib.loads((DATA_DIRECTORY / file_name).read_text(encoding="utf-8"))
