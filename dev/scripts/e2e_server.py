@@ -1,0 +1,31 @@
+"""Serves the static export of the dev entry to the end-to-end tests, and resets their database on request."""
+
+import os
+from http import HTTPStatus
+
+from flask import Flask, Response
+from sqlalchemy import text
+from werkzeug.exceptions import NotFound
+
+from dev.database.sample_data import create_test_admin
+from flareline import create_app
+from flareline.database import db
+
+app = Flask(__name__, static_folder=os.environ["EXPORT_DIRECTORY"], static_url_path="")
+flareline_app = create_app()
+
+
+@app.errorhandler(NotFound)
+def send_index(error: NotFound) -> Response:
+    """A path that names no file is a route of the single-page app."""
+    return app.send_static_file("index.html")
+
+
+@app.post("/reset-database")
+def reset_database() -> Response:
+    """Leave only the test administrator. As a command, this would add Python's start-up time to every test."""
+    with flareline_app.app_context():
+        table_names = ", ".join(table.name for table in db.metadata.sorted_tables)
+        db.session.execute(text(f"TRUNCATE {table_names} RESTART IDENTITY"))
+        create_test_admin()
+    return Response(status=HTTPStatus.NO_CONTENT)
