@@ -1,0 +1,39 @@
+const ES_MODULE_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'nativewind',
+  '@shopify/flash-list',
+  '@gorhom',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+]
+
+function createProject(platform, testDirectory) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: [`<rootDir>/${testDirectory}/**/*.test.{ts,tsx}`],
+    testEnvironment: '<rootDir>/test/support/environment.js',
+    resolver: 'react-native-reanimated/jest/resolver',
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/support/emptyModule.ts',
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`, '/@react-native/babel-preset/'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    clearMocks: true,
+  }
+}
+
+module.exports = {
+  // Only the device adapters differ by platform.
+  projects: [createProject('ios', 'test'), createProject('android', 'test/services/device')],
+  // With a cold cache, a file's first render also transforms React Native's lazily loaded modules.
+  testTimeout: 60_000,
+}

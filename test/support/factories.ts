@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto'
+
+import type { Attachment, Report, ReportUpdate, User } from '@/services/api/types'
+import type { PickedFile } from '@/services/device/filePicker'
+import type { ReportDraft } from '@/storage/draft'
+
+/** The time at which every test starts. */
+export const NOW = '2027-01-08T10:00:00.000Z'
+export const PASSWORD = 'correct horse battery'
+export const DESCRIPTION = 'Smoke in the paint shop'
+
+export function buildUser(overrides: Partial<User> = {}): User {
+  const id = randomUUID()
+  return {
+    id,
+    email: `${id}@example.com`,
+    fullName: 'Malee Suksan',
+    companyName: 'Siam Castings',
+    supplierCode: null,
+    role: 'supplier',
+    status: 'active',
+    rejectReason: null,
+    createdAt: NOW,
+    approvedBy: null,
+    ...overrides,
+  }
+}
+
+export function buildReport(overrides: Partial<Report> = {}): Report {
+  const id = overrides.id ?? randomUUID()
+  return {
+    id,
+    reference: 'INC-1001',
+    supplierId: randomUUID(),
+    supplierName: 'Malee Suksan',
+    companyName: 'Siam Castings',
+    type: 'fire',
+    occurredAt: NOW,
+    location: 'Plant 2',
+    description: DESCRIPTION,
+    status: 'open',
+    createdAt: NOW,
+    updatedAt: NOW,
+    closedAt: null,
+    attachments: [],
+    updates: [buildUpdate({ reportId: id, action: 'Report filed', toStatus: 'open' })],
+    allowedStatuses: [],
+    ...overrides,
+  }
+}
+
+export function buildUpdate(overrides: Partial<ReportUpdate> = {}): ReportUpdate {
+  return {
+    id: randomUUID(),
+    reportId: randomUUID(),
+    authorId: randomUUID(),
+    authorName: 'Dana Brooks',
+    fromStatus: null,
+    toStatus: null,
+    action: null,
+    note: null,
+    attachments: [],
+    createdAt: NOW,
+    ...overrides,
+  }
+}
+
+export function buildAttachment(overrides: Partial<Attachment> = {}): Attachment {
+  return {
+    path: randomUUID(),
+    fileName: 'plan.pdf',
+    mimeType: 'application/pdf',
+    sizeBytes: 2048,
+    kind: 'pdf',
+    ...overrides,
+  }
+}
+
+export function buildPickedFile(overrides: Partial<PickedFile> = {}): PickedFile {
+  return { uri: `file:///cache/${randomUUID()}`, fileName: 'plan.pdf', sizeBytes: 2048, ...overrides }
+}
+
+export function buildReportDraft(overrides: Partial<ReportDraft> = {}): ReportDraft {
+  return {
+    id: randomUUID(),
+    recordId: randomUUID(),
+    kind: 'report',
+    values: { type: 'fire', occurredAt: NOW, location: '', description: DESCRIPTION },
+    attachments: [],
+    isEdited: true,
+    ...overrides,
+  }
+}

@@ -1,0 +1,44 @@
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native'
+
+import { App } from '@/App'
+
+import { createServices, type Fixture } from './fixture'
+
+// Redux Toolkit notifies its subscribers on the next animation frame.
+const RENDER_DELAY_MS = 100
+
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs))
+}
+
+/** Runs `action` and renders what follows from it. */
+export async function runAndRender(action: () => unknown) {
+  await act(async () => {
+    void action()
+    await jest.advanceTimersByTimeAsync(RENDER_DELAY_MS)
+  })
+  await advanceTime(RENDER_DELAY_MS)
+}
+
+export async function renderApp(fixture: Fixture) {
+  await render(<App services={createServices(fixture)} />)
+  await advanceTime(RENDER_DELAY_MS)
+}
+
+export async function restartApp(fixture: Fixture) {
+  await screen.unmount()
+  await renderApp(fixture)
+}
+
+export async function pressControl(role: 'button' | 'radio' | 'tab', name: string | RegExp) {
+  await userEvent.press(screen.getByRole(role, { name }))
+  await advanceTime(RENDER_DELAY_MS)
+}
+
+export const pressButton = (name: string | RegExp) => pressControl('button', name)
+
+export async function fillFields(textsByLabel: Record<string, string>) {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await fireEvent.changeText(screen.getByLabelText(label), text)
+  }
+}

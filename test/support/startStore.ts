@@ -1,0 +1,14 @@
+import { createStore } from '@/store/createStore'
+import { startApp } from '@/store/startApp'
+
+import { createServices, type Fixture } from './fixture'
+
+export const flushPromises = () => jest.advanceTimersByTimeAsync(0)
+
+/** Launches the app without its screens. A second call with the same fixture is a restart. */
+export async function startStore(fixture: Fixture) {
+  const store = createStore(createServices(fixture))
+  store.dispatch(startApp())
+  await flushPromises()
+  return store
+}
