@@ -18,6 +18,8 @@ export default {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's typings declare no exports.
   presets: [require('nativewind/preset')],
+  // No class uses `dark:`; the variables follow the system. The default, 'media', throws in NativeWind's web runtime.
+  darkMode: 'class',
   plugins: [colorSchemePlugin],
   theme: {
     extend: {

@@ -15,6 +15,7 @@ export type QueryListProps<Item> = {
   items: Item[] | undefined
   renderItem: (item: Item) => ReactNode
   errorTitle: string
+  errorNote?: string
   emptyState: ReactNode
   header?: ReactElement
   footer?: ReactElement
@@ -28,6 +29,7 @@ export function QueryList<Item extends { id: string }>({
   items,
   renderItem,
   errorTitle,
+  errorNote,
   emptyState,
   header,
   footer,
@@ -46,7 +48,7 @@ export function QueryList<Item extends { id: string }>({
         ListFooterComponent={footer && <View className={ROW_CLASS_NAME}>{footer}</View>}
         ListEmptyComponent={
           <View className={ROW_CLASS_NAME}>
-            {items ? emptyState : <QueryPlaceholder query={query} errorTitle={errorTitle} />}
+            {items ? emptyState : <QueryPlaceholder query={query} errorTitle={errorTitle} errorNote={errorNote} />}
           </View>
         }
         // By default a row inserted at the top would stay out of view.

@@ -7,10 +7,10 @@ import type { QueryState } from './queryState'
 import { SkeletonCards } from '../ui/SkeletonCards'
 import { StateMessage } from '../ui/StateMessage'
 
-type Props = { query: QueryState; errorTitle: string }
+type Props = { query: QueryState; errorTitle: string; errorNote?: string }
 
 /** Stands for a query that has no data: skeletons while it loads, and a retry after it fails. */
-export function QueryPlaceholder({ query, errorTitle }: Props): ReactNode {
+export function QueryPlaceholder({ query, errorTitle, errorNote = '' }: Props): ReactNode {
   const retry = useAsyncAction(query.refetch)
   if (query.error === undefined || retry.isRunning) return <SkeletonCards />
   return (
@@ -18,7 +18,7 @@ export function QueryPlaceholder({ query, errorTitle }: Props): ReactNode {
       icon="cloud-offline-outline"
       tone="warning"
       title={errorTitle}
-      message={getErrorMessage(query.error)}
+      message={`${errorNote} ${getErrorMessage(query.error)}`.trim()}
       action={{ label: 'Try again', onPress: retry.run }}
     />
   )

@@ -6,6 +6,7 @@ import { FormScreen } from '@/components/form/FormScreen'
 import { PasswordField } from '@/components/form/PasswordField'
 import { SubmitButton } from '@/components/form/SubmitButton'
 import { TextInputField } from '@/components/form/TextInputField'
+import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard'
 import type { AuthScreenProps } from '@/navigation/types'
 
 import { useRegisterForm } from '../useRegisterForm'
@@ -59,6 +60,7 @@ export function RegisterScreen({ navigation }: AuthScreenProps<'Register'>): Rea
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />
+      <UnsavedChangesGuard form={form} />
     </FormScreen>
   )
 }

@@ -42,6 +42,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
           <ReportCard report={report} onPress={(reportId) => navigation.navigate('ReportDetail', { reportId })} />
         )}
         errorTitle="Couldn’t load incidents"
+        errorNote="There may be incidents that you can’t see yet."
         emptyState={
           <StateMessage
             icon="shield-checkmark-outline"
