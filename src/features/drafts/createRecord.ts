@@ -1,4 +1,5 @@
 import { generatedApi } from '@/services/api/generated'
+import { assertResponseField } from '@/services/api/httpClient'
 import type { Draft, ReportDraft, UpdateDraft } from '@/storage/draft'
 import type { AppThunk } from '@/store/createStore'
 
@@ -27,6 +28,7 @@ function createReport({ recordId, values }: ReportDraft, attachmentPaths: string
     if (values.type === null) throw new Error(`The draft with recordId=${recordId} has no type`)
     const createReportRequest = { ...values, type: values.type, id: recordId, attachmentPaths }
     const report = await dispatch(recordsApi.endpoints.createReport.initiate({ createReportRequest })).unwrap()
+    assertResponseField(report, 'reference')
     // The detail screen can then show the report without another round trip.
     dispatch(
       recordsApi.util.upsertQueryEntries([{ endpointName: 'getReport', arg: { reportId: report.id }, value: report }]),
@@ -38,6 +40,9 @@ function createUpdate({ recordId, reportId, values }: UpdateDraft, attachmentPat
   return async (dispatch) => {
     const { statusChange, ...texts } = values
     const createUpdateRequest = { ...texts, ...statusChange, id: recordId, attachmentPaths }
-    await dispatch(recordsApi.endpoints.createUpdate.initiate({ reportId, createUpdateRequest })).unwrap()
+    const update = await dispatch(
+      recordsApi.endpoints.createUpdate.initiate({ reportId, createUpdateRequest }),
+    ).unwrap()
+    assertResponseField(update, 'reportId')
   }
 }

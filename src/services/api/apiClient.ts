@@ -1,10 +1,11 @@
 import type { AxiosInstance, AxiosRequestConfig } from 'axios'
 
 import { AppError, getErrorCode } from '../AppError'
-import { convertHttpError, createAuthorizationHeader } from './httpClient'
+import { assertResponseField, convertHttpError, createAuthorizationHeader } from './httpClient'
 import type { TokenPair } from './types'
 
 const FRESH_TOKEN_MAX_AGE_MS = 60_000
+const NO_CONTENT_STATUS = 204
 
 type Session = {
   tokens: TokenPair
@@ -42,7 +43,11 @@ export function createApiClient({ httpClient, onTokensRenewed, onSessionError }:
 
   async function sendAnonymousRequest<Data>(config: AxiosRequestConfig): Promise<Data> {
     try {
-      return (await httpClient.request<Data>(config)).data
+      const { data, status } = await httpClient.request<Data>(config)
+      if (!data && status !== NO_CONTENT_STATUS) {
+        throw new AppError({ code: 'service_unavailable', message: `The response with status=${status} has no body` })
+      }
+      return data
     } catch (error) {
       throw convertHttpError(error)
     }
@@ -70,7 +75,9 @@ export function createApiClient({ httpClient, onTokensRenewed, onSessionError }:
 
   async function requestTokens(session: Session): Promise<void> {
     const headers = createAuthorizationHeader(session.tokens.refreshToken)
-    session.tokens = await sendAnonymousRequest<TokenPair>({ method: 'POST', url: '/auth/refresh', headers })
+    const tokens = await sendAnonymousRequest<TokenPair>({ method: 'POST', url: '/auth/refresh', headers })
+    assertResponseField(tokens, 'refreshToken')
+    session.tokens = tokens
     session.renewedAt = Date.now()
     assertCurrentSession(session)
     onTokensRenewed(session.tokens)

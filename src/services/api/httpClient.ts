@@ -18,6 +18,13 @@ export function createAuthorizationHeader(token: string): Record<string, string>
   return { Authorization: `Bearer ${token}` }
 }
 
+/** A proxy can answer 2xx without forwarding the request, so only the API's own body confirms a write. */
+export function assertResponseField<Body>(body: Body, fieldName: keyof Body & string): void {
+  if (body[fieldName] === undefined) {
+    throw new AppError({ code: 'service_unavailable', message: `The response has no fieldName=${fieldName}` })
+  }
+}
+
 export function convertHttpError(error: unknown): AppError {
   if (!isAxiosError<unknown>(error)) return new AppError(toErrorData(error))
   const { code, message, response } = error

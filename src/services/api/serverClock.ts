@@ -4,7 +4,7 @@ import { isAxiosError, type AxiosInstance, type AxiosResponse } from 'axios'
 export function observeClockOffset(httpClient: AxiosInstance, onOffset: (offsetMs: number) => void): void {
   function readDateHeader(response: AxiosResponse): AxiosResponse {
     const serverTime = Date.parse(String(response.headers.date))
-    const isFromApi = response.headers['content-type'] === 'application/json'
+    const isFromApi = String(response.headers['content-type']).startsWith('application/json')
     if (isFromApi && !Number.isNaN(serverTime)) onOffset(serverTime - Date.now())
     return response
   }

@@ -1,4 +1,5 @@
 import type { ApiClient } from './apiClient'
+import { assertResponseField } from './httpClient'
 import { runWithStallTimeout } from './stallTimeout'
 import type { Attachment } from './types'
 import type { UploadPart } from '../device/fileStore'
@@ -26,7 +27,7 @@ export async function uploadFile(apiClient: ApiClient, upload: Upload): Promise<
   const timeoutMs = BASE_STALL_TIMEOUT_MS + drainDurationMs
 
   await apiClient.ensureFreshAccessToken()
-  return runWithStallTimeout({ timeoutMs, signal: upload.signal }, ({ signal, restartTimeout }) =>
+  const attachment = await runWithStallTimeout({ timeoutMs, signal: upload.signal }, ({ signal, restartTimeout }) =>
     apiClient.sendRequest<Attachment>({
       method: 'POST',
       url: '/files',
@@ -39,4 +40,6 @@ export async function uploadFile(apiClient: ApiClient, upload: Upload): Promise<
       },
     }),
   )
+  assertResponseField(attachment, 'path')
+  return attachment
 }
