@@ -42,7 +42,7 @@ export function startApp(): AppThunk<() => void> {
 
 function restoreStoredState(): AppThunk {
   return async (dispatch, _getState, { storage }) => {
-    dispatch(clockOffsetChanged((await storage.clockOffsetMs.load()) ?? 0))
+    dispatch(clockOffsetChanged((await storage.clockOffsetMs.load().catch(() => null)) ?? 0))
     await dispatch(restoreSession())
     await dispatch(syncSession())
   }

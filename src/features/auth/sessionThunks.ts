@@ -13,14 +13,17 @@ function isSessionRejected(error: unknown): boolean {
 
 export function restoreSession(): AppThunk {
   return async (dispatch, _getState, { storage }) => {
-    // The secure store rejects when its encryption key is gone, as after a reinstall.
+    // The secure store rejects after a reinstall, but also while it is locked, so a failed read must delete nothing.
     const [tokens, user] = await Promise.all([storage.tokens.load(), storage.user.load()]).catch(() => [null, null])
-    await dispatch(tokens && user ? startSession(user, tokens) : endSession(null))
+    if (tokens && user) await dispatch(startSession(user, tokens))
+    else dispatch(sessionEnded(null))
   }
 }
 
 export function completeSignIn({ user, ...tokens }: LoginResponse): AppThunk {
   return async (dispatch, _getState, { storage }) => {
+    // An interruption between the two saves must not pair this user with another account's tokens.
+    await storage.tokens.remove()
     await storage.user.save(user)
     await storage.tokens.save(tokens)
     await dispatch(startSession(user, tokens))
@@ -69,7 +72,9 @@ export function saveUser(user: User): AppThunk {
 
 function startSession(user: User, tokens: TokenPair): AppThunk {
   return async (dispatch, _getState, { storage, apiClient }) => {
-    const drafts = (await storage.getDrafts(user.id).load()) ?? []
+    // Unreadable drafts must not prevent a new report.
+    const storedDrafts = storage.getDrafts(user.id)
+    const drafts = (await storedDrafts.load().catch(() => null)) ?? []
     apiClient.setTokens(tokens)
     dispatch(sessionStarted({ user, drafts }))
   }

@@ -7,7 +7,9 @@ import { recoverInterruptedPick } from './pickAttachments'
 
 export function addDraftListeners(startListening: StartListening): void {
   startListening({
-    predicate: (_action, state, previousState) => selectDrafts(state) !== selectDrafts(previousState),
+    // Saving on sessionStarted would overwrite stored drafts that failed to load.
+    predicate: (action, state, previousState) =>
+      !sessionStarted.match(action) && selectDrafts(state) !== selectDrafts(previousState),
     effect: (_action, { dispatch }) => dispatch(saveDrafts()),
   })
 
