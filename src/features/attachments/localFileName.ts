@@ -3,7 +3,7 @@ import type { Attachment } from '@/services/api/types'
 import { EXTENSIONS_BY_MIME_TYPE } from './fileTypes'
 
 const FILE_NAME_MAX_BYTES = 255
-const RESERVED_CHARACTERS = /[\p{Cc}/\\:*?"<>|]/gu
+const RESERVED_CHARACTERS = /[\x00-\x1f\x7f-\x9f/\\:*?"<>|]/gu
 
 /** The attachment's name, made valid for the file system and given the extension by which viewers know its type. */
 export function getLocalFileName({ fileName, mimeType }: Pick<Attachment, 'fileName' | 'mimeType'>): string {

@@ -14,17 +14,24 @@ export async function importAttachment(
   file: NamedFile,
   source: AttachmentSource,
 ): Promise<DraftAttachment> {
-  if (source !== 'camera' && (file.sizeBytes ?? 0) > ATTACHMENT_MAX_BYTES) {
-    throw new AppError({
-      code: 'file_too_large',
-      message: `sizeBytes=${file.sizeBytes} exceeds ${ATTACHMENT_MAX_BYTES}`,
-    })
-  }
-  try {
-    return await (source === 'document' ? importDocument(services, file) : importImage(services, file))
-  } catch (error) {
+  const { sizeBytes = 0 } = file
+  if (source !== 'camera' && sizeBytes > ATTACHMENT_MAX_BYTES) throw createSizeError(sizeBytes)
+
+  const importFile = source === 'document' ? importDocument : importImage
+  const attachment = await importFile(services, file).catch((error: unknown) => {
     throw new AppError({ code: 'file_unreadable', message: String(error) })
+  })
+
+  // The picker does not always know the size.
+  if (attachment.sizeBytes > ATTACHMENT_MAX_BYTES) {
+    await services.draftFileStore.deleteFile(attachment.localPath)
+    throw createSizeError(attachment.sizeBytes)
   }
+  return attachment
+}
+
+function createSizeError(sizeBytes: number): AppError {
+  return new AppError({ code: 'file_too_large', message: `sizeBytes=${sizeBytes} exceeds ${ATTACHMENT_MAX_BYTES}` })
 }
 
 async function importImage({ imageResizer, draftFileStore }: AppServices, file: NamedFile): Promise<DraftAttachment> {

@@ -40,8 +40,13 @@ export function createDownloadError(status: number | null, message: string): App
 }
 
 function createExpoFileStore(getDirectory: () => Directory): FileStore {
+  function getFile(path: string): File {
+    // Paths.join leaves square brackets unescaped, and Android's java.net.URI rejects them.
+    return new File(Paths.join(getDirectory(), path).replace(/[[\]]/g, encodeURIComponent))
+  }
+
   async function moveIntoStore(file: File, path: string): Promise<File> {
-    const destination = new File(getDirectory(), path)
+    const destination = getFile(path)
     destination.parentDirectory.create({ intermediates: true, idempotent: true })
     await file.move(destination, { overwrite: true })
     return destination
@@ -49,7 +54,7 @@ function createExpoFileStore(getDirectory: () => Directory): FileStore {
 
   return {
     async findUri(path) {
-      const file = new File(getDirectory(), path)
+      const file = getFile(path)
       return file.exists ? file.uri : null
     },
 
@@ -78,7 +83,7 @@ function createExpoFileStore(getDirectory: () => Directory): FileStore {
     },
 
     createUploadPart: async (file) => file,
-    deleteFile: async (path) => deleteIfExists(new File(getDirectory(), path)),
+    deleteFile: async (path) => deleteIfExists(getFile(path)),
     deleteAllFiles: async () => deleteIfExists(getDirectory()),
   }
 }
