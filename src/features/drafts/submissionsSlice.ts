@@ -3,6 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { sessionEnded } from '@/features/auth/sessionSlice'
 import type { AppErrorData } from '@/services/AppError'
 
+import { draftActions } from './draftsSlice'
+
 export type UploadState = { status: 'uploading'; fraction: number } | { status: 'failed'; error: AppErrorData }
 
 /**
@@ -38,7 +40,13 @@ export const submissionsSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(sessionEnded, () => initialState)
+    builder
+      .addCase(sessionEnded, () => initialState)
+      .addCase(draftActions.draftClosed, (state, { payload }) => {
+        // A reopened form must not handle the same error again.
+        const submission = state[payload.draftId]
+        if (submission) submission.error = null
+      })
   },
   selectors: {
     selectSubmission: (state, draftId: string) => state[draftId] ?? IDLE_SUBMISSION,
