@@ -12,17 +12,18 @@ const ES_MODULE_PACKAGES = [
 ]
 
 function createProject(platform, testDirectory) {
+  const otherPlatform = platform === 'ios' ? 'android' : 'ios'
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: [`<rootDir>/${testDirectory}/**/*.test.{ts,tsx}`],
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
     testEnvironment: '<rootDir>/test/support/environment.js',
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/support/emptyModule.ts',
       '^@/(.*)$': '<rootDir>/src/$1',
-      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`, '/@react-native/babel-preset/'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],

@@ -2,6 +2,7 @@ import { format } from 'node:util'
 
 import { NOW } from './factories'
 
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }))
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }))
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'))
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'))

@@ -1,0 +1,23 @@
+import { LIMITS } from '@/config/limits'
+
+import openApi from '../../server/openapi.json'
+
+const { RegisterRequest, RejectUserRequest, CreateReportRequest, CreateUpdateRequest } = openApi.components.schemas
+
+it("equals the limits in the server's OpenAPI file", () => {
+  expect(LIMITS).toEqual({
+    fullNameMaxLength: RegisterRequest.properties.fullName.maxLength,
+    emailMaxLength: RegisterRequest.properties.email.maxLength,
+    passwordMinLength: RegisterRequest.properties.password.minLength,
+    passwordMaxLength: RegisterRequest.properties.password.maxLength,
+    companyNameMaxLength: RegisterRequest.properties.companyName.maxLength,
+    supplierCodeMaxLength: RegisterRequest.properties.supplierCode.anyOf[0]?.maxLength,
+    rejectReasonMaxLength: RejectUserRequest.properties.reason.anyOf[0]?.maxLength,
+    locationMaxLength: CreateReportRequest.properties.location.maxLength,
+    descriptionMinLength: CreateReportRequest.properties.description.minLength,
+    descriptionMaxLength: CreateReportRequest.properties.description.maxLength,
+    actionMaxLength: CreateUpdateRequest.properties.action.anyOf[0]?.maxLength,
+    noteMaxLength: CreateUpdateRequest.properties.note.anyOf[0]?.maxLength,
+    attachmentMaxCount: CreateReportRequest.properties.attachmentPaths.maxItems,
+  })
+})

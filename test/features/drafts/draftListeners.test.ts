@@ -1,0 +1,23 @@
+import { selectDrafts } from '@/features/drafts/draftsSlice'
+
+import { openDraft } from './openDraft'
+import { buildReportDraft } from '../../support/factories'
+import { startStore } from '../../support/startStore'
+
+it('drops an unedited draft at launch', async () => {
+  const fixture = await openDraft(buildReportDraft({ isEdited: false }))
+
+  expect(selectDrafts((await startStore(fixture)).getState())).toEqual([])
+})
+
+it('does not overwrite stored drafts at a launch that cannot read them', async () => {
+  const fixture = await openDraft()
+  const localStore = {
+    ...fixture.device.localStore,
+    getItem: jest.fn().mockRejectedValue(new Error('Database is locked')),
+  }
+
+  await startStore({ ...fixture, device: { ...fixture.device, localStore } })
+
+  expect(selectDrafts((await startStore(fixture)).getState())).toEqual([fixture.draft])
+})

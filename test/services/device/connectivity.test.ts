@@ -1,0 +1,26 @@
+import { addEventListener, configure, type NetInfoState } from '@react-native-community/netinfo'
+
+import { netInfoConnectivity } from '@/services/device/connectivity'
+
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+)
+
+it.each([
+  [{ isConnected: true, isInternetReachable: false }, true],
+  [{ isConnected: null, isInternetReachable: null }, true],
+  [{ isConnected: false, isInternetReachable: false }, false],
+])('reports %j as isOnline=%s', (state, expectedIsOnline) => {
+  const listener = jest.fn()
+  netInfoConnectivity.subscribe(listener)
+
+  jest.mocked(addEventListener).mock.lastCall?.[0](state as NetInfoState)
+
+  expect(listener).toHaveBeenLastCalledWith(expectedIsOnline)
+})
+
+it('turns off the third-party reachability probe', () => {
+  netInfoConnectivity.subscribe(jest.fn())
+
+  expect(jest.mocked(configure).mock.lastCall?.[0].reachabilityShouldRun?.()).toBe(false)
+})
