@@ -6,6 +6,7 @@ import { DATA_DIRECTORY } from '../../dev/scripts/paths'
 
 // Every resource of a run derives from this port, so that several checkouts can run at once.
 const BASE_PORT = readPort('E2E_BASE_PORT', 8100)
+const DATABASE_NAME = `${new URL(DATABASE_URL).pathname.slice(1)}_e2e_${BASE_PORT}`
 // Development uses Redis database 0. A prime modulus separates base ports that are 10 or 100 apart.
 const REDIS_DATABASE_INDEX = 1 + (BASE_PORT % 13)
 
@@ -20,7 +21,7 @@ export const SAMPLE_FILES_DIRECTORY = path.join(RUN_DIRECTORY, 'sample-files')
 export const BACKEND_CONFIG: BackendConfig = {
   host: '127.0.0.1',
   port: BASE_PORT,
-  databaseUrl: replaceDatabase(DATABASE_URL, `flareline_e2e_${BASE_PORT}`),
+  databaseUrl: replaceDatabase(DATABASE_URL, DATABASE_NAME),
   redisUrl: replaceDatabase(REDIS_URL, String(REDIS_DATABASE_INDEX)),
   dataDirectory: RUN_DIRECTORY,
   corsOrigins: [APP_URL],
