@@ -15,7 +15,12 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.data', 'server', 'test-results', 'src/services/api/generated.ts']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
+    settings: {
+      'import/resolver': {
+        typescript: { project: ['tsconfig.json', 'test/tsconfig.json'], noWarnOnMultipleProjects: true },
+      },
+      'import/internal-regex': '^@/',
+    },
     rules: {
       'no-nested-ternary': 'error',
       'import/order': [

@@ -2,8 +2,8 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactNode } from 'react'
 import { useFormState, type FieldValues } from 'react-hook-form'
 
-import { ConfirmSheet } from '../ui/ConfirmSheet'
 import type { SubmitForm } from './useSubmitForm'
+import { ConfirmSheet } from '../ui/ConfirmSheet'
 
 /** Asks before Back discards what was typed into a form that has no draft. */
 export function UnsavedChangesGuard<Values extends FieldValues>({ form }: { form: SubmitForm<Values> }): ReactNode {

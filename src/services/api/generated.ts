@@ -2,18 +2,10 @@ import { baseApi as api } from './baseApi'
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
     register: build.mutation<RegisterApiResponse, RegisterApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/register`,
-        method: 'POST',
-        body: queryArg.registerRequest,
-      }),
+      query: (queryArg) => ({ url: `/auth/register`, method: 'POST', body: queryArg.registerRequest }),
     }),
     login: build.mutation<LoginApiResponse, LoginApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/login`,
-        method: 'POST',
-        body: queryArg.loginRequest,
-      }),
+      query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.loginRequest }),
     }),
     refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
       query: () => ({ url: `/auth/refresh`, method: 'POST' }),
@@ -40,9 +32,7 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/users/counts` }),
     }),
     getUser: build.query<GetUserApiResponse, GetUserApiArg>({
-      query: (queryArg) => ({
-        url: `/users/${encodeURIComponent(String(queryArg.userId))}`,
-      }),
+      query: (queryArg) => ({ url: `/users/${encodeURIComponent(String(queryArg.userId))}` }),
     }),
     updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
       query: (queryArg) => ({
@@ -66,11 +56,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
-      query: (queryArg) => ({
-        url: `/files`,
-        method: 'POST',
-        body: queryArg.uploadFileRequest,
-      }),
+      query: (queryArg) => ({ url: `/files`, method: 'POST', body: queryArg.uploadFileRequest }),
     }),
     downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
       query: (queryArg) => ({
@@ -96,16 +82,10 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
-      query: (queryArg) => ({
-        url: `/reports`,
-        method: 'POST',
-        body: queryArg.createReportRequest,
-      }),
+      query: (queryArg) => ({ url: `/reports`, method: 'POST', body: queryArg.createReportRequest }),
     }),
     getReport: build.query<GetReportApiResponse, GetReportApiArg>({
-      query: (queryArg) => ({
-        url: `/reports/${encodeURIComponent(String(queryArg.reportId))}`,
-      }),
+      query: (queryArg) => ({ url: `/reports/${encodeURIComponent(String(queryArg.reportId))}` }),
     }),
     createUpdate: build.mutation<CreateUpdateApiResponse, CreateUpdateApiArg>({
       query: (queryArg) => ({

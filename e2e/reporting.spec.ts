@@ -1,0 +1,62 @@
+import { expect, test } from './support/fixtures'
+import { SAMPLE_FILES } from './support/sampleFiles'
+
+test.beforeEach(async ({ api, phone }) => {
+  await phone.signIn(await api.createUser('supplier'))
+})
+
+test('a supplier files a Fire report with two camera photos and a PDF', async ({ phone }) => {
+  await phone.draftFireReport()
+  await phone.pickFile('Camera', SAMPLE_FILES.firePhoto.path)
+  await phone.pickFile('Camera', SAMPLE_FILES.smokePhoto.path)
+  await phone.pickFile('Document', SAMPLE_FILES.pdf.path)
+
+  await phone.tapButton('Submit')
+
+  await expect(phone.getTimelineEntries()).toHaveText([/Report filed/])
+  await expect(phone.page.getByLabel(/^(Open )?Photo \d\.jpg$/)).toHaveCount(2)
+  await expect(phone.getText(SAMPLE_FILES.pdf.name)).toBeVisible()
+})
+
+test('a filed report appears in My Reports as Open', async ({ phone }) => {
+  await phone.draftFireReport()
+
+  await phone.tapButton('Submit')
+  await phone.tapButton('Back')
+
+  await expect(phone.getButton(/INC-/)).toHaveText([/Fire.*Open/])
+})
+
+test('a 6-character description is refused inline', async ({ phone }) => {
+  await phone.draftFireReport('Smoke!')
+
+  await phone.tapButton('Submit')
+
+  await expect(phone.getText('Describe what happened in at least 10 characters.')).toBeVisible()
+})
+
+test('a 20 MB file is refused inline', async ({ phone }) => {
+  await phone.draftFireReport()
+
+  await phone.pickFile('Document', {
+    name: 'Scan.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.alloc(20 * 1024 ** 2),
+  })
+
+  await expect(phone.getText(/Scan\.pdf wasn’t added.*15 MB/)).toBeVisible()
+})
+
+test('a retry after a lost response and a restart files one report', async ({ phone }) => {
+  await phone.draftFireReport()
+  await phone.dropNextResponse('POST', '/reports')
+  await phone.tapButton('Submit')
+  await expect(phone.getText('Can’t reach the server')).toBeVisible()
+
+  await phone.restartApp()
+  await phone.tapButton('New report')
+  await phone.tapButton('Submit')
+  await phone.tapButton('Back')
+
+  await expect(phone.getButton(/INC-/)).toHaveCount(1)
+})
