@@ -6,13 +6,19 @@ import { App } from '@/App'
 import { getApiUrl } from '@/config/environment'
 import { createHttpClient } from '@/services/api/httpClient'
 import type { AppServices } from '@/services/AppServices'
+import { nativeBackButton } from '@/services/device/backButton'
+import { sqliteCacheDatabase } from '@/services/device/cacheDatabase'
 import { netInfoConnectivity } from '@/services/device/connectivity'
 import { NativeDateTimePicker } from '@/services/device/DateTimePicker'
 import { expoFilePicker } from '@/services/device/filePicker'
 import { expoDownloadStore, expoDraftFileStore } from '@/services/device/fileStore'
+import { expoFileViewer } from '@/services/device/fileViewer'
 import { expoHaptics } from '@/services/device/haptics'
+import { NativeHtmlView } from '@/services/device/HtmlView'
 import { expoImageResizer } from '@/services/device/imageResizer'
 import { asyncStorageStore, expoSecureStore } from '@/services/device/keyValueStore'
+import { nativeLinks } from '@/services/device/links'
+import { expoPrinter } from '@/services/device/printer'
 
 const services: AppServices = {
   httpClient: createHttpClient(getApiUrl()),
@@ -24,6 +30,12 @@ const services: AppServices = {
   imageResizer: expoImageResizer,
   connectivity: netInfoConnectivity,
   haptics: expoHaptics,
+  backButton: nativeBackButton,
+  links: nativeLinks,
+  cacheDatabase: sqliteCacheDatabase,
+  printer: expoPrinter,
+  fileViewer: expoFileViewer,
+  HtmlView: NativeHtmlView,
   DateTimePicker: NativeDateTimePicker,
 }
 

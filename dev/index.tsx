@@ -9,9 +9,12 @@ import { expoHaptics } from '@/services/device/haptics'
 import { expoImageResizer } from '@/services/device/imageResizer'
 import { asyncStorageStore } from '@/services/device/keyValueStore'
 
+import { browserCacheDatabase } from './standIns/browserCacheDatabase'
 import { browserConnectivity } from './standIns/browserConnectivity'
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker'
+import { browserFileViewer, BrowserHtmlView, browserPrinter } from './standIns/browserDocuments'
 import { createBrowserFileStore } from './standIns/browserFileStore'
+import { browserBackButton, browserLinks } from './standIns/browserNavigation'
 import './preview.css'
 
 const services: AppServices = {
@@ -24,6 +27,12 @@ const services: AppServices = {
   imageResizer: expoImageResizer,
   connectivity: browserConnectivity,
   haptics: expoHaptics,
+  backButton: browserBackButton,
+  links: browserLinks,
+  cacheDatabase: browserCacheDatabase,
+  printer: browserPrinter,
+  fileViewer: browserFileViewer,
+  HtmlView: BrowserHtmlView,
   DateTimePicker: BrowserDateTimePicker,
 }
 

@@ -1,9 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider as StoreProvider } from 'react-redux'
 
+import { CrashScreen } from '@/components/feedback/CrashScreen'
 import { RootNavigator } from '@/navigation/RootNavigator'
 import { ServicesContext, type AppServices } from '@/services/AppServices'
 import { createStore } from '@/store/createStore'
@@ -21,7 +23,9 @@ export function App({ services }: { services: AppServices }): ReactNode {
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
-              <RootNavigator />
+              <ErrorBoundary FallbackComponent={CrashScreen}>
+                <RootNavigator />
+              </ErrorBoundary>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -12,6 +12,7 @@ export const LIMITS = {
   descriptionMaxLength: 2000,
   actionMaxLength: 200,
   noteMaxLength: 2000,
+  searchTermMaxLength: 100,
   attachmentMaxCount: 10,
 }
 

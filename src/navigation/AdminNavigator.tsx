@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react'
 
 import { RegistrationRequestsScreen } from '@/features/users/screens/RegistrationRequestsScreen'
+import { UserEditScreen } from '@/features/users/screens/UserEditScreen'
+import { UserListScreen } from '@/features/users/screens/UserListScreen'
 
-import { RoleStack, RoleTabs, Tab } from './navigators'
+import { RoleStack, RoleTabs, Stack, Tab } from './navigators'
 import { staffStackScreens, staffTabScreens } from './staffScreens'
 
 function AdminTabs(): ReactNode {
@@ -10,10 +12,16 @@ function AdminTabs(): ReactNode {
     <RoleTabs>
       {staffTabScreens}
       <Tab.Screen name="Requests" component={RegistrationRequestsScreen} />
+      <Tab.Screen name="Users" component={UserListScreen} />
     </RoleTabs>
   )
 }
 
 export function AdminNavigator(): ReactNode {
-  return <RoleStack tabs={AdminTabs}>{staffStackScreens}</RoleStack>
+  return (
+    <RoleStack tabs={AdminTabs}>
+      {staffStackScreens}
+      <Stack.Screen name="UserEdit" component={UserEditScreen} />
+    </RoleStack>
+  )
 }

@@ -8,12 +8,14 @@ import { SHADOWS } from '@/theme/tokens'
 import { useWindowLayout } from '@/theme/useWindowLayout'
 
 /** Each of these icons also has an outline variant. */
-type TabIconName = 'document-text' | 'grid' | 'person-add' | 'person'
+type TabIconName = 'document-text' | 'grid' | 'warning' | 'people' | 'person-add' | 'person'
 
 const ICONS_BY_ROUTE_NAME: Record<string, TabIconName> = {
   MyReports: 'document-text',
   Dashboard: 'grid',
+  Incidents: 'warning',
   Requests: 'person-add',
+  Users: 'people',
   Profile: 'person',
 }
 

@@ -2,6 +2,9 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
+import type { ReportFilters } from '@/features/reports/reportFilters'
+import type { Attachment, Report } from '@/services/api/types'
+
 export type AuthStackParamList = {
   SignIn: undefined
   Register: undefined
@@ -11,14 +14,19 @@ export type AuthStackParamList = {
 export type TabParamList = {
   MyReports: undefined
   Dashboard: undefined
+  Incidents: { filters: ReportFilters } | undefined
   Requests: undefined
+  Users: undefined
   Profile: undefined
 }
 
 export type AppStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   ReportDetail: { reportId: string }
-  NewReport: undefined
+  ImageViewer: { images: Attachment[]; initialIndex: number }
+  PdfPreview: { report: Report }
+  UserEdit: { userId: string }
+  NewReport: { lastLocation?: string } | undefined
   PostUpdate: { reportId: string }
 }
 

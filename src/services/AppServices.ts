@@ -1,13 +1,19 @@
 import type { AxiosInstance } from 'axios'
 import { createContext, use, type ComponentType } from 'react'
 
+import type { BackButton } from './device/backButton'
+import type { CacheDatabase } from './device/cacheDatabase'
 import type { Connectivity } from './device/connectivity'
 import type { DateTimePickerProps } from './device/DateTimePicker'
 import type { FilePicker } from './device/filePicker'
 import type { FileStore } from './device/fileStore'
+import type { FileViewer } from './device/fileViewer'
 import type { Haptics } from './device/haptics'
+import type { HtmlViewProps } from './device/HtmlView'
 import type { ImageResizer } from './device/imageResizer'
 import type { KeyValueStore } from './device/keyValueStore'
+import type { Links } from './device/links'
+import type { Printer } from './device/printer'
 
 /** Everything the app needs from its host. The entry point supplies the implementations. */
 export type AppServices = {
@@ -20,6 +26,12 @@ export type AppServices = {
   imageResizer: ImageResizer
   connectivity: Connectivity
   haptics: Haptics
+  backButton: BackButton
+  links: Links
+  cacheDatabase: CacheDatabase
+  printer: Printer
+  fileViewer: FileViewer
+  HtmlView: ComponentType<HtmlViewProps>
   DateTimePicker: ComponentType<DateTimePickerProps>
 }
 

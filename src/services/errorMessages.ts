@@ -10,6 +10,7 @@ type ClientErrorCode =
   | 'gallery_denied'
   | 'file_unreadable'
   | 'too_many_files'
+  | 'photo_unavailable'
   | 'unknown_error'
 
 export type AppErrorCode = ErrorCode | ClientErrorCode
@@ -37,6 +38,7 @@ export const ERROR_MESSAGES: Record<AppErrorCode, string> = {
   method_not_allowed: GENERIC_MESSAGE,
   network_error: 'Can’t reach the server. Check your connection and try again.',
   not_found: 'This doesn’t exist, or you don’t have access to it.',
+  photo_unavailable: 'A photo couldn’t be loaded, so the document would be incomplete. Check your connection.',
   request_too_large: 'This is too long to send. Shorten it and try again.',
   service_unavailable: 'The server is unavailable. Try again in a moment.',
   timeout: 'The server took too long to answer. Try again.',

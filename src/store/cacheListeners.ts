@@ -12,7 +12,7 @@ export function addCacheListeners(startListening: StartListening): void {
     effect: async (_action, { dispatch, extra }) => {
       dispatch(baseApi.util.resetApiState())
       dispatch(fileApi.util.resetApiState())
-      await extra.services.downloadStore.deleteAllFiles()
+      await Promise.all([extra.services.cacheDatabase.clear(), extra.services.downloadStore.deleteAllFiles()])
     },
   })
 }

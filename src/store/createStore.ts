@@ -14,8 +14,17 @@ import { createAppStorage, type AppStorage } from '@/storage/appStorage'
 
 import { addCacheListeners } from './cacheListeners'
 import { connectivitySlice } from './connectivitySlice'
+import { destinationSlice } from './destinationSlice'
 
-const rootReducer = combineSlices(sessionSlice, connectivitySlice, draftsSlice, submissionsSlice, baseApi, fileApi)
+const rootReducer = combineSlices(
+  sessionSlice,
+  connectivitySlice,
+  destinationSlice,
+  draftsSlice,
+  submissionsSlice,
+  baseApi,
+  fileApi,
+)
 
 export type RootState = ReturnType<typeof rootReducer>
 export type ThunkExtra = {

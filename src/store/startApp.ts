@@ -1,11 +1,13 @@
 import { AppState } from 'react-native'
 
 import { restoreSession, syncSession } from '@/features/auth/sessionThunks'
+import { parseLink } from '@/navigation/parseLink'
 import { baseApi } from '@/services/api/baseApi'
 import { observeClockOffset } from '@/services/api/serverClock'
 
 import { clockOffsetChanged, connectivityChanged, selectClockOffsetMs, selectIsOnline } from './connectivitySlice'
 import type { AppThunk } from './createStore'
+import { destinationRequested } from './destinationSlice'
 
 // The Date header has one-second resolution and arrives late, so a smaller change is noise.
 const CLOCK_TOLERANCE_MS = 5000
@@ -31,11 +33,17 @@ export function startApp(): AppThunk<() => void> {
       if (isOnline) void dispatch(syncSession())
     })
 
+    const unsubscribeLinks = services.links.subscribe((url) => {
+      const destination = parseLink(url)
+      if (destination) dispatch(destinationRequested(destination))
+    })
+
     void dispatch(restoreStoredState())
 
     return () => {
       appStateSubscription.remove()
       unsubscribeConnectivity()
+      unsubscribeLinks()
     }
   }
 }

@@ -1,16 +1,8 @@
 import { useMemo, type ReactNode } from 'react'
 
-import type { Page } from '@/services/api/types'
-
 import { QueryList, type QueryListProps } from './QueryList'
-import type { QueryState } from './queryState'
+import type { PagedQueryState } from './queryState'
 import { Button } from '../ui/Button'
-
-type PagedQueryState<Item> = QueryState<{ pages: Page<Item>[] }> & {
-  hasNextPage: boolean
-  isFetchingNextPage: boolean
-  fetchNextPage: () => unknown
-}
 
 type Props<Item> = Omit<QueryListProps<Item>, 'query' | 'items' | 'footer'> & { query: PagedQueryState<Item> }
 

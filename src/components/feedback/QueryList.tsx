@@ -19,6 +19,7 @@ export type QueryListProps<Item> = {
   emptyState: ReactNode
   header?: ReactElement
   footer?: ReactElement
+  topInset?: number
   /** Extra space after the last row, for a floating button. */
   bottomInset?: number
 }
@@ -33,6 +34,7 @@ export function QueryList<Item extends { id: string }>({
   emptyState,
   header,
   footer,
+  topInset = 16,
   bottomInset = 0,
   onEndReached,
 }: QueryListProps<Item> & { onEndReached?: () => void }): ReactNode {
@@ -53,7 +55,7 @@ export function QueryList<Item extends { id: string }>({
         }
         // By default a row inserted at the top would stay out of view.
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingTop: 16, paddingBottom: 4 + bottomInset }}
+        contentContainerStyle={{ paddingTop: topInset, paddingBottom: 4 + bottomInset }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

@@ -15,7 +15,13 @@ type Props = {
 
 export function FormSheet({ form, submitLabel, children, ...sheetProps }: Props): ReactNode {
   return (
-    <ConfirmSheet {...sheetProps} confirmLabel={submitLabel} isLoading={form.isSubmitting} onConfirm={form.submit}>
+    <ConfirmSheet
+      {...sheetProps}
+      isDismissible={false}
+      confirmLabel={submitLabel}
+      isLoading={form.isSubmitting}
+      onConfirm={form.submit}
+    >
       {children}
       <ErrorBanner error={form.error} />
     </ConfirmSheet>

@@ -9,6 +9,7 @@ type Props = {
   message: string
   confirmLabel: string
   isLoading?: boolean
+  isDismissible?: boolean
   onConfirm: () => void
   onClose: () => void
   children?: ReactNode

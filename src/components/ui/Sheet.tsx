@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { Modal, Pressable, Text, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useColors } from '@/theme/useColors'
 
@@ -20,68 +20,78 @@ type Props = {
 }
 
 /** Open while it is rendered. The Modal supplies Android back handling and confines screen reader focus. */
-export function Sheet({ title, message, trailing, isDismissible = true, onClose, children }: Props): ReactNode {
-  const colors = useColors()
-  const insets = useSafeAreaInsets()
-  const { width } = useWindowDimensions()
+export function Sheet(props: Props): ReactNode {
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
+      aria-label={props.title}
       animationType="fade"
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={props.onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <GestureHandlerRootView>
-          <Pressable
-            role="button"
-            aria-label="Dismiss"
-            disabled={!isDismissible}
-            onPress={onClose}
-            className="flex-1 bg-black/50"
-          />
-          <BottomSheet
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            enablePanDownToClose={isDismissible}
-            enableContentPanningGesture={false}
-            onClose={onClose}
-            topInset={insets.top + 8}
-            handleComponent={SheetHandle}
-            backgroundComponent={null}
-            style={{
-              marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2),
-              backgroundColor: colors.surface,
-              borderTopLeftRadius: 24,
-              borderTopRightRadius: 24,
-            }}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View className="gap-4 px-5" style={{ paddingBottom: insets.bottom + 16 }}>
-                <View className="gap-1">
-                  <View className="flex-row items-center gap-2">
-                    <Text role="heading" className="flex-1 text-title font-bold text-textPrimary">
-                      {title}
-                    </Text>
-                    {trailing}
-                  </View>
-                  {message !== undefined && (
-                    <Text aria-live="polite" className="text-secondary text-textSecondary">
-                      {message}
-                    </Text>
-                  )}
-                </View>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
+          <SafeAreaProvider>
+            <SheetContent {...props} />
+          </SafeAreaProvider>
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
     </Modal>
+  )
+}
+
+function SheetContent({ title, message, trailing, isDismissible = true, onClose, children }: Props): ReactNode {
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
+  const { width } = useWindowDimensions()
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label="Dismiss"
+        disabled={!isDismissible}
+        onPress={onClose}
+        className="flex-1 bg-black/50"
+      />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose={isDismissible}
+        enableContentPanningGesture={false}
+        onClose={onClose}
+        topInset={insets.top + 8}
+        handleComponent={SheetHandle}
+        backgroundComponent={null}
+        style={{
+          marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2),
+          backgroundColor: colors.surface,
+          borderTopLeftRadius: 24,
+          borderTopRightRadius: 24,
+        }}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View className="gap-4 px-5" style={{ paddingBottom: insets.bottom + 16 }}>
+            <View className="gap-1">
+              <View className="flex-row items-center gap-2">
+                <Text role="heading" className="flex-1 text-title font-bold text-textPrimary">
+                  {title}
+                </Text>
+                {trailing}
+              </View>
+              {message !== undefined && (
+                <Text aria-live="polite" className="text-secondary text-textSecondary">
+                  {message}
+                </Text>
+              )}
+            </View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </>
   )
 }
 

@@ -1,5 +1,6 @@
 import type { Appearance } from '@/components/ui/Pill'
 import type { AttachmentKind } from '@/services/api/types'
+import type { ImageFormat } from '@/services/device/imageResizer'
 
 export const PDF_MIME_TYPE = 'application/pdf'
 const XLS_MIME_TYPE = 'application/vnd.ms-excel'
@@ -20,4 +21,9 @@ export const KIND_APPEARANCES: Record<AttachmentKind, Appearance> = {
   image: { label: 'Photo', icon: 'image-outline', tone: 'neutral' },
   pdf: { label: 'PDF', icon: 'document-text', tone: 'error' },
   spreadsheet: { label: 'Excel', icon: 'grid', tone: 'success' },
+}
+
+/** A PNG stays a PNG, because JPEG would turn its transparent areas black. */
+export function getImageFormat(mimeType: string | undefined): ImageFormat {
+  return mimeType === 'image/png' ? 'png' : 'jpeg'
 }

@@ -22,13 +22,17 @@ const newPasswordSchema = z
 
 export const signInSchema = z.object({ email: emailSchema, password: z.string().min(1, 'Enter your password.') })
 
-export const registerSchema = z.object({
-  fullName: createTextSchema(LIMITS.fullNameMaxLength).min(1, 'Enter your full name.'),
-  email: emailSchema,
-  password: newPasswordSchema,
+export const companySchema = z.object({
   companyName: createTextSchema(LIMITS.companyNameMaxLength).min(1, 'Enter the company name.'),
   supplierCode: createTextSchema(LIMITS.supplierCodeMaxLength),
 })
 
+export const registerSchema = companySchema.extend({
+  fullName: createTextSchema(LIMITS.fullNameMaxLength).min(1, 'Enter your full name.'),
+  email: emailSchema,
+  password: newPasswordSchema,
+})
+
 export type SignInValues = z.infer<typeof signInSchema>
 export type RegisterValues = z.infer<typeof registerSchema>
+export type CompanyValues = z.infer<typeof companySchema>

@@ -1,3 +1,4 @@
+import { createChoices } from '@/components/ui/ChoiceTiles'
 import type { Appearance } from '@/components/ui/Pill'
 import type { Role, User } from '@/services/api/types'
 
@@ -8,6 +9,8 @@ export const ROLE_APPEARANCES: Record<Role, Appearance> = {
   monitor: { label: 'Monitor', icon: 'pulse', tone: 'info' },
   admin: { label: 'Admin', icon: 'shield-checkmark', tone: 'stoppage' },
 }
+
+export const ROLE_CHOICES = createChoices(ROLES, ROLE_APPEARANCES)
 
 export function isStaff({ role }: Pick<User, 'role'>): boolean {
   return role === 'monitor' || role === 'admin'

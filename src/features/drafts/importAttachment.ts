@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto'
 
 import { ATTACHMENT_MAX_BYTES, IMAGE_MAX_EDGE } from '@/config/limits'
+import { getImageFormat } from '@/features/attachments/fileTypes'
 import { AppError } from '@/services/AppError'
 import type { AppServices } from '@/services/AppServices'
 import type { PickedFile } from '@/services/device/filePicker'
@@ -35,7 +36,7 @@ function createSizeError(sizeBytes: number): AppError {
 }
 
 async function importImage({ imageResizer, draftFileStore }: AppServices, file: NamedFile): Promise<DraftAttachment> {
-  const format = file.mimeType === 'image/png' ? 'png' : 'jpeg'
+  const format = getImageFormat(file.mimeType)
   const localPath = `${randomUUID()}.${format}`
   const resizedUri = await imageResizer.resizeImage(file.uri, { maxEdge: IMAGE_MAX_EDGE, format })
   const { sizeBytes } = await draftFileStore.importFile(resizedUri, localPath)

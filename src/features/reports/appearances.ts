@@ -1,3 +1,4 @@
+import { createChoices } from '@/components/ui/ChoiceTiles'
 import type { Appearance } from '@/components/ui/Pill'
 import type { ReportStatus, ReportType } from '@/services/api/types'
 
@@ -17,3 +18,5 @@ export const STATUS_APPEARANCES: Record<ReportStatus, Appearance> = {
   in_progress: { label: 'In progress', icon: 'time', tone: 'warning' },
   closed: { label: 'Closed', icon: 'checkmark-circle', tone: 'success' },
 }
+
+export const TYPE_CHOICES = createChoices(REPORT_TYPES, TYPE_APPEARANCES)

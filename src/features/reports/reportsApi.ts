@@ -1,5 +1,17 @@
-import { generatedApi, type ListReportsApiArg, type ReportPage } from '@/services/api/generated'
-import { CURSOR_PAGINATION, type Cursor } from '@/services/api/pagination'
+import { generatedApi, type ReportPage } from '@/services/api/generated'
+import { CURSOR_PAGINATION, PAGE_SIZE, type Cursor } from '@/services/api/pagination'
+import { runQueryThunk } from '@/services/api/runQueryThunk'
+import { getDayStart } from '@/store/connectivitySlice'
+import type { AppThunk } from '@/store/createStore'
+
+import { toListParams, type ReportFilters } from './reportFilters'
+
+function fetchReportPage(filters: ReportFilters, cursor: Cursor): AppThunk<Promise<ReportPage>> {
+  return (dispatch, _getState, { apiClient }) => {
+    const params = { ...toListParams(filters, dispatch(getDayStart())), cursor, limit: PAGE_SIZE }
+    return apiClient.sendRequest({ url: '/reports', params })
+  }
+}
 
 export const reportsApi = generatedApi
   .enhanceEndpoints({
@@ -7,12 +19,10 @@ export const reportsApi = generatedApi
   })
   .injectEndpoints({
     endpoints: (build) => ({
-      listReportPages: build.infiniteQuery<ReportPage, ListReportsApiArg, Cursor>({
+      listReportPages: build.infiniteQuery<ReportPage, ReportFilters, Cursor>({
         infiniteQueryOptions: CURSOR_PAGINATION,
-        query: ({ queryArg, pageParam }) => ({ url: '/reports', params: { ...queryArg, cursor: pageParam } }),
+        queryFn: ({ queryArg, pageParam }, api) => runQueryThunk(api, fetchReportPage(queryArg, pageParam)),
         providesTags: ['ReportList'],
       }),
     }),
   })
-
-export const { useGetReportQuery, useListReportPagesInfiniteQuery } = reportsApi

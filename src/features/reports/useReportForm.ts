@@ -8,24 +8,23 @@ import { getServerTime } from '@/store/connectivitySlice'
 import type { AppThunk } from '@/store/createStore'
 import { useAppDispatch } from '@/store/hooks'
 
-import { reportsApi } from './reportsApi'
 import { createReportSchema } from './reportSchemas'
 
-const selectOwnReports = reportsApi.endpoints.listReportPages.select({})
-
-function getReportDraft(): AppThunk<ReportDraft> {
+function getReportDraft(location: string): AppThunk<ReportDraft> {
   return (dispatch, getState) => {
     const occurredAt = dispatch(getServerTime()).toISOString()
-    const location = selectOwnReports(getState()).data?.pages[0]?.items[0]?.location ?? ''
     const values = { type: null, occurredAt, location, description: '' }
     return selectReportDraft(getState()) ?? { ...createBaseDraft(), kind: 'report', values }
   }
 }
 
-export function useReportForm(onSent: (reportId: string) => void): DraftForm<ReportDraftValues> {
+export function useReportForm(
+  defaultLocation: string,
+  onSent: (reportId: string) => void,
+): DraftForm<ReportDraftValues> {
   const dispatch = useAppDispatch()
   const schema = createReportSchema(() => dispatch(getServerTime()))
-  const form = useDraftForm({ getDraft: getReportDraft(), schema, onSent })
+  const form = useDraftForm({ getDraft: getReportDraft(defaultLocation), schema, onSent })
   const { error, trigger } = form
 
   useEffect(() => {

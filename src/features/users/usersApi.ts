@@ -1,10 +1,12 @@
 import { generatedApi, type ListUsersApiArg, type UserPage } from '@/services/api/generated'
-import { CURSOR_PAGINATION, type Cursor } from '@/services/api/pagination'
+import { CURSOR_PAGINATION, PAGE_SIZE, type Cursor } from '@/services/api/pagination'
 
-const usersApi = generatedApi
+export const usersApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       getUserCounts: { providesTags: ['User'] },
+      getUser: { providesTags: ['User'] },
+      updateUser: { invalidatesTags: ['User'] },
       approveUser: { invalidatesTags: ['User'] },
       rejectUser: { invalidatesTags: ['User'] },
     },
@@ -13,11 +15,11 @@ const usersApi = generatedApi
     endpoints: (build) => ({
       listUserPages: build.infiniteQuery<UserPage, ListUsersApiArg, Cursor>({
         infiniteQueryOptions: CURSOR_PAGINATION,
-        query: ({ queryArg, pageParam }) => ({ url: '/users', params: { ...queryArg, cursor: pageParam } }),
+        query: ({ queryArg, pageParam }) => ({
+          url: '/users',
+          params: { ...queryArg, cursor: pageParam, limit: PAGE_SIZE },
+        }),
         providesTags: ['User'],
       }),
     }),
   })
-
-export const { useApproveUserMutation, useGetUserCountsQuery, useListUserPagesInfiniteQuery, useRejectUserMutation } =
-  usersApi

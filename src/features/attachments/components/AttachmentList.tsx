@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
@@ -7,6 +8,7 @@ import { DocumentRow } from './DocumentRow'
 import { ImageThumbnail } from './ImageThumbnail'
 
 export function AttachmentList({ attachments }: { attachments: Attachment[] }): ReactNode {
+  const navigation = useNavigation()
   if (attachments.length === 0) return null
   const images = attachments.filter(({ kind }) => kind === 'image')
   const documents = attachments.filter(({ kind }) => kind !== 'image')
@@ -14,8 +16,12 @@ export function AttachmentList({ attachments }: { attachments: Attachment[] }): 
     <View className="gap-2">
       {images.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
-          {images.map((attachment) => (
-            <ImageThumbnail key={attachment.path} attachment={attachment} />
+          {images.map((attachment, index) => (
+            <ImageThumbnail
+              key={attachment.path}
+              attachment={attachment}
+              onPress={() => navigation.navigate('ImageViewer', { images, initialIndex: index })}
+            />
           ))}
         </View>
       )}

@@ -1,23 +1,61 @@
-import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { useNavigation } from '@react-navigation/native'
+import { useState, type ReactNode } from 'react'
+import { Pressable, Text, View } from 'react-native'
 
+import { FieldError } from '@/components/ui/Field'
+import { Icon } from '@/components/ui/Icon'
 import { IconBadge } from '@/components/ui/IconBadge'
+import { ProgressBar } from '@/components/ui/ProgressBar'
+import { useAsyncAction } from '@/hooks/useAsyncAction'
 import type { Attachment } from '@/services/api/types'
+import { getErrorMessage } from '@/services/AppError'
+import { useAppDispatch } from '@/store/hooks'
 import { formatFileSize, joinDetails } from '@/utils/text'
 
+import { downloadAttachment } from '../downloadAttachment'
 import { KIND_APPEARANCES } from '../fileTypes'
+import { useFileOpener } from '../useFileOpener'
 
 export function DocumentRow({ attachment }: { attachment: Attachment }): ReactNode {
-  const { label, icon, tone } = KIND_APPEARANCES[attachment.kind]
+  const dispatch = useAppDispatch()
+  const navigation = useNavigation()
+  const { openFile, noViewerSheet } = useFileOpener()
+  const [downloadedFraction, setDownloadedFraction] = useState(0)
+  const { fileName, mimeType, sizeBytes, kind } = attachment
+  const { label, icon, tone } = KIND_APPEARANCES[kind]
+
+  const { run, isRunning, error } = useAsyncAction(async () => {
+    setDownloadedFraction(0)
+    const uri = await dispatch(downloadAttachment({ attachment }, setDownloadedFraction))
+    setDownloadedFraction(1)
+    // After a slow download, a viewer must not cover whatever the user has moved on to.
+    if (navigation.isFocused()) await openFile({ uri, fileName, mimeType })
+  })
+
   return (
-    <View className="flex-row items-center gap-3 rounded-xl border border-border bg-surfaceMuted p-2.5">
-      <IconBadge icon={icon} tone={tone} size={36} />
-      <View className="flex-1">
-        <Text numberOfLines={2} className="text-secondary font-semibold text-textPrimary">
-          {attachment.fileName}
-        </Text>
-        <Text className="text-caption text-textMuted">{joinDetails(label, formatFileSize(attachment.sizeBytes))}</Text>
-      </View>
-    </View>
+    <>
+      <Pressable
+        role="button"
+        aria-label={`Open ${fileName}`}
+        aria-busy={isRunning}
+        onPress={() => run()}
+        className="flex-row items-center gap-3 rounded-xl border border-border bg-surfaceMuted p-2.5 active:opacity-75"
+      >
+        <IconBadge icon={icon} tone={tone} size={36} />
+        <View className="flex-1">
+          <Text numberOfLines={2} className="text-secondary font-semibold text-textPrimary">
+            {fileName}
+          </Text>
+          {isRunning ? (
+            <ProgressBar label={`Downloading ${fileName}`} fraction={downloadedFraction} />
+          ) : (
+            <Text className="text-caption text-textMuted">{joinDetails(label, formatFileSize(sizeBytes))}</Text>
+          )}
+        </View>
+        <Icon name={error ? 'refresh' : 'open-outline'} size={18} />
+      </Pressable>
+      {error && <FieldError message={getErrorMessage(error)} />}
+      {noViewerSheet}
+    </>
   )
 }

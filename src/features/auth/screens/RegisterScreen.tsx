@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { FormProvider } from 'react-hook-form'
 import { Text } from 'react-native'
 
 import { EmailField } from '@/components/form/EmailField'
@@ -9,6 +10,7 @@ import { TextInputField } from '@/components/form/TextInputField'
 import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard'
 import type { AuthScreenProps } from '@/navigation/types'
 
+import { CompanyFields } from '../components/CompanyFields'
 import { useRegisterForm } from '../useRegisterForm'
 
 export function RegisterScreen({ navigation }: AuthScreenProps<'Register'>): ReactNode {
@@ -40,26 +42,9 @@ export function RegisterScreen({ navigation }: AuthScreenProps<'Register'>): Rea
         isNew
         onSubmitEditing={() => setFocus('companyName')}
       />
-      <TextInputField
-        control={control}
-        name="companyName"
-        label="Company name"
-        icon="business-outline"
-        autoComplete="organization"
-        autoCapitalize="words"
-        onSubmitEditing={() => setFocus('supplierCode')}
-      />
-      <TextInputField
-        control={control}
-        name="supplierCode"
-        label="Supplier code"
-        hint="Optional"
-        icon="barcode-outline"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="go"
-        onSubmitEditing={form.submit}
-      />
+      <FormProvider {...form}>
+        <CompanyFields onSubmit={form.submit} />
+      </FormProvider>
       <UnsavedChangesGuard form={form} />
     </FormScreen>
   )

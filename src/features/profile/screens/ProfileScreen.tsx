@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react'
 
-import { Card } from '@/components/ui/Card'
 import { DetailRow } from '@/components/ui/DetailRow'
-import { Divider } from '@/components/ui/Divider'
+import { RowGroup } from '@/components/ui/RowGroup'
 import { Screen } from '@/components/ui/Screen'
 import { ScrollContent } from '@/components/ui/ScrollContent'
 import { IdentityCard } from '@/features/auth/components/IdentityCard'
@@ -16,15 +15,12 @@ export function ProfileScreen(): ReactNode {
     <Screen title="Profile">
       <ScrollContent>
         <IdentityCard user={user} />
-        <Card className="gap-3">
+        <RowGroup>
           <DetailRow icon="business-outline" label="Company" value={user.companyName} />
           {user.supplierCode !== null && (
-            <>
-              <Divider />
-              <DetailRow icon="barcode-outline" label="Supplier code" value={user.supplierCode} />
-            </>
+            <DetailRow icon="barcode-outline" label="Supplier code" value={user.supplierCode} />
           )}
-        </Card>
+        </RowGroup>
         <SignOutButton />
       </ScrollContent>
     </Screen>

@@ -1,9 +1,8 @@
 import { memo, type ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { Text } from 'react-native'
 
 import { PressableCard } from '@/components/ui/Card'
-import { Divider } from '@/components/ui/Divider'
-import { Icon } from '@/components/ui/Icon'
+import { CardFooter } from '@/components/ui/CardFooter'
 import { RelativeTime } from '@/components/ui/RelativeTime'
 import { isStaff } from '@/features/auth/roles'
 import { useCurrentUser } from '@/features/auth/useCurrentUser'
@@ -29,18 +28,13 @@ export const ReportCard = memo(function ReportCard({ report, isSelected, onPress
           {report.description}
         </Text>
       )}
-      <Divider />
-      <View className="flex-row items-center gap-1.5">
-        <Text numberOfLines={1} className="flex-1 text-caption font-semibold text-textMuted">
-          {isStaffView ? joinDetails(report.reference, report.location) : report.reference}
-        </Text>
+      <CardFooter text={isStaffView ? joinDetails(report.reference, report.location) : report.reference}>
         {isStaffView ? (
           <RelativeTime instant={report.createdAt} />
         ) : (
           <RelativeTime instant={report.updatedAt} prefix="Updated " />
         )}
-        <Icon name="chevron-forward" size={16} />
-      </View>
+      </CardFooter>
     </PressableCard>
   )
 })

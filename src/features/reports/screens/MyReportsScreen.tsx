@@ -5,29 +5,36 @@ import { FloatingButton } from '@/components/ui/FloatingButton'
 import { StateMessage } from '@/components/ui/StateMessage'
 import { HomeScreenLayout } from '@/features/auth/components/HomeScreenLayout'
 import { useCurrentUser } from '@/features/auth/useCurrentUser'
+import { selectReportDraft } from '@/features/drafts/draftsSlice'
 import type { TabScreenProps } from '@/navigation/types'
-import { POLLING_OPTIONS } from '@/services/api/polling'
+import { useAppSelector } from '@/store/hooks'
 
-import { ReportCard } from '../components/ReportCard'
-import { useListReportPagesInfiniteQuery } from '../reportsApi'
+import { ReportDraftCard } from '../components/ReportDraftCard'
+import { ReportSplitView } from '../components/ReportSplitView'
+import { useReportList } from '../useReportQueries'
 
 const FLOATING_BUTTON_CLEARANCE = 76
 
 export function MyReportsScreen({ navigation }: TabScreenProps<'MyReports'>): ReactNode {
   const { companyName } = useCurrentUser()
-  const query = useListReportPagesInfiniteQuery({}, POLLING_OPTIONS)
+  const query = useReportList({})
+  const lastLocation = query.currentData?.pages[0]?.items[0]?.location
+  const draftId = useAppSelector((state) => selectReportDraft(state)?.id)
   return (
-    <HomeScreenLayout title="My Reports" overline={companyName}>
-      <PagedList
-        query={query}
-        renderItem={(report) => (
-          <ReportCard report={report} onPress={(reportId) => navigation.navigate('ReportDetail', { reportId })} />
-        )}
-        errorTitle="Couldn’t load your reports"
-        emptyState={<StateMessage icon="document-text-outline" title="No reports yet — tap + to file one." />}
-        bottomInset={FLOATING_BUTTON_CLEARANCE}
-      />
-      <FloatingButton label="New report" onPress={() => navigation.navigate('NewReport')} />
-    </HomeScreenLayout>
+    <ReportSplitView>
+      {(renderCard) => (
+        <HomeScreenLayout title="My Reports" overline={companyName}>
+          <PagedList
+            query={query}
+            header={draftId ? <ReportDraftCard draftId={draftId} /> : undefined}
+            renderItem={renderCard}
+            errorTitle="Couldn’t load your reports"
+            emptyState={<StateMessage icon="document-text-outline" title="No reports yet — tap + to file one." />}
+            bottomInset={FLOATING_BUTTON_CLEARANCE}
+          />
+          <FloatingButton label="New report" onPress={() => navigation.navigate('NewReport', { lastLocation })} />
+        </HomeScreenLayout>
+      )}
+    </ReportSplitView>
   )
 }

@@ -2,19 +2,18 @@ import type { ReactNode } from 'react'
 
 import { ChoiceField } from '@/components/form/ChoiceField'
 import { TextInputField } from '@/components/form/TextInputField'
-import { createChoices } from '@/components/ui/ChoiceTiles'
 import { LIMITS } from '@/config/limits'
 import { DraftScreen } from '@/features/drafts/components/DraftScreen'
 import type { AppScreenProps } from '@/navigation/types'
 
-import { REPORT_TYPES, TYPE_APPEARANCES } from '../appearances'
+import { TYPE_CHOICES } from '../appearances'
 import { OccurredAtField } from '../components/OccurredAtField'
 import { useReportForm } from '../useReportForm'
 
-const TYPE_CHOICES = createChoices(REPORT_TYPES, TYPE_APPEARANCES)
-
-export function NewReportScreen({ navigation }: AppScreenProps<'NewReport'>): ReactNode {
-  const form = useReportForm((reportId) => navigation.replace('ReportDetail', { reportId }))
+export function NewReportScreen({ navigation, route }: AppScreenProps<'NewReport'>): ReactNode {
+  const form = useReportForm(route.params?.lastLocation ?? '', (reportId) =>
+    navigation.replace('ReportDetail', { reportId }),
+  )
   const { control, setFocus } = form
   return (
     <DraftScreen title="New Report" submitLabel="Submit" form={form}>

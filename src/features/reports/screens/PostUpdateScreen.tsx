@@ -10,12 +10,12 @@ import { joinDetails } from '@/utils/text'
 
 import { ReportHeading } from '../components/ReportHeading'
 import { StatusChangeField } from '../components/StatusChangeField'
-import { useGetReportQuery } from '../reportsApi'
+import { useReport } from '../useReportQueries'
 import { useUpdateForm } from '../useUpdateForm'
 
 export function PostUpdateScreen({ navigation, route }: AppScreenProps<'PostUpdate'>): ReactNode {
   const { reportId } = route.params
-  const query = useGetReportQuery({ reportId })
+  const query = useReport(reportId)
   const report = query.currentData
   const form = useUpdateForm(reportId, () => navigation.goBack())
   const { control, setFocus } = form

@@ -5,14 +5,14 @@ import { useSubmitForm } from '@/components/form/useSubmitForm'
 import type { User } from '@/services/api/types'
 import { joinDetails } from '@/utils/text'
 
-import { useApproveUserMutation } from '../usersApi'
-import { approvalSchema } from '../userSchemas'
+import { usersApi } from '../usersApi'
+import { roleSchema } from '../userSchemas'
 import { RoleField } from './RoleField'
 
 export function ApproveSheet({ user, onClose }: { user: User; onClose: () => void }): ReactNode {
-  const [approveUser] = useApproveUserMutation()
+  const [approveUser] = usersApi.useApproveUserMutation()
   const form = useSubmitForm({
-    schema: approvalSchema,
+    schema: roleSchema,
     defaultValues: { role: 'supplier' },
     onSubmit: (approveUserRequest) => approveUser({ userId: user.id, approveUserRequest }).unwrap().then(onClose),
   })

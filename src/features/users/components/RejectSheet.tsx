@@ -5,11 +5,11 @@ import { TextInputField } from '@/components/form/TextInputField'
 import { useSubmitForm } from '@/components/form/useSubmitForm'
 import type { User } from '@/services/api/types'
 
-import { useRejectUserMutation } from '../usersApi'
+import { usersApi } from '../usersApi'
 import { rejectionSchema } from '../userSchemas'
 
 export function RejectSheet({ user, onClose }: { user: User; onClose: () => void }): ReactNode {
-  const [rejectUser] = useRejectUserMutation()
+  const [rejectUser] = usersApi.useRejectUserMutation()
   const form = useSubmitForm({
     schema: rejectionSchema,
     defaultValues: { reason: '' },

@@ -2,12 +2,10 @@ import type { ReactNode } from 'react'
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form'
 import { Text } from 'react-native'
 
-import { ChoiceTiles, createChoices } from '@/components/ui/ChoiceTiles'
+import { ChoiceTiles } from '@/components/ui/ChoiceTiles'
 import { Field } from '@/components/ui/Field'
-import { ROLE_APPEARANCES, ROLES } from '@/features/auth/roles'
+import { ROLE_CHOICES } from '@/features/auth/roles'
 import type { Role } from '@/services/api/types'
-
-const ROLE_CHOICES = createChoices(ROLES, ROLE_APPEARANCES)
 
 const ROLE_DESCRIPTIONS: Record<Role, string> = {
   supplier: 'Files reports and sees only their own.',

@@ -4,17 +4,16 @@ import { Text } from 'react-native'
 import { PagedList } from '@/components/feedback/PagedList'
 import { Screen } from '@/components/ui/Screen'
 import { StateMessage } from '@/components/ui/StateMessage'
-import { POLLING_OPTIONS } from '@/services/api/polling'
 import type { User } from '@/services/api/types'
 
 import { ApproveSheet } from '../components/ApproveSheet'
 import { RegistrationCard } from '../components/RegistrationCard'
 import { RejectSheet } from '../components/RejectSheet'
-import { useGetUserCountsQuery, useListUserPagesInfiniteQuery } from '../usersApi'
+import { usePendingCount, useUserList } from '../useUserQueries'
 
 export function RegistrationRequestsScreen(): ReactNode {
-  const query = useListUserPagesInfiniteQuery({ status: 'pending' }, POLLING_OPTIONS)
-  const pendingCount = useGetUserCountsQuery(undefined, POLLING_OPTIONS).data?.pending
+  const query = useUserList({ status: 'pending' })
+  const pendingCount = usePendingCount()
   const [userToApprove, setUserToApprove] = useState<User | null>(null)
   const [userToReject, setUserToReject] = useState<User | null>(null)
   const header = <Text className="text-caption font-medium text-textMuted">{pendingCount} waiting for approval</Text>

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react'
+
+import { useAsyncAction } from '@/hooks/useAsyncAction'
+
+import { ErrorBanner } from './ErrorBanner'
+import { ConfirmSheet } from '../ui/ConfirmSheet'
+
+type Props = {
+  title: string
+  message: string
+  confirmLabel: string
+  action: () => Promise<unknown>
+  onClose: () => void
+}
+
+/** Confirms an action that can fail. It closes on success and otherwise shows the error. */
+export function ActionSheet({ action, ...sheetProps }: Props): ReactNode {
+  const { run, isRunning, error } = useAsyncAction(() => action().then(sheetProps.onClose))
+  return (
+    <ConfirmSheet {...sheetProps} isLoading={isRunning} onConfirm={run}>
+      <ErrorBanner error={error} />
+    </ConfirmSheet>
+  )
+}

@@ -1,0 +1,28 @@
+import { clsx } from 'clsx'
+import type { ReactNode } from 'react'
+import { Pressable, Text, View, type PressableProps } from 'react-native'
+
+import { Icon, type IconName } from './Icon'
+
+type Props = PressableProps & { label: string; isSelected: boolean; trailingIcon?: IconName }
+
+export function Chip({ label, isSelected, trailingIcon, ...pressableProps }: Props): ReactNode {
+  return (
+    <Pressable aria-label={label} className="min-h-11 max-w-full justify-center active:opacity-75" {...pressableProps}>
+      <View
+        className={clsx(
+          'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 py-1',
+          isSelected ? 'border-brand bg-brand' : 'border-borderStrong bg-surface',
+        )}
+      >
+        <Text
+          numberOfLines={1}
+          className={clsx('shrink text-secondary font-semibold', isSelected ? 'text-onBrand' : 'text-textPrimary')}
+        >
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={16} color={isSelected ? 'onBrand' : 'textMuted'} />}
+      </View>
+    </Pressable>
+  )
+}

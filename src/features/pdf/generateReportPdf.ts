@@ -1,0 +1,47 @@
+import { downloadAttachment } from '@/features/attachments/downloadAttachment'
+import { getImageFormat, PDF_MIME_TYPE } from '@/features/attachments/fileTypes'
+import type { Attachment, Report } from '@/services/api/types'
+import { AppError } from '@/services/AppError'
+import type { LocalFile } from '@/services/device/fileViewer'
+import { getServerTime } from '@/store/connectivitySlice'
+import type { AppThunk } from '@/store/createStore'
+
+import { PHOTO_MAX_EDGE } from './documentStyle'
+import { renderReportDocument, type PhotoSources } from './renderReportDocument'
+
+/** Android's WebView cannot show a PDF, so the preview shows the HTML from which `file` was printed. */
+export type ReportPdf = { html: string; file: LocalFile }
+
+export function generateReportPdf(report: Report): AppThunk<Promise<ReportPdf>> {
+  return async (dispatch, _getState, { services }) => {
+    const images = [report, ...report.updates]
+      .flatMap(({ attachments }) => attachments)
+      .filter(({ kind }) => kind === 'image')
+    const photoSources: PhotoSources = new Map()
+    // One at a time, so that only one decoded photo is in memory.
+    for (const image of images) photoSources.set(image.path, await dispatch(createPhotoSource(image)))
+
+    const { timeZone } = Intl.DateTimeFormat().resolvedOptions()
+    const html = renderReportDocument(report, { photoSources, generatedAt: dispatch(getServerTime()), timeZone })
+    const fileName = `${report.reference}.pdf`
+    const { uri } = await services.downloadStore.importFile(
+      await services.printer.createPdf(html),
+      `exports/${fileName}`,
+    )
+    return { html, file: { uri, fileName, mimeType: PDF_MIME_TYPE } }
+  }
+}
+
+function createPhotoSource(attachment: Attachment): AppThunk<Promise<string>> {
+  return async (dispatch, _getState, { services }) => {
+    try {
+      const uri = await dispatch(downloadAttachment({ attachment }))
+      return await services.imageResizer.createDataUri(uri, {
+        maxEdge: PHOTO_MAX_EDGE,
+        format: getImageFormat(attachment.mimeType),
+      })
+    } catch (error) {
+      throw new AppError({ code: 'photo_unavailable', message: `path=${attachment.path}: ${String(error)}` })
+    }
+  }
+}

@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react'
+
+import { DetailRow } from '@/components/ui/DetailRow'
+import { RowGroup } from '@/components/ui/RowGroup'
+import { ROLE_APPEARANCES } from '@/features/auth/roles'
+import { useDateTimeFormat } from '@/hooks/useDateTimeFormat'
+import type { User } from '@/services/api/types'
+
+import { ChangeRoleSheet } from './ChangeRoleSheet'
+import { EditCompanySheet } from './EditCompanySheet'
+
+export function AccountDetails({ user }: { user: User }): ReactNode {
+  const { formatDateTime } = useDateTimeFormat()
+  const [openSheet, setOpenSheet] = useState<'role' | 'company' | null>(null)
+  return (
+    <>
+      <RowGroup>
+        {user.role && (
+          <DetailRow
+            icon="shield-outline"
+            label="Role"
+            value={ROLE_APPEARANCES[user.role].label}
+            onPress={() => setOpenSheet('role')}
+          />
+        )}
+        <DetailRow
+          icon="business-outline"
+          label="Company"
+          value={user.companyName}
+          onPress={() => setOpenSheet('company')}
+        />
+        <DetailRow
+          icon="barcode-outline"
+          label="Supplier code"
+          value={user.supplierCode ?? 'None'}
+          onPress={() => setOpenSheet('company')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <DetailRow icon="calendar-outline" label="Registered" value={formatDateTime(user.createdAt)} />
+        {user.rejectReason !== null && (
+          <DetailRow icon="close-circle-outline" label="Reason for rejection" value={user.rejectReason} />
+        )}
+      </RowGroup>
+      {openSheet === 'role' && <ChangeRoleSheet user={user} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'company' && <EditCompanySheet user={user} onClose={() => setOpenSheet(null)} />}
+    </>
+  )
+}

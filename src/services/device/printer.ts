@@ -1,0 +1,28 @@
+import { printAsync, printToFileAsync } from 'expo-print'
+
+export type Printer = {
+  /** Returns the URI of a temporary PDF file. */
+  createPdf: (html: string) => Promise<string>
+  printPdf: (uri: string) => Promise<void>
+}
+
+/** A4, in points. iOS takes the margin as an option, and Android reads it from the document's `@page` rule. */
+export const PDF_PAGE = { width: 595, height: 842, margin: 42 }
+
+export const expoPrinter: Printer = {
+  async createPdf(html) {
+    const { width, height, margin } = PDF_PAGE
+    const margins = { top: margin, right: margin, bottom: margin, left: margin }
+    return (await printToFileAsync({ html, width, height, margins })).uri
+  },
+
+  async printPdf(uri) {
+    try {
+      await printAsync({ uri })
+    } catch (error) {
+      // iOS rejects when the user cancels the print dialog.
+      const isCancelled = error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE'
+      if (!isCancelled) throw error
+    }
+  },
+}
