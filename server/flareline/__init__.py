@@ -3,39 +3,47 @@ from pathlib import Path
 from flask import Flask, Response
 from flask_cors import CORS
 from flask_jwt_extended import JWTManager
+from flask_mail import Mail
 from flask_migrate import Migrate
 
 from flareline.api.error_handlers import register_error_handlers
 from flareline.auth.tokens import ACCESS_TOKEN_LIFETIME, SESSION_LIFETIME
 from flareline.blueprints import register_blueprints
-from flareline.database import ENGINE_OPTIONS, db
+from flareline.database import ENGINE_OPTIONS, POOL_SIZE, db
 from flareline.files.storage import DiskStorage, register_storage
-from flareline.settings import Settings, load_settings
+from flareline.notifications.socket_server import register_socket_server
+from flareline.settings import Settings, load_settings, register_settings
+from flareline.task_queue import register_task_queue
 from flareline.users.commands import create_admin_command
 
 MAX_JSON_BODY_BYTES = 128 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
-def create_app(settings: Settings | None = None) -> Flask:
+def create_app(settings: Settings | None = None, *, max_database_connections: int = POOL_SIZE) -> Flask:
     """Build the application from settings, which default to the environment."""
     settings = settings or load_settings()
     app = Flask(__name__, static_folder=None)
     app.config.update(
         SECRET_KEY=settings.secret_key.get_secret_value(),
         SQLALCHEMY_DATABASE_URI=settings.sqlalchemy_url,
-        SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
+        SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS | {"pool_size": max_database_connections},
         JWT_ACCESS_TOKEN_EXPIRES=ACCESS_TOKEN_LIFETIME,
         JWT_REFRESH_TOKEN_EXPIRES=SESSION_LIFETIME,
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
+        MAIL_DEFAULT_SENDER=settings.mail_default_sender,
     )
 
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     JWTManager(app)
+    Mail(app)
     if settings.cors_origins:
         CORS(app, origins=settings.cors_origins, expose_headers=["Content-Disposition", "Date"])
 
+    register_settings(app, settings)
+    register_task_queue(app, settings)
+    register_socket_server(app, settings)
     register_storage(app, DiskStorage(settings.upload_directory))
     register_blueprints(app)
     register_error_handlers(app)

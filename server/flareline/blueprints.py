@@ -2,8 +2,10 @@ from flask import Flask
 
 from flareline.auth import routes as auth_routes
 from flareline.dashboard import routes as dashboard_routes
+from flareline.devices import routes as device_routes
 from flareline.files import routes as file_routes
 from flareline.health import routes as health_routes
+from flareline.notification_routes import routes as notification_route_routes
 from flareline.reports import routes as report_routes
 from flareline.users import routes as user_routes
 
@@ -14,4 +16,6 @@ def register_blueprints(app: Flask) -> None:
     app.register_blueprint(file_routes.blueprint)
     app.register_blueprint(report_routes.blueprint)
     app.register_blueprint(dashboard_routes.blueprint)
+    app.register_blueprint(device_routes.blueprint)
+    app.register_blueprint(notification_route_routes.blueprint)
     app.register_blueprint(health_routes.blueprint)

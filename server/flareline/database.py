@@ -6,8 +6,8 @@ from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, Enum, MetaData, Text, func, select
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
+POOL_SIZE = 10
 ENGINE_OPTIONS = {
-    "pool_size": 10,
     "max_overflow": 0,
     "pool_timeout": 10,
     "pool_pre_ping": True,

@@ -16,10 +16,13 @@ class ErrorCode(StrEnum):
     INVALID_TRANSITION = auto()
     INVALID_USER_STATUS = auto()
     LAST_ADMIN = auto()
+    PUSH_UNAVAILABLE = auto()
+    ROUTE_EXISTS = auto()
     FILE_TOO_LARGE = auto()
     REQUEST_TOO_LARGE = auto()
     UNSUPPORTED_FILE_TYPE = auto()
     VALIDATION_ERROR = auto()
+    INVALID_ROUTE_TARGET = auto()
     INTERNAL_ERROR = auto()
     SERVICE_UNAVAILABLE = auto()
 
@@ -39,10 +42,13 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.INVALID_TRANSITION: 409,
     ErrorCode.INVALID_USER_STATUS: 409,
     ErrorCode.LAST_ADMIN: 409,
+    ErrorCode.PUSH_UNAVAILABLE: 409,
+    ErrorCode.ROUTE_EXISTS: 409,
     ErrorCode.FILE_TOO_LARGE: 413,
     ErrorCode.REQUEST_TOO_LARGE: 413,
     ErrorCode.UNSUPPORTED_FILE_TYPE: 415,
     ErrorCode.VALIDATION_ERROR: 422,
+    ErrorCode.INVALID_ROUTE_TARGET: 422,
     ErrorCode.INTERNAL_ERROR: 500,
     ErrorCode.SERVICE_UNAVAILABLE: 503,
 }

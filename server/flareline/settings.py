@@ -1,7 +1,8 @@
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import Field, RedisDsn, SecretStr, ValidationError, field_validator
+from flask import Flask, current_app
+from pydantic import Field, HttpUrl, RedisDsn, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import ArgumentError
@@ -18,6 +19,17 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     upload_directory: Path
     cors_origins: Annotated[list[str], NoDecode] = []
+    # Prefixes keys and pub/sub channels. A Redis database number does not isolate pub/sub.
+    redis_namespace: str = "flareline"
+    push_relay_url: HttpUrl | None = Field(default=None, repr=False)
+    push_ios_topic: str = "app.flareline.mobile"
+    mail_server: str = "localhost"
+    mail_port: int = Field(default=25, ge=1, le=65535)
+    mail_use_tls: bool = False
+    mail_use_ssl: bool = False
+    mail_username: str | None = None
+    mail_password: SecretStr | None = None
+    mail_default_sender: str = "flareline@localhost"
 
     @field_validator("database_url")
     @classmethod
@@ -46,3 +58,12 @@ def load_settings() -> Settings:
     except ValidationError as error:
         lines = [f"Environment variable {str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         raise SystemExit("\n".join(lines)) from None
+
+
+def register_settings(app: Flask, settings: Settings) -> None:
+    app.extensions["settings"] = settings
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings

@@ -15,7 +15,7 @@ from sqlalchemy import text
 from werkzeug.datastructures import FileStorage
 from werkzeug.test import encode_multipart
 
-from flareline.database import ENGINE_OPTIONS
+from flareline.database import POOL_SIZE
 from tests.factories import factory_session
 from tests.sample_files import PDF_CONTENT
 
@@ -88,7 +88,7 @@ def test_upload_completes_after_its_access_token_expires(app, monkeypatch, start
 
 def test_unfinished_uploads_hold_no_database_connection(start_request, issue_tokens, supplier):
     access_token = issue_tokens(supplier).access_token
-    uploads = [start_upload(start_request, access_token) for _ in range(ENGINE_OPTIONS["pool_size"] * 2)]
+    uploads = [start_upload(start_request, access_token) for _ in range(POOL_SIZE * 2)]
 
     assert {finish_upload(upload).status for upload in reversed(uploads)} == {201}
 

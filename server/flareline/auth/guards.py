@@ -4,6 +4,7 @@ from typing import ParamSpec, TypeVar
 
 from flask import g, request
 
+from flareline.auth.models import UserSession
 from flareline.auth.service import authenticate_session
 from flareline.auth.tokens import read_bearer_token
 from flareline.database import db
@@ -20,10 +21,11 @@ def require_role(*roles: Role) -> Callable[[Callable[Parameters, ResponseT]], Ca
     def decorator(view: Callable[Parameters, ResponseT]) -> Callable[Parameters, ResponseT]:
         @wraps(view)
         def wrapper(*args: Parameters.args, **kwargs: Parameters.kwargs) -> ResponseT:
-            user = authenticate_session(claims=read_bearer_token(is_refresh_token=False)).user
+            session = authenticate_session(claims=read_bearer_token(is_refresh_token=False))
+            user = session.user
             if user.role not in roles:
                 raise ApiError(ErrorCode.FORBIDDEN, f"role={user.role} is not allowed, expected {' or '.join(roles)}")
-            g.current_user = user
+            g.current_session = session
             if request.method != "GET":
                 # Return the connection to the pool, because a body can take minutes to arrive on a weak signal.
                 db.session.commit()
@@ -34,7 +36,12 @@ def require_role(*roles: Role) -> Callable[[Callable[Parameters, ResponseT]], Ca
     return decorator
 
 
+def get_current_session() -> UserSession:
+    """Return the session that require_role admitted."""
+    session: UserSession = g.current_session
+    return session
+
+
 def get_current_user() -> User:
     """Return the user whom require_role admitted."""
-    user: User = g.current_user
-    return user
+    return get_current_session().user

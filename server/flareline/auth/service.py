@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import ColumnElement, Select, delete, select, update
 
 from flareline.auth.models import UserSession
 from flareline.auth.passwords import verify_password
@@ -45,6 +45,15 @@ def extend_session(*, session_id: UUID) -> None:
 def revoke_session(*, session_id: UUID) -> None:
     db.session.execute(delete(UserSession).where(UserSession.id == session_id))
     db.session.commit()
+
+
+def build_unexpired_condition() -> ColumnElement[bool]:
+    return UserSession.last_used_at >= get_current_time() - SESSION_LIFETIME
+
+
+def select_active_session_ids() -> Select[UUID]:
+    """Select the unexpired sessions of active users. Further conditions can refer to User."""
+    return select(UserSession.id).join(User).where(User.status == UserStatus.ACTIVE, build_unexpired_condition())
 
 
 def _validate_active(user: User) -> None:

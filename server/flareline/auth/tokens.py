@@ -1,8 +1,9 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
-from flask_jwt_extended import create_access_token, create_refresh_token, get_jwt, verify_jwt_in_request
+from flask_jwt_extended import create_access_token, create_refresh_token, decode_token, get_jwt, verify_jwt_in_request
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 
@@ -40,5 +41,19 @@ def read_bearer_token(*, is_refresh_token: bool) -> TokenClaims:
         verify_jwt_in_request(refresh=is_refresh_token)
     except (JWTExtendedException, PyJWTError):
         raise ApiError(ErrorCode.UNAUTHORIZED, "The bearer token is missing, invalid or expired") from None
-    claims = get_jwt()
+    return _parse_claims(get_jwt())
+
+
+def decode_access_token(token: str) -> TokenClaims:
+    """Verify the signature, expiry and type of a token that arrived outside an HTTP header."""
+    try:
+        claims = decode_token(token)
+    except (JWTExtendedException, PyJWTError):
+        raise ApiError(ErrorCode.UNAUTHORIZED, "token is invalid or expired") from None
+    if claims["type"] != "access":
+        raise ApiError(ErrorCode.UNAUTHORIZED, f"token has type={claims['type']}, expected access")
+    return _parse_claims(claims)
+
+
+def _parse_claims(claims: dict[str, Any]) -> TokenClaims:
     return TokenClaims(user_id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))

@@ -90,6 +90,21 @@ def open_thumbnail(*, attachment: Attachment) -> IO[bytes]:
     return get_storage().open_file(_get_thumbnail_key(attachment.path))
 
 
+def delete_expired_uploads() -> None:
+    storage = get_storage()
+    statement = select(Attachment).where(Attachment.report_id.is_(None), ~_build_unexpired_condition())
+    for upload in db.session.scalars(statement.with_for_update(skip_locked=True)).all():
+        # The bytes are deleted before the row, so that the next run completes an interrupted deletion.
+        try:
+            storage.delete_file(_get_thumbnail_key(upload.path))
+            storage.delete_file(upload.path)
+        except OSError:
+            logger.exception("Deleting path=%s failed", upload.path)
+        else:
+            db.session.delete(upload)
+    db.session.commit()
+
+
 def _sanitize_file_name(file_name: str) -> str:
     if not 1 <= len(file_name) <= MAX_FILE_NAME_LENGTH:
         raise InvalidFieldsError({"fileName": f"length={len(file_name)} is outside 1..{MAX_FILE_NAME_LENGTH}"})
@@ -118,8 +133,12 @@ def _build_attachable_condition(uploader: User) -> ColumnElement[bool]:
     return and_(
         Attachment.uploader_id == uploader.id,
         Attachment.report_id.is_(None),
-        Attachment.created_at > get_current_time() - UNATTACHED_UPLOAD_LIFETIME,
+        _build_unexpired_condition(),
     )
+
+
+def _build_unexpired_condition() -> ColumnElement[bool]:
+    return Attachment.created_at > get_current_time() - UNATTACHED_UPLOAD_LIFETIME
 
 
 def _get_thumbnail_key(path: str) -> str:

@@ -16,6 +16,9 @@ class FileStorage(Protocol):
     def open_file(self, key: str) -> IO[bytes]:
         """Open the stored content for reading. The caller closes it."""
 
+    def delete_file(self, key: str) -> None:
+        """Delete the stored content, if there is any."""
+
 
 class DiskStorage:
     def __init__(self, root_directory: Path) -> None:
@@ -26,6 +29,9 @@ class DiskStorage:
 
     def open_file(self, key: str) -> IO[bytes]:
         return self._get_path(key).open("rb")
+
+    def delete_file(self, key: str) -> None:
+        self._get_path(key).unlink(missing_ok=True)
 
     def _get_path(self, key: str) -> Path:
         # Keys are random, so their prefixes spread the files evenly over subdirectories.

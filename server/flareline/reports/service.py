@@ -8,6 +8,8 @@ from flareline.api.pagination import Page, paginate_newest_first
 from flareline.database import db, get_current_time
 from flareline.errors import ApiError, ErrorCode, InvalidFieldsError
 from flareline.files.service import attach_uploads
+from flareline.notifications.routing import notify_report_created, notify_update_posted
+from flareline.notifications.service import request_delivery
 from flareline.reports.access import build_read_condition
 from flareline.reports.idempotency import find_repeated_report, find_repeated_update
 from flareline.reports.models import Report, ReportStatus, ReportUpdate
@@ -51,7 +53,9 @@ def create_report(*, supplier: User, content: CreateReportRequest) -> tuple[Repo
     db.session.add(report)
     db.session.flush()
     attach_uploads(paths=content.attachment_paths, uploader=supplier, report_id=report.id)
+    notify_report_created(report=report)
     db.session.commit()
+    request_delivery(changed_report_id=report.id)
     return report, True
 
 
@@ -85,7 +89,9 @@ def create_update(*, report_id: UUID, author: User, content: CreateUpdateRequest
     db.session.add(update)
     db.session.flush()
     attach_uploads(paths=content.attachment_paths, uploader=author, report_id=report.id, update_id=update.id)
+    notify_update_posted(report=report, author=author)
     db.session.commit()
+    request_delivery(changed_report_id=report.id)
     return update, True
 
 

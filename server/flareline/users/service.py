@@ -8,6 +8,8 @@ from flareline.auth.models import UserSession
 from flareline.auth.passwords import hash_password
 from flareline.database import acquire_transaction_lock, db
 from flareline.errors import ApiError, ErrorCode
+from flareline.notifications.routing import notify_registration
+from flareline.notifications.service import request_delivery
 from flareline.search import fold_case, match_substring
 from flareline.users.models import Role, User, UserStatus
 from flareline.users.schemas import RegisterRequest, UpdateUserRequest, UserListQuery
@@ -15,7 +17,9 @@ from flareline.users.schemas import RegisterRequest, UpdateUserRequest, UserList
 
 def register_user(*, registration: RegisterRequest) -> User:
     user = _insert_user(registration, status=UserStatus.PENDING, role=None)
+    notify_registration(applicant=user)
     db.session.commit()
+    request_delivery()
     return user
 
 

@@ -1,0 +1,19 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, true
+
+from flareline.notifications.models import NotificationEvent
+from flareline.reports.access import build_reader_condition
+from flareline.users.models import Role, User, UserStatus
+
+
+def build_recipient_condition(
+    event: SQLColumnExpression[NotificationEvent], report_id: SQLColumnExpression[UUID | None]
+) -> ColumnElement[bool]:
+    """Match the users who may read a notification's subject. It applies when queuing and again when delivering."""
+    may_read_subject = case(
+        (event == NotificationEvent.TEST, true()),
+        (event == NotificationEvent.REGISTRATION, User.role == Role.ADMIN),
+        else_=build_reader_condition(report_id),
+    )
+    return and_(User.status == UserStatus.ACTIVE, may_read_subject)

@@ -1,0 +1,47 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, Uuid, false, func
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from flareline.database import Base
+from flareline.users.models import User
+
+
+class NotificationEvent(StrEnum):
+    REPORT_CREATED = auto()
+    UPDATE_POSTED = auto()
+    REGISTRATION = auto()
+    TEST = auto()
+
+
+class Channel(StrEnum):
+    PUSH = auto()
+    SOCKET = auto()
+    EMAIL = auto()
+
+
+class Notification(Base):
+    """An outbox row: one payload for one user on one channel. It is deleted when its delivery ends."""
+
+    __tablename__ = "notifications"
+    __table_args__ = (Index(None, "channel", "next_attempt_at"),)
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    channel: Mapped[Channel]
+    payload_id: Mapped[UUID]
+    event: Mapped[NotificationEvent]
+    title: Mapped[str]
+    body: Mapped[str]
+    report_id: Mapped[UUID | None] = mapped_column(ForeignKey("reports.id"))
+    # Limits a push to the devices of these sessions. NULL means every device of the user.
+    session_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
+    has_email_fallback: Mapped[bool] = mapped_column(server_default=false())
+    failure_count: Mapped[int] = mapped_column(server_default="0")
+    # Both times use the database's clock, because the clocks of a server and a worker can differ.
+    next_attempt_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    created_at: Mapped[datetime] = mapped_column(server_default=func.now())
+
+    user: Mapped[User] = relationship()

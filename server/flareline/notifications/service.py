@@ -1,0 +1,61 @@
+"""Writes the outbox. Call send in the transaction of the change, and request_delivery after its commit."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import insert
+
+from flareline.auth.models import UserSession
+from flareline.database import db
+from flareline.devices.models import Device
+from flareline.errors import ApiError, ErrorCode
+from flareline.notifications.models import Channel, Notification
+from flareline.notifications.payloads import build_test_payload
+from flareline.notifications.schemas import NotificationPayload
+from flareline.settings import get_settings
+from flareline.task_queue import publish_task
+
+DISPATCH_TASK_NAME = "flareline.worker.dispatch_notifications"
+
+
+def send(user_ids: Sequence[UUID], payload: NotificationPayload) -> None:
+    """Queue payload for each user's sockets and devices. A user whom push cannot reach gets an email."""
+    rows = [
+        _build_row(user_id, channel, payload) | {"has_email_fallback": channel == Channel.PUSH}
+        for user_id in user_ids
+        for channel in (Channel.PUSH, Channel.SOCKET)
+    ]
+    if rows:
+        db.session.execute(insert(Notification), rows)
+
+
+def queue_email(*, user_id: UUID, payload: NotificationPayload) -> None:
+    db.session.add(Notification(**_build_row(user_id, Channel.EMAIL, payload)))
+
+
+def request_delivery(*, changed_report_id: UUID | None = None) -> None:
+    """Have a worker read the outbox now, and tell the readers of changed_report_id to refetch it."""
+    publish_task(DISPATCH_TASK_NAME, changed_report_id)
+
+
+def send_test_notification(*, session: UserSession) -> None:
+    if get_settings().push_relay_url is None:
+        raise ApiError(ErrorCode.PUSH_UNAVAILABLE, "PUSH_RELAY_URL is not set")
+    if db.session.get(Device, session.id) is None:
+        raise ApiError(ErrorCode.PUSH_UNAVAILABLE, f"session_id={session.id} has no device")
+    row = _build_row(session.user_id, Channel.PUSH, build_test_payload())
+    db.session.add(Notification(**row, session_ids=[session.id]))
+    db.session.commit()
+    request_delivery()
+
+
+def _build_row(user_id: UUID, channel: Channel, payload: NotificationPayload) -> dict[str, object]:
+    return {
+        "user_id": user_id,
+        "channel": channel,
+        "payload_id": payload.id,
+        "event": payload.event,
+        "title": payload.title,
+        "body": payload.body,
+        "report_id": payload.report_id,
+    }
