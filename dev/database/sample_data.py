@@ -3,13 +3,14 @@
 from datetime import timedelta
 from io import BytesIO
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from dev.database.sample_files import build_sample_files
 from dev.database.schemas import SampleReport, SampleUpdate, SampleUser, read_accounts, read_reports
 from flareline.database import db, get_current_time
 from flareline.files.service import upload_file
+from flareline.notifications.models import Notification
 from flareline.reports.models import Report, ReportStatus
 from flareline.reports.schemas import CreateReportRequest, CreateUpdateRequest
 from flareline.reports.service import create_report, create_update
@@ -32,6 +33,8 @@ def load_sample_data() -> None:
             users_by_email = _create_users()
             for sample in sorted(read_reports(), key=lambda report: report.age, reverse=True):
                 _create_report(sample, users_by_email)
+            # The sample events are in the past, so nobody is notified of them.
+            session.execute(delete(Notification))
             session.commit()
 
 

@@ -7,6 +7,10 @@ import type { ConcurrentlyCommandInput } from 'concurrently'
 
 import { ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths'
 
+// An open connection would otherwise delay each reload and shutdown by up to 30 seconds.
+const GUNICORN_COMMAND = 'gunicorn --log-level warning --keep-alive 0 --graceful-timeout 1'
+const WORKER_COMMAND = 'celery --quiet --app flareline.worker worker --beat'
+
 /** What differs between the backends of the preview, the phone and the end-to-end tests. */
 export interface BackendConfig {
   host: string
@@ -19,24 +23,32 @@ export interface BackendConfig {
   reloadsOnChange: boolean
 }
 
+/** The stand-ins listen on loopback. The end-to-end tests serve the app on `apiPort + 1`. */
+export function getStandInPorts(apiPort: number) {
+  return { pushRelay: apiPort + 2, smtp: apiPort + 3, mailSink: apiPort + 4 }
+}
+
+export function getPushRelayUrl(apiPort: number): string {
+  return `http://127.0.0.1:${getStandInPorts(apiPort).pushRelay}`
+}
+
 export function buildBackendProcesses(config: BackendConfig): ConcurrentlyCommandInput[] {
-  const gunicornOptions = [
-    `--bind ${config.host}:${config.port}`,
-    '--workers 2',
-    '--log-level warning',
-    // An open connection would otherwise delay each reload and shutdown by up to 30 seconds.
-    '--keep-alive 0',
-    '--graceful-timeout 1',
-    ...(config.reloadsOnChange ? ['--reload'] : []),
-  ]
-  return [
-    {
-      name: 'api',
-      command: `poetry run gunicorn ${gunicornOptions.join(' ')} "flareline:create_app()"`,
-      cwd: SERVER_DIRECTORY,
-      env: buildBackendEnvironment(config),
-    },
-  ]
+  const ports = getStandInPorts(config.port)
+  const apiCommand = `${GUNICORN_COMMAND} --bind ${config.host}:${config.port} --workers 2 "flareline:create_app()"`
+  const commandsByName = {
+    api: config.reloadsOnChange ? `${apiCommand} --reload` : apiCommand,
+    worker: config.reloadsOnChange
+      ? `watchfiles --filter python --verbosity warning "${WORKER_COMMAND}" flareline`
+      : WORKER_COMMAND,
+    relay: `${GUNICORN_COMMAND} --bind 127.0.0.1:${ports.pushRelay} --workers 1 dev.servers.push_relay:app`,
+    mail: `python -m dev.servers.mail_sink --smtp-port ${ports.smtp} --http-port ${ports.mailSink}`,
+  }
+  return Object.entries(commandsByName).map(([name, command]) => ({
+    name,
+    command: `poetry run ${command}`,
+    cwd: SERVER_DIRECTORY,
+    env: buildBackendEnvironment(config),
+  }))
 }
 
 /** Runs commands of dev/database/__main__.py. A failure throws their standard error. */
@@ -55,9 +67,14 @@ export function buildBackendEnvironment(config: BackendConfig): Record<string, s
   return {
     DATABASE_URL: config.databaseUrl,
     REDIS_URL: config.redisUrl,
+    REDIS_NAMESPACE: `flareline-${config.port}`,
     SECRET_KEY: getOrCreateSecretKey(config.dataDirectory),
     UPLOAD_DIRECTORY: path.join(config.dataDirectory, 'uploads'),
     CORS_ORIGINS: config.corsOrigins.join(','),
+    PUSH_RELAY_URL: `${getPushRelayUrl(config.port)}/api/push`,
+    MAIL_SERVER: '127.0.0.1',
+    MAIL_PORT: String(getStandInPorts(config.port).smtp),
+    MAIL_DEFAULT_SENDER: 'flareline@example.com',
     PYTHONPATH: ROOT_DIRECTORY,
   }
 }

@@ -6,7 +6,7 @@ import type { ConcurrentlyCommandInput } from 'concurrently'
 import { buildBackendProcesses, runDatabaseCommands, type BackendConfig } from './backend'
 import { DATABASE_URL, readPort, REDIS_URL } from './environment'
 import { DATA_DIRECTORY } from './paths'
-import { checkPortIsFree, checkRedis, checkServerPackages } from './prerequisites'
+import { checkBackendPortsAreFree, checkPortIsFree, checkRedis, checkServerPackages } from './prerequisites'
 import { runProcesses } from './processes'
 import accounts from '../database/data/accounts.json'
 
@@ -44,7 +44,7 @@ export async function runDevelopmentStack(options: DevelopmentStackOptions): Pro
 
   checkServerPackages()
   await checkRedis(backend.redisUrl)
-  await checkPortIsFree(options.ports.api, 'API_PORT')
+  await checkBackendPortsAreFree(options.ports.api, 'API_PORT')
   await checkPortIsFree(options.ports.metro, 'METRO_PORT')
   runDatabaseCommands(backend, ['create', 'migrate', 'load-sample-data'])
 

@@ -25,7 +25,11 @@ def send_index(error: NotFound) -> Response:
 def reset_database() -> Response:
     """Leave only the test administrator. As a command, this would add Python's start-up time to every test."""
     with flareline_app.app_context():
+        # TRUNCATE also blocks readers, and can deadlock with the worker. A delivery locks the outbox first.
         table_names = ", ".join(table.name for table in db.metadata.sorted_tables)
-        db.session.execute(text(f"TRUNCATE {table_names} RESTART IDENTITY"))
+        db.session.execute(text(f"LOCK TABLE notifications, {table_names} IN EXCLUSIVE MODE"))
+        for table in reversed(db.metadata.sorted_tables):
+            db.session.execute(table.delete())
+        db.session.execute(text("ALTER SEQUENCE reports_number_seq RESTART"))
         create_test_admin()
     return Response(status=HTTPStatus.NO_CONTENT)

@@ -2,12 +2,13 @@ import { spawnSync } from 'node:child_process'
 import { once } from 'node:events'
 import { connect, createServer } from 'node:net'
 
+import { getStandInPorts } from './backend'
 import { SERVER_DIRECTORY } from './paths'
 
 const DEFAULT_REDIS_PORT = 6379
 
 export function checkServerPackages(): void {
-  const { error, status } = spawnSync('poetry', ['run', 'python', '-c', 'import flask, gunicorn, psycopg2'], {
+  const { error, status } = spawnSync('poetry', ['run', 'python', '-c', 'import aiosmtpd, flareline, gunicorn'], {
     cwd: SERVER_DIRECTORY,
   })
   if (error) {
@@ -25,6 +26,12 @@ export async function checkRedis(redisUrl: string): Promise<void> {
     throw new Error(`Redis is not reachable at ${host}. Start it, or set REDIS_URL.`)
   })
   socket.destroy()
+}
+
+export async function checkBackendPortsAreFree(apiPort: number, variableName: string): Promise<void> {
+  for (const port of [apiPort, ...Object.values(getStandInPorts(apiPort))]) {
+    await checkPortIsFree(port, variableName)
+  }
 }
 
 export async function checkPortIsFree(port: number, variableName: string): Promise<void> {

@@ -1,4 +1,5 @@
 // `npm run dev`: the backend and the browser preview of the dev entry, on loopback only.
+import { getPushRelayUrl } from './backend'
 import { readPorts, runDevelopmentStack } from './developmentStack'
 import { EXPO_CLI_ENVIRONMENT } from './environment'
 import { runScript } from './processes'
@@ -15,7 +16,12 @@ runScript(async () => {
     metroProcess: {
       name: 'app',
       command: `expo start --web --localhost --port ${ports.metro} dev`,
-      env: { ...EXPO_CLI_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl, BROWSER: 'none' },
+      env: {
+        ...EXPO_CLI_ENVIRONMENT,
+        EXPO_PUBLIC_API_URL: apiUrl,
+        EXPO_PUBLIC_PUSH_RELAY_URL: getPushRelayUrl(ports.api),
+        BROWSER: 'none',
+      },
     },
     appUrl,
     apiUrl,

@@ -1,18 +1,18 @@
 import path from 'node:path'
 
-import type { BackendConfig } from '../../dev/scripts/backend'
+import { getPushRelayUrl, getStandInPorts, type BackendConfig } from '../../dev/scripts/backend'
 import { DATABASE_URL, readPort, REDIS_URL } from '../../dev/scripts/environment'
 import { DATA_DIRECTORY } from '../../dev/scripts/paths'
 
 // Every resource of a run derives from this port, so that several checkouts can run at once.
 const BASE_PORT = readPort('E2E_BASE_PORT', 8100)
 const DATABASE_NAME = `${new URL(DATABASE_URL).pathname.slice(1)}_e2e_${BASE_PORT}`
-// Development uses Redis database 0. A prime modulus separates base ports that are 10 or 100 apart.
-const REDIS_DATABASE_INDEX = 1 + (BASE_PORT % 13)
 
 export const APP_PORT = BASE_PORT + 1
 export const API_URL = `http://127.0.0.1:${BASE_PORT}`
 export const APP_URL = `http://127.0.0.1:${APP_PORT}`
+export const PUSH_RELAY_URL = getPushRelayUrl(BASE_PORT)
+export const MAIL_SINK_URL = `http://127.0.0.1:${getStandInPorts(BASE_PORT).mailSink}`
 
 export const RUN_DIRECTORY = path.join(DATA_DIRECTORY, `e2e-${BASE_PORT}`)
 export const EXPORT_DIRECTORY = path.join(RUN_DIRECTORY, 'export')
@@ -22,7 +22,7 @@ export const BACKEND_CONFIG: BackendConfig = {
   host: '127.0.0.1',
   port: BASE_PORT,
   databaseUrl: replaceDatabase(DATABASE_URL, DATABASE_NAME),
-  redisUrl: replaceDatabase(REDIS_URL, String(REDIS_DATABASE_INDEX)),
+  redisUrl: REDIS_URL,
   dataDirectory: RUN_DIRECTORY,
   corsOrigins: [APP_URL],
   reloadsOnChange: false,

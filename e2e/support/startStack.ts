@@ -2,22 +2,35 @@
 import { execFileSync } from 'node:child_process'
 import { rmSync } from 'node:fs'
 
-import { APP_PORT, API_URL, BACKEND_CONFIG, EXPORT_DIRECTORY, RUN_DIRECTORY, SAMPLE_FILES_DIRECTORY } from './config'
+import {
+  APP_PORT,
+  API_URL,
+  BACKEND_CONFIG,
+  EXPORT_DIRECTORY,
+  PUSH_RELAY_URL,
+  RUN_DIRECTORY,
+  SAMPLE_FILES_DIRECTORY,
+} from './config'
 import { buildBackendEnvironment, buildBackendProcesses, runDatabaseCommands } from '../../dev/scripts/backend'
 import { EXPO_CLI_ENVIRONMENT } from '../../dev/scripts/environment'
 import { SERVER_DIRECTORY } from '../../dev/scripts/paths'
-import { checkPortIsFree, checkRedis, checkServerPackages } from '../../dev/scripts/prerequisites'
+import { checkBackendPortsAreFree, checkRedis, checkServerPackages } from '../../dev/scripts/prerequisites'
 import { runProcesses, runScript } from '../../dev/scripts/processes'
 
 runScript(async () => {
   checkServerPackages()
   await checkRedis(BACKEND_CONFIG.redisUrl)
-  await checkPortIsFree(BACKEND_CONFIG.port, 'E2E_BASE_PORT')
+  await checkBackendPortsAreFree(BACKEND_CONFIG.port, 'E2E_BASE_PORT')
 
   rmSync(RUN_DIRECTORY, { recursive: true, force: true })
   runDatabaseCommands(BACKEND_CONFIG, ['drop', 'create', 'migrate', 'write-sample-files', SAMPLE_FILES_DIRECTORY])
   execFileSync('expo', ['export', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY, 'dev'], {
-    env: { ...process.env, ...EXPO_CLI_ENVIRONMENT, EXPO_PUBLIC_API_URL: API_URL },
+    env: {
+      ...process.env,
+      ...EXPO_CLI_ENVIRONMENT,
+      EXPO_PUBLIC_API_URL: API_URL,
+      EXPO_PUBLIC_PUSH_RELAY_URL: PUSH_RELAY_URL,
+    },
     stdio: 'inherit',
   })
 
