@@ -16,10 +16,15 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -28,6 +33,10 @@ const config: ExpoConfig = {
   },
   plugins: [
     '@react-native-community/datetimepicker',
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: COLORS.light.brand, defaultChannel: 'updates' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

@@ -47,6 +47,8 @@ module.exports = defineConfig([
       ],
       // An adapter implements an asynchronous interface even where its library is synchronous.
       '@typescript-eslint/require-await': 'off',
+      // tsc checks this, and the rule misses re-exported enums.
+      'import/namespace': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator'],
       'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }],

@@ -5,6 +5,7 @@ import { createElement } from 'react'
 import { App } from '@/App'
 import { getApiUrl } from '@/config/environment'
 import { createHttpClient } from '@/services/api/httpClient'
+import { createLiveUpdates } from '@/services/api/liveUpdates'
 import type { AppServices } from '@/services/AppServices'
 import { nativeBackButton } from '@/services/device/backButton'
 import { sqliteCacheDatabase } from '@/services/device/cacheDatabase'
@@ -19,6 +20,7 @@ import { expoImageResizer } from '@/services/device/imageResizer'
 import { asyncStorageStore, expoSecureStore } from '@/services/device/keyValueStore'
 import { nativeLinks } from '@/services/device/links'
 import { expoPrinter } from '@/services/device/printer'
+import { expoPushGateway } from '@/services/device/pushGateway'
 
 const services: AppServices = {
   httpClient: createHttpClient(getApiUrl()),
@@ -30,6 +32,8 @@ const services: AppServices = {
   imageResizer: expoImageResizer,
   connectivity: netInfoConnectivity,
   haptics: expoHaptics,
+  liveUpdates: createLiveUpdates(getApiUrl()),
+  pushGateway: expoPushGateway,
   backButton: nativeBackButton,
   links: nativeLinks,
   cacheDatabase: sqliteCacheDatabase,

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo'
 import { App } from '@/App'
 import { getApiUrl } from '@/config/environment'
 import { createHttpClient } from '@/services/api/httpClient'
+import { createLiveUpdates } from '@/services/api/liveUpdates'
 import type { AppServices } from '@/services/AppServices'
 import { expoFilePicker } from '@/services/device/filePicker'
 import { expoHaptics } from '@/services/device/haptics'
@@ -15,6 +16,7 @@ import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker'
 import { browserFileViewer, BrowserHtmlView, browserPrinter } from './standIns/browserDocuments'
 import { createBrowserFileStore } from './standIns/browserFileStore'
 import { browserBackButton, browserLinks } from './standIns/browserNavigation'
+import { connectBrowserPush } from './standIns/browserPush'
 import './preview.css'
 
 const services: AppServices = {
@@ -27,6 +29,8 @@ const services: AppServices = {
   imageResizer: expoImageResizer,
   connectivity: browserConnectivity,
   haptics: expoHaptics,
+  liveUpdates: createLiveUpdates(getApiUrl()),
+  pushGateway: connectBrowserPush(),
   backButton: browserBackButton,
   links: browserLinks,
   cacheDatabase: browserCacheDatabase,

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 
 import { selectIsRestoring, selectUser } from '@/features/auth/sessionSlice'
 import { CurrentUserContext } from '@/features/auth/useCurrentUser'
+import { NotificationHost } from '@/features/notifications/components/NotificationHost'
 import { useAppSelector } from '@/store/hooks'
 import { useNavigationTheme } from '@/theme/useNavigationTheme'
 
@@ -27,6 +28,7 @@ export function RootNavigator(): ReactNode {
       <NavigationContainer key={user?.role} theme={theme} onReady={hideSplashScreen}>
         <Navigator />
       </NavigationContainer>
+      {user && <NotificationHost />}
     </CurrentUserContext>
   )
 }

@@ -30,6 +30,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           <TabButton
             key={key}
             label={descriptors[key]?.options.title ?? name}
+            badge={descriptors[key]?.options.tabBarBadge}
             icon={ICONS_BY_ROUTE_NAME[name]}
             isSelected={index === state.index}
             onPress={() => navigation.navigate(name, undefined, { merge: true })}
@@ -40,14 +41,20 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   )
 }
 
-type TabButtonProps = { label: string; icon?: TabIconName; isSelected: boolean; onPress: () => void }
+type TabButtonProps = {
+  label: string
+  icon?: TabIconName
+  badge?: string | number
+  isSelected: boolean
+  onPress: () => void
+}
 
-function TabButton({ label, icon, isSelected, onPress }: TabButtonProps): ReactNode {
+function TabButton({ label, icon, badge, isSelected, onPress }: TabButtonProps): ReactNode {
   const { isCompact } = useWindowLayout()
   return (
     <Pressable
       role="tab"
-      aria-label={label}
+      aria-label={badge === undefined ? label : `${label}, ${badge} waiting`}
       aria-selected={isSelected}
       onPress={onPress}
       className={clsx(
@@ -64,6 +71,13 @@ function TabButton({ label, icon, isSelected, onPress }: TabButtonProps): ReactN
       >
         {icon && (
           <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={isSelected ? 'brandText' : 'textMuted'} />
+        )}
+        {badge !== undefined && (
+          <View className="absolute -top-1 right-0 min-w-[18px] items-center rounded-full bg-brand px-1 py-px">
+            <Text allowFontScaling={false} className="text-pill font-bold text-onBrand">
+              {badge}
+            </Text>
+          </View>
         )}
       </View>
       <Text

@@ -25,6 +25,7 @@ export type AppStackParamList = {
   ReportDetail: { reportId: string }
   ImageViewer: { images: Attachment[]; initialIndex: number }
   PdfPreview: { report: Report }
+  NotificationRoutes: undefined
   UserEdit: { userId: string }
   NewReport: { lastLocation?: string } | undefined
   PostUpdate: { reportId: string }

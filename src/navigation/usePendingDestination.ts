@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
 
+import { useCurrentUser } from '@/features/auth/useCurrentUser'
 import { destinationOpened, selectPendingDestination } from '@/store/destinationSlice'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
 
@@ -8,11 +9,14 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks'
 export function usePendingDestination(): void {
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
+  const { role } = useCurrentUser()
   const destination = useAppSelector(selectPendingDestination)
 
   useEffect(() => {
     if (destination === null) return
     dispatch(destinationOpened())
-    navigation.navigate('ReportDetail', { reportId: destination.reportId })
-  }, [destination, dispatch, navigation])
+    if (destination.screen === 'report') navigation.navigate('ReportDetail', { reportId: destination.reportId })
+    if (destination.screen === 'requests' && role === 'admin')
+      navigation.navigate('Tabs', { screen: 'Requests' }, { pop: true })
+  }, [destination, dispatch, navigation, role])
 }

@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios'
 import { createContext, use, type ComponentType } from 'react'
 
+import type { LiveUpdates } from './api/liveUpdates'
 import type { BackButton } from './device/backButton'
 import type { CacheDatabase } from './device/cacheDatabase'
 import type { Connectivity } from './device/connectivity'
@@ -14,6 +15,7 @@ import type { ImageResizer } from './device/imageResizer'
 import type { KeyValueStore } from './device/keyValueStore'
 import type { Links } from './device/links'
 import type { Printer } from './device/printer'
+import type { PushGateway } from './device/pushGateway'
 
 /** Everything the app needs from its host. The entry point supplies the implementations. */
 export type AppServices = {
@@ -26,6 +28,8 @@ export type AppServices = {
   imageResizer: ImageResizer
   connectivity: Connectivity
   haptics: Haptics
+  liveUpdates: LiveUpdates
+  pushGateway: PushGateway
   backButton: BackButton
   links: Links
   cacheDatabase: CacheDatabase

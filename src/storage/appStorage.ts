@@ -11,6 +11,8 @@ export type AppStorage = {
   unrevokedTokens: StoredValue<string[]>
   clockOffsetMs: StoredValue<number>
   pendingPick: StoredValue<PendingPick>
+  /** Null until the user has chosen on this device. */
+  getIsPushEnabled: (userId: string) => StoredValue<boolean>
   getDrafts: (userId: string) => StoredValue<Draft[]>
 }
 
@@ -21,6 +23,7 @@ export function createAppStorage({ secureStore, localStore }: AppServices): AppS
     unrevokedTokens: createStoredValue(secureStore, 'v1.unrevokedTokens'),
     clockOffsetMs: createStoredValue(localStore, 'v1.clockOffsetMs'),
     pendingPick: createStoredValue(localStore, 'v1.pendingPick'),
+    getIsPushEnabled: (userId) => createStoredValue(localStore, `v1.isPushEnabled.${userId}`),
     getDrafts: (userId) => createStoredValue(localStore, `v1.drafts.${userId}`),
   }
 }

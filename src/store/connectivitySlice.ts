@@ -1,36 +1,57 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+import { createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit'
 import { startOfDay } from 'date-fns/startOfDay'
+
+import { baseApi } from '@/services/api/baseApi'
 
 import type { AppThunk } from './createStore'
 
 type ConnectivityState = {
   /** The device has a network. A slow link or a failing server does not make it false. */
   isOnline: boolean
+  isForeground: boolean
   /** Server time minus device time. */
   clockOffsetMs: number
 }
 
-const initialState: ConnectivityState = { isOnline: true, clockOffsetMs: 0 }
+const initialState: ConnectivityState = { isOnline: true, isForeground: true, clockOffsetMs: 0 }
+
+/** These also make RTK Query refetch, and pause its polling. */
+export const {
+  onOnline: networkRestored,
+  onOffline: networkLost,
+  onFocus: appForegrounded,
+  onFocusLost: appBackgrounded,
+} = baseApi.internalActions
+
+export const serverConnected = createAction('connectivity/serverConnected')
+
+/** Matches the events after which a failed request may succeed. */
+export const isRetryTrigger = isAnyOf(networkRestored, appForegrounded, serverConnected)
 
 export const connectivitySlice = createSlice({
   name: 'connectivity',
   initialState,
   reducers: {
-    connectivityChanged(state, { payload }: PayloadAction<boolean>) {
-      state.isOnline = payload
-    },
     clockOffsetChanged(state, { payload }: PayloadAction<number>) {
       state.clockOffsetMs = payload
     },
   },
+  extraReducers: (builder) => {
+    builder
+      .addCase(networkRestored, (state) => ({ ...state, isOnline: true }))
+      .addCase(networkLost, (state) => ({ ...state, isOnline: false }))
+      .addCase(appForegrounded, (state) => ({ ...state, isForeground: true }))
+      .addCase(appBackgrounded, (state) => ({ ...state, isForeground: false }))
+  },
   selectors: {
     selectIsOnline: (state) => state.isOnline,
+    selectIsForeground: (state) => state.isForeground,
     selectClockOffsetMs: (state) => state.clockOffsetMs,
   },
 })
 
-export const { connectivityChanged, clockOffsetChanged } = connectivitySlice.actions
-export const { selectIsOnline, selectClockOffsetMs } = connectivitySlice.selectors
+export const { clockOffsetChanged } = connectivitySlice.actions
+export const { selectIsOnline, selectIsForeground, selectClockOffsetMs } = connectivitySlice.selectors
 
 export function getServerTime(): AppThunk<Date> {
   return (_dispatch, getState) => new Date(Date.now() + selectClockOffsetMs(getState()))

@@ -2,11 +2,14 @@ import { combineSlices, configureStore, createListenerMiddleware } from '@reduxj
 import type { Store, ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit'
 
 import { fileApi } from '@/features/attachments/fileApi'
+import { addSessionListeners } from '@/features/auth/sessionListeners'
 import { sessionSlice } from '@/features/auth/sessionSlice'
 import { handleSessionError } from '@/features/auth/sessionThunks'
 import { addDraftListeners } from '@/features/drafts/draftListeners'
 import { draftsSlice } from '@/features/drafts/draftsSlice'
 import { submissionsSlice } from '@/features/drafts/submissionsSlice'
+import { addNotificationListeners } from '@/features/notifications/notificationListeners'
+import { notificationsSlice } from '@/features/notifications/notificationsSlice'
 import { createApiClient, type ApiClient } from '@/services/api/apiClient'
 import { baseApi } from '@/services/api/baseApi'
 import type { AppServices } from '@/services/AppServices'
@@ -22,6 +25,7 @@ const rootReducer = combineSlices(
   destinationSlice,
   draftsSlice,
   submissionsSlice,
+  notificationsSlice,
   baseApi,
   fileApi,
 )
@@ -51,6 +55,8 @@ export function createStore(services: AppServices): AppStore {
   const extra: ThunkExtra = { services, storage, apiClient, uploadControllers: new Map() }
 
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({ extra })
+  addSessionListeners(listeners.startListening)
+  addNotificationListeners(listeners.startListening)
   addCacheListeners(listeners.startListening)
   addDraftListeners(listeners.startListening)
 

@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
-export type Destination = { screen: 'report'; reportId: string }
+export type Destination = { screen: 'report'; reportId: string } | { screen: 'requests' }
 
 const initialState: { pending: Destination | null } = { pending: null }
 
-/** Where a link asked to go. It waits here until a user is signed in. */
+/** Where a link or notification asked to go. It waits here until a user is signed in. */
 export const destinationSlice = createSlice({
   name: 'destination',
   initialState,

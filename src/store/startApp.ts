@@ -1,18 +1,24 @@
 import { AppState } from 'react-native'
 
 import { restoreSession, syncSession } from '@/features/auth/sessionThunks'
+import { openNotification } from '@/features/notifications/notificationThunks'
 import { parseLink } from '@/navigation/parseLink'
-import { baseApi } from '@/services/api/baseApi'
 import { observeClockOffset } from '@/services/api/serverClock'
 
-import { clockOffsetChanged, connectivityChanged, selectClockOffsetMs, selectIsOnline } from './connectivitySlice'
+import {
+  appBackgrounded,
+  appForegrounded,
+  clockOffsetChanged,
+  networkLost,
+  networkRestored,
+  selectClockOffsetMs,
+  selectIsOnline,
+} from './connectivitySlice'
 import type { AppThunk } from './createStore'
 import { destinationRequested } from './destinationSlice'
 
 // The Date header has one-second resolution and arrives late, so a smaller change is noise.
 const CLOCK_TOLERANCE_MS = 5000
-
-const { onFocus, onFocusLost, onOnline, onOffline } = baseApi.internalActions
 
 /** Connects the store to the device's events and restores the stored state. Returns the cleanup function. */
 export function startApp(): AppThunk<() => void> {
@@ -20,17 +26,12 @@ export function startApp(): AppThunk<() => void> {
     observeClockOffset(services.httpClient, (offsetMs) => void dispatch(saveClockOffset(offsetMs)))
 
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') dispatch(onFocusLost())
-      if (appState !== 'active') return
-      dispatch(onFocus())
-      void dispatch(syncSession())
+      if (appState === 'background') dispatch(appBackgrounded())
+      if (appState === 'active') dispatch(appForegrounded())
     })
 
     const unsubscribeConnectivity = services.connectivity.subscribe((isOnline) => {
-      if (isOnline === selectIsOnline(getState())) return
-      dispatch(connectivityChanged(isOnline))
-      dispatch(isOnline ? onOnline() : onOffline())
-      if (isOnline) void dispatch(syncSession())
+      if (isOnline !== selectIsOnline(getState())) dispatch(isOnline ? networkRestored() : networkLost())
     })
 
     const unsubscribeLinks = services.links.subscribe((url) => {
@@ -38,12 +39,15 @@ export function startApp(): AppThunk<() => void> {
       if (destination) dispatch(destinationRequested(destination))
     })
 
+    const unsubscribePush = services.pushGateway.onOpen((payload) => dispatch(openNotification(payload)))
+
     void dispatch(restoreStoredState())
 
     return () => {
       appStateSubscription.remove()
       unsubscribeConnectivity()
       unsubscribeLinks()
+      unsubscribePush()
     }
   }
 }

@@ -5,6 +5,7 @@ const lightColors = {
   header: '#C62F1E',
   brandText: '#B42918',
   brandTint: '#FCEDEA',
+  switchOn: '#15803D',
   accent: '#F4D46A',
   onAccent: '#5C1A0E',
   background: '#F6F5F4',
@@ -88,5 +89,6 @@ export const FONT_SIZES: Record<string, [string, string]> = {
 export const SHADOWS = {
   card: { boxShadow: '0 1px 3px rgba(28, 25, 23, 0.06)' },
   tabBar: { boxShadow: '0 -2px 10px rgba(28, 25, 23, 0.08)' },
+  overlay: { boxShadow: '0 8px 24px rgba(0, 0, 0, 0.28)' },
   brand: { boxShadow: '0 6px 16px rgba(198, 47, 30, 0.35)' },
 }

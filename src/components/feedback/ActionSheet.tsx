@@ -11,13 +11,15 @@ type Props = {
   confirmLabel: string
   action: () => Promise<unknown>
   onClose: () => void
+  children?: ReactNode
 }
 
 /** Confirms an action that can fail. It closes on success and otherwise shows the error. */
-export function ActionSheet({ action, ...sheetProps }: Props): ReactNode {
+export function ActionSheet({ action, children, ...sheetProps }: Props): ReactNode {
   const { run, isRunning, error } = useAsyncAction(() => action().then(sheetProps.onClose))
   return (
     <ConfirmSheet {...sheetProps} isLoading={isRunning} onConfirm={run}>
+      {children}
       <ErrorBanner error={error} />
     </ConfirmSheet>
   )

@@ -7,10 +7,14 @@ import { Input } from '../ui/Input'
 
 const DEBOUNCE_DELAY_MS = 300
 
-type Props = { placeholder: string; searchTerm: string | undefined; onSearch: (searchTerm: string | undefined) => void }
+export type SearchFieldProps = {
+  placeholder: string
+  searchTerm: string | undefined
+  onSearch: (searchTerm: string | undefined) => void
+}
 
 /** Reports the trimmed text after a pause in typing, or undefined when it is blank. */
-export function SearchField({ placeholder, searchTerm, onSearch }: Props): ReactNode {
+export function SearchField({ placeholder, searchTerm, onSearch }: SearchFieldProps): ReactNode {
   const [text, setText] = useState(searchTerm ?? '')
   const [previousSearchTerm, setPreviousSearchTerm] = useState(searchTerm)
   const typedTerm = text.trim() || undefined

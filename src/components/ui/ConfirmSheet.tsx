@@ -8,6 +8,7 @@ type Props = {
   title: string
   message: string
   confirmLabel: string
+  cancelLabel?: string
   isLoading?: boolean
   isDismissible?: boolean
   onConfirm: () => void
@@ -15,13 +16,20 @@ type Props = {
   children?: ReactNode
 }
 
-export function ConfirmSheet({ confirmLabel, isLoading, onConfirm, children, ...sheetProps }: Props): ReactNode {
+export function ConfirmSheet({
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isLoading,
+  onConfirm,
+  children,
+  ...sheetProps
+}: Props): ReactNode {
   return (
     <Sheet {...sheetProps}>
       {children}
       <View className="gap-1">
         <Button label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
-        <Button label="Cancel" variant="plain" onPress={sheetProps.onClose} />
+        <Button label={cancelLabel} variant="plain" onPress={sheetProps.onClose} />
       </View>
     </Sheet>
   )

@@ -10,7 +10,7 @@ const sendApiRequest: BaseQueryFn<ApiRequest, unknown, AppErrorData> = ({ body, 
 
 export const baseApi = createApi({
   baseQuery: sendApiRequest,
-  tagTypes: ['ReportList', 'Report', 'User'],
+  tagTypes: ['ReportList', 'Report', 'User', 'NotificationRoute'],
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

@@ -112,6 +112,38 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    registerDevice: build.mutation<RegisterDeviceApiResponse, RegisterDeviceApiArg>({
+      query: (queryArg) => ({ url: `/me/device`, method: 'PUT', body: queryArg.registerDeviceRequest }),
+    }),
+    unregisterDevice: build.mutation<UnregisterDeviceApiResponse, UnregisterDeviceApiArg>({
+      query: () => ({ url: `/me/device`, method: 'DELETE' }),
+    }),
+    sendTestNotification: build.mutation<SendTestNotificationApiResponse, SendTestNotificationApiArg>({
+      query: () => ({ url: `/me/test-notification`, method: 'POST' }),
+    }),
+    listNotificationRoutes: build.query<ListNotificationRoutesApiResponse, ListNotificationRoutesApiArg>({
+      query: (queryArg) => ({
+        url: `/notification-routes`,
+        params: {
+          q: queryArg.q,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createNotificationRoute: build.mutation<CreateNotificationRouteApiResponse, CreateNotificationRouteApiArg>({
+      query: (queryArg) => ({
+        url: `/notification-routes`,
+        method: 'POST',
+        body: queryArg.createNotificationRouteRequest,
+      }),
+    }),
+    deleteNotificationRoute: build.mutation<DeleteNotificationRouteApiResponse, DeleteNotificationRouteApiArg>({
+      query: (queryArg) => ({
+        url: `/notification-routes/${encodeURIComponent(String(queryArg.routeId))}`,
+        method: 'DELETE',
+      }),
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
@@ -205,6 +237,28 @@ export type GetDashboardCountsApiResponse = /** status 200 OK */ DashboardCounts
 export type GetDashboardCountsApiArg = {
   dayStart?: string | null
 }
+export type RegisterDeviceApiResponse = unknown
+export type RegisterDeviceApiArg = {
+  registerDeviceRequest: RegisterDeviceRequest
+}
+export type UnregisterDeviceApiResponse = unknown
+export type UnregisterDeviceApiArg = void
+export type SendTestNotificationApiResponse = unknown
+export type SendTestNotificationApiArg = void
+export type ListNotificationRoutesApiResponse = /** status 200 OK */ NotificationRoutePage
+export type ListNotificationRoutesApiArg = {
+  q?: string | null
+  cursor?: string | null
+  limit?: number
+}
+export type CreateNotificationRouteApiResponse = /** status 201 Created */ NotificationRouteResponse
+export type CreateNotificationRouteApiArg = {
+  createNotificationRouteRequest: CreateNotificationRouteRequest
+}
+export type DeleteNotificationRouteApiResponse = unknown
+export type DeleteNotificationRouteApiArg = {
+  routeId: string
+}
 export type GetHealthApiResponse = /** status 200 OK */ HealthResponse
 export type GetHealthApiArg = void
 export type Role = 'supplier' | 'monitor' | 'admin'
@@ -236,10 +290,13 @@ export type ErrorCode =
   | 'invalid_transition'
   | 'invalid_user_status'
   | 'last_admin'
+  | 'push_unavailable'
+  | 'route_exists'
   | 'file_too_large'
   | 'request_too_large'
   | 'unsupported_file_type'
   | 'validation_error'
+  | 'invalid_route_target'
   | 'internal_error'
   | 'service_unavailable'
 export type ErrorResponse = {
@@ -378,6 +435,28 @@ export type DashboardCountsResponse = {
   inProgress: number
   closedToday: number
   totalActive: number
+}
+export type DevicePlatform = 'ios' | 'android'
+export type RegisterDeviceRequest = {
+  token: string
+  platform: DevicePlatform
+}
+export type RouteEvent = 'report_created' | 'update_posted' | 'registration'
+export type NotificationRouteResponse = {
+  id: string
+  event: RouteEvent
+  targetRole: Role | null
+  targetUserId: string | null
+  targetUserName: string | null
+}
+export type NotificationRoutePage = {
+  items: NotificationRouteResponse[]
+  nextCursor: string | null
+}
+export type CreateNotificationRouteRequest = {
+  event: RouteEvent
+  targetRole?: Role | null
+  targetUserId?: string | null
 }
 export type HealthResponse = {
   status: 'ok'

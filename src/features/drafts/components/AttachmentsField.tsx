@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
-import { Linking, Text } from 'react-native'
+import { Text } from 'react-native'
 
 import { ErrorBanner } from '@/components/feedback/ErrorBanner'
+import { OPEN_SETTINGS_ACTION } from '@/components/feedback/openSettingsAction'
 import { Field, FieldError } from '@/components/ui/Field'
 import { IconButton } from '@/components/ui/IconButton'
 import { LIMITS } from '@/config/limits'
@@ -14,8 +15,6 @@ import { removeAttachment } from '../draftThunks'
 import type { AttachmentPicker } from '../useAttachmentPicker'
 import { AttachmentSourceButtons } from './AttachmentSourceButtons'
 import { DraftAttachmentRow } from './DraftAttachmentRow'
-
-const OPEN_SETTINGS_ACTION = { label: 'Open Settings', onPress: () => Linking.openSettings() }
 
 export function AttachmentsField({ draftId, picker }: { draftId: string; picker: AttachmentPicker }): ReactNode {
   const dispatch = useAppDispatch()

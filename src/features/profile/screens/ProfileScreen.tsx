@@ -6,6 +6,7 @@ import { Screen } from '@/components/ui/Screen'
 import { ScrollContent } from '@/components/ui/ScrollContent'
 import { IdentityCard } from '@/features/auth/components/IdentityCard'
 import { useCurrentUser } from '@/features/auth/useCurrentUser'
+import { NotificationSettings } from '@/features/notifications/components/NotificationSettings'
 
 import { SignOutButton } from '../components/SignOutButton'
 
@@ -21,6 +22,7 @@ export function ProfileScreen(): ReactNode {
             <DetailRow icon="barcode-outline" label="Supplier code" value={user.supplierCode} />
           )}
         </RowGroup>
+        <NotificationSettings />
         <SignOutButton />
       </ScrollContent>
     </Screen>

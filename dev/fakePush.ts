@@ -1,0 +1,52 @@
+import type { NotificationPayload } from '@/services/api/generated'
+import type { PushGateway, PushHandler, PushPermission } from '@/services/device/pushGateway'
+
+export type FakePush = PushGateway & {
+  permission: PushPermission
+  /** The user's answer to the system's permission dialog. */
+  permissionAnswer: PushPermission
+  /** The pushes in the notification tray, oldest first. */
+  sentPayloads: NotificationPayload[]
+  triggerReceive: PushHandler
+  triggerOpen: PushHandler
+}
+
+export function createFakePush(token: string): FakePush {
+  const receiveHandlers = new Set<PushHandler>()
+  const openHandlers = new Set<PushHandler>()
+  const launchPayloads: NotificationPayload[] = []
+
+  const fakePush: FakePush = {
+    permission: 'granted',
+    permissionAnswer: 'granted',
+    sentPayloads: [],
+
+    triggerReceive(payload) {
+      fakePush.sentPayloads.push(payload)
+      receiveHandlers.forEach((handler) => handler(payload))
+    },
+    triggerOpen(payload) {
+      if (openHandlers.size === 0) launchPayloads.push(payload)
+      openHandlers.forEach((handler) => handler(payload))
+    },
+
+    getPermission: async () => fakePush.permission,
+    async requestPermission() {
+      fakePush.permission = fakePush.permissionAnswer
+    },
+    registerDevice: async () => ({ token, platform: 'android' }),
+    onReceive(handler) {
+      receiveHandlers.add(handler)
+      return () => receiveHandlers.delete(handler)
+    },
+    onOpen(handler) {
+      openHandlers.add(handler)
+      launchPayloads.splice(0).forEach((payload) => handler(payload))
+      return () => openHandlers.delete(handler)
+    },
+    async dismissAllNotifications() {
+      fakePush.sentPayloads = []
+    },
+  }
+  return fakePush
+}
