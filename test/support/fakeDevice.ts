@@ -2,6 +2,8 @@ import type { AppServices } from '@/services/AppServices'
 import type { DateTimePickerProps } from '@/services/device/DateTimePicker'
 import type { PickedFile } from '@/services/device/filePicker'
 import type { FileStore } from '@/services/device/fileStore'
+import type { LocalFile } from '@/services/device/fileViewer'
+import type { HtmlViewProps } from '@/services/device/HtmlView'
 
 function createKeyValueStore() {
   const items = new Map<string, string>()
@@ -10,6 +12,7 @@ function createKeyValueStore() {
     getItem: jest.fn(async (key: string) => items.get(key) ?? null),
     setItem: jest.fn(async (key: string, value: string) => void items.set(key, value)),
     removeItem: async (key: string) => void items.delete(key),
+    clear: async () => items.clear(),
   }
 }
 
@@ -33,20 +36,35 @@ function createFileStore(): FileStore & { paths: Set<string> } {
   }
 }
 
+function createEmitter<Value = void>() {
+  const listeners = new Set<(value: Value) => void>()
+  return {
+    emit: (value: Value) => listeners.forEach((listener) => listener(value)),
+    subscribe(listener: (value: Value) => void) {
+      listeners.add(listener)
+      return () => void listeners.delete(listener)
+    },
+  }
+}
+
 function createConnectivity() {
-  const listeners = new Set<(isOnline: boolean) => void>()
+  const emitter = createEmitter<boolean>()
   return {
     isOnline: true,
     setIsOnline(isOnline: boolean) {
       this.isOnline = isOnline
-      listeners.forEach((listener) => listener(isOnline))
+      emitter.emit(isOnline)
     },
     subscribe(listener: (isOnline: boolean) => void) {
-      listeners.add(listener)
       listener(this.isOnline)
-      return () => void listeners.delete(listener)
+      return emitter.subscribe(listener)
     },
   }
+}
+
+function createBackButton() {
+  const { emit, subscribe } = createEmitter()
+  return { press: emit, intercept: subscribe }
 }
 
 const createCancelledPicker = () => jest.fn(async (): Promise<PickedFile[]> => [])
@@ -67,6 +85,19 @@ export function createFakeDevice() {
     imageResizer: { resizeImage: jest.fn(async (uri: string) => `${uri}.resized`) },
     connectivity: createConnectivity(),
     haptics: { signalSuccess: jest.fn(), signalError: jest.fn() },
+    backButton: createBackButton(),
+    links: createEmitter<string>(),
+    cacheDatabase: createKeyValueStore(),
+    printer: {
+      createPdf: jest.fn(async (_html: string) => 'file:///cache/print.pdf'),
+      printPdf: jest.fn(async (_uri: string) => {}),
+    },
+    fileViewer: {
+      canOpenFile: jest.fn(async (_file: LocalFile) => true),
+      openFile: jest.fn(async (_file: LocalFile) => {}),
+      shareFile: jest.fn(async (_file: LocalFile) => {}),
+    },
+    HtmlView: jest.fn((_props: HtmlViewProps) => null),
     DateTimePicker: jest.fn((_props: DateTimePickerProps) => null),
   } satisfies Omit<AppServices, 'httpClient'>
 }

@@ -33,7 +33,7 @@ it('shows photos and documents', async () => {
 
   await openReport()
 
-  expect(await screen.findByLabelText('фото.jpg')).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Open фото.jpg' })).toBeOnTheScreen()
   expect(screen.getByText('plan.pdf')).toBeOnTheScreen()
 })
 
