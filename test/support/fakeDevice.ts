@@ -82,7 +82,10 @@ export function createFakeDevice() {
       pickDocuments: createCancelledPicker(),
       getInterruptedImages: createCancelledPicker(),
     },
-    imageResizer: { resizeImage: jest.fn(async (uri: string) => `${uri}.resized`) },
+    imageResizer: {
+      resizeImage: jest.fn(async (uri: string) => `${uri}.resized`),
+      createDataUri: async () => 'data:image/jpeg;base64,AAAA',
+    },
     connectivity: createConnectivity(),
     haptics: { signalSuccess: jest.fn(), signalError: jest.fn() },
     backButton: createBackButton(),

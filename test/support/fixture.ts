@@ -4,6 +4,7 @@ import { AppState, type AppStateStatus } from 'react-native'
 import { createHttpClient } from '@/services/api/httpClient'
 import type { Report, User } from '@/services/api/types'
 import type { AppServices } from '@/services/AppServices'
+import { createDownloadError } from '@/services/device/fileStore'
 import { createAppStorage } from '@/storage/appStorage'
 
 import { issueTokens } from './api/accountRoutes'
@@ -56,4 +57,8 @@ export function changeAppState(appState: AppStateStatus) {
   for (const [eventName, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
     if (eventName === 'change') listener(appState)
   }
+}
+
+export function failNextDownload({ device }: Fixture) {
+  jest.spyOn(device.downloadStore, 'downloadFile').mockRejectedValueOnce(createDownloadError(null, 'Connection reset'))
 }

@@ -50,6 +50,8 @@ export const accountRoutes = {
   'GET /users/counts': requireUser(({ database }) =>
     createJsonResponse<Api.UserCountsResponse>({ pending: findUsers(database, 'pending').length }),
   ),
+  'GET /users/:id': requireUser((request) => updateUser(request, {})),
+  'PATCH /users/:id': requireUser<Api.UpdateUserRequest>((request) => updateUser(request, request.body)),
   'POST /users/:id/approve': requireUser<Api.ApproveUserRequest>((request) =>
     updateUser(request, { status: 'active', role: request.body.role }),
   ),

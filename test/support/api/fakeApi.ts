@@ -29,7 +29,7 @@ export class FakeApi {
   }
   /** Server time minus device time. */
   clockOffsetMs = 0
-  private readonly requestedRoutes: string[] = []
+  private readonly requests: { routeName: string; params: unknown }[] = []
   private readonly interceptors = new Map<string, Interceptor[]>()
 
   /** Each interceptor handles one of the route's next requests. */
@@ -38,7 +38,11 @@ export class FakeApi {
   }
 
   countRequests(routeName: RouteName) {
-    return this.requestedRoutes.filter((requestedRoute) => requestedRoute === routeName).length
+    return this.requests.filter((request) => request.routeName === routeName).length
+  }
+
+  getLastParams(routeName: RouteName) {
+    return this.requests.findLast((request) => request.routeName === routeName)?.params
   }
 
   expireAccessTokens() {
@@ -50,7 +54,7 @@ export class FakeApi {
     const routeName = `${method.toUpperCase()} ${url.replace(UUID_PATTERN, ':id')}`
     const handleRoute = ROUTES[routeName]
     if (handleRoute === undefined) throw new Error(`FakeApi has no route for routeName=${routeName}`)
-    this.requestedRoutes.push(routeName)
+    this.requests.push({ routeName, params })
 
     const forwardRequest = () =>
       handleRoute({

@@ -1,4 +1,4 @@
-import type { CreateReportRequest, CreateUpdateRequest } from '@/services/api/generated'
+import type { CompanyPage, CreateReportRequest, CreateUpdateRequest } from '@/services/api/generated'
 import type { DashboardCounts, Report, ReportStatus, User } from '@/services/api/types'
 
 import { buildAttachment, buildReport, buildUpdate } from '../factories'
@@ -75,8 +75,16 @@ export const reportRoutes = {
     return createJsonResponse(attachment, 201)
   }),
   'GET /reports': requireUser(({ database, params }, user) =>
-    createPageResponse(getReadableReports(database, user), params),
+    createPageResponse(
+      getReadableReports(database, user).filter(({ description }) => description.includes(params.q ?? '')),
+      params,
+    ),
   ),
+  'GET /companies': requireUser(({ database, params: { q = '' } }) => {
+    const names = [...new Set(database.reports.map(({ companyName }) => companyName))]
+    const items = names.filter((name) => name.includes(q)).map((name) => ({ name }))
+    return createJsonResponse<CompanyPage>({ items, nextCursor: null })
+  }),
   'POST /reports': requireUser(createReport),
   'GET /reports/:id': requireUser((request, user) => {
     const report = findReport(request, user)
