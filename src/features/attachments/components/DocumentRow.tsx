@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native'
-import { useState, type ReactNode } from 'react'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useRef, useState, type ReactNode } from 'react'
 import { Pressable, Text, View } from 'react-native'
 
 import { FieldError } from '@/components/ui/Field'
@@ -18,25 +18,36 @@ import { useFileOpener } from '../useFileOpener'
 
 export function DocumentRow({ attachment }: { attachment: Attachment }): ReactNode {
   const dispatch = useAppDispatch()
-  const navigation = useNavigation()
+  const isOnScreenRef = useRef(false)
   const { openFile, noViewerSheet } = useFileOpener()
   const [downloadedFraction, setDownloadedFraction] = useState(0)
   const { fileName, mimeType, sizeBytes, kind } = attachment
   const { label, icon, tone } = KIND_APPEARANCES[kind]
+
+  useFocusEffect(
+    useCallback(() => {
+      isOnScreenRef.current = true
+      return () => {
+        isOnScreenRef.current = false
+      }
+    }, []),
+  )
 
   const { run, isRunning, error } = useAsyncAction(async () => {
     setDownloadedFraction(0)
     const uri = await dispatch(downloadAttachment({ attachment }, setDownloadedFraction))
     setDownloadedFraction(1)
     // After a slow download, a viewer must not cover whatever the user has moved on to.
-    if (navigation.isFocused()) await openFile({ uri, fileName, mimeType })
+    if (isOnScreenRef.current) await openFile({ uri, fileName, mimeType })
   })
+  const errorMessage = error ? getErrorMessage(error) : undefined
 
   return (
     <>
       <Pressable
         role="button"
         aria-label={`Open ${fileName}`}
+        accessibilityHint={errorMessage}
         aria-busy={isRunning}
         onPress={() => run()}
         className="flex-row items-center gap-3 rounded-xl border border-border bg-surfaceMuted p-2.5 active:opacity-75"
@@ -46,15 +57,14 @@ export function DocumentRow({ attachment }: { attachment: Attachment }): ReactNo
           <Text numberOfLines={2} className="text-secondary font-semibold text-textPrimary">
             {fileName}
           </Text>
-          {isRunning ? (
-            <ProgressBar label={`Downloading ${fileName}`} fraction={downloadedFraction} />
-          ) : (
+          {isRunning && <ProgressBar label={`Downloading ${fileName}`} fraction={downloadedFraction} />}
+          {errorMessage && <FieldError message={errorMessage} />}
+          {!isRunning && !error && (
             <Text className="text-caption text-textMuted">{joinDetails(label, formatFileSize(sizeBytes))}</Text>
           )}
         </View>
         <Icon name={error ? 'refresh' : 'open-outline'} size={18} />
       </Pressable>
-      {error && <FieldError message={getErrorMessage(error)} />}
       {noViewerSheet}
     </>
   )
