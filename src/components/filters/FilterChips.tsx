@@ -15,12 +15,18 @@ type Props<Value> = {
   isSingleLine?: boolean
 }
 
-export function FilterChips<Value>({ label, options, value, onChange, isSingleLine = false }: Props<Value>): ReactNode {
+export function FilterChips<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  isSingleLine = false,
+}: Props<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} className={clsx('flex-row gap-x-2', !isSingleLine && 'flex-wrap')}>
       {[{ value: undefined, label: 'All' }, ...options].map((option) => (
         <Chip
-          key={option.label}
+          key={option.value ?? ''}
           role="radio"
           aria-checked={option.value === value}
           label={option.label}
