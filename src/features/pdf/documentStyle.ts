@@ -30,6 +30,9 @@ export const DOCUMENT_STYLE = html`<style>
     color: ${colors.textPrimary};
     background: ${colors.surface};
     overflow-wrap: anywhere;
+    /* A row of photos is one line box, and may stand alone on either side of a page break. */
+    orphans: 1;
+    widows: 1;
     -webkit-text-size-adjust: 100%;
   }
   @media screen {
@@ -116,5 +119,7 @@ export const DOCUMENT_STYLE = html`<style>
   }
   .text {
     white-space: pre-wrap;
+    orphans: 2;
+    widows: 2;
   }
 </style>`
