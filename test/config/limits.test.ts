@@ -3,9 +3,10 @@ import { LIMITS } from '@/config/limits'
 import openApi from '../../server/openapi.json'
 
 const { RegisterRequest, RejectUserRequest, CreateReportRequest, CreateUpdateRequest } = openApi.components.schemas
+const { searchTermMaxLength, ...bodyLimits } = LIMITS
 
 it("equals the limits in the server's OpenAPI file", () => {
-  expect(LIMITS).toEqual({
+  expect(bodyLimits).toEqual({
     fullNameMaxLength: RegisterRequest.properties.fullName.maxLength,
     emailMaxLength: RegisterRequest.properties.email.maxLength,
     passwordMinLength: RegisterRequest.properties.password.minLength,
@@ -20,4 +21,11 @@ it("equals the limits in the server's OpenAPI file", () => {
     noteMaxLength: CreateUpdateRequest.properties.note.anyOf[0]?.maxLength,
     attachmentMaxCount: CreateReportRequest.properties.attachmentPaths.maxItems,
   })
+})
+
+it.each(['/reports', '/users', '/companies'] as const)('equals the search term limit of %s', (path) => {
+  expect(openApi.paths[path].get.parameters.find(({ name }) => name === 'q')).toHaveProperty(
+    'schema.anyOf.0.maxLength',
+    searchTermMaxLength,
+  )
 })

@@ -47,6 +47,14 @@ describe.each([
     expect(getCachedReports()).toBeUndefined()
   })
 
+  it('clears the offline cache', async () => {
+    await fixture.device.cacheDatabase.setItem('reports', '[]')
+
+    await changeSession()
+
+    expect(fixture.device.cacheDatabase.items.size).toBe(0)
+  })
+
   it('deletes downloaded files', async () => {
     fixture.device.downloadStore.paths.add('original/plan.pdf')
 

@@ -21,6 +21,17 @@ it('moves a picked file into the documents directory', async () => {
   expect(await importPickedFile('a.pdf')).toEqual({ uri: `${Paths.document.uri}drafts/a.pdf`, sizeBytes: 5 })
 })
 
+it('finds a draft file after the documents directory has moved', async () => {
+  const { uri } = await importPickedFile('a.jpeg')
+  const movedDirectory = new Directory('file:///new-container/Documents')
+  const movedFile = new File(movedDirectory, 'drafts', 'a.jpeg')
+  movedFile.parentDirectory.create({ intermediates: true })
+  await new File(uri).move(movedFile)
+  jest.spyOn(Paths, 'document', 'get').mockReturnValueOnce(movedDirectory)
+
+  expect(await expoDraftFileStore.findUri('a.jpeg')).toBe(movedFile.uri)
+})
+
 it('does not find a deleted file', async () => {
   await importPickedFile('a.pdf')
 

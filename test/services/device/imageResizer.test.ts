@@ -20,3 +20,12 @@ it.each([
 
   expect(mockContext.resize.mock.calls.flat()).toEqual(expectedSizes)
 })
+
+it('creates a data URI from the Base64 that it requests', async () => {
+  const saveAsync = async ({ base64 }: { base64?: boolean }) => ({ base64: base64 ? 'AAAA' : undefined })
+  mockContext.renderAsync.mockResolvedValue({ width: 1, height: 1, saveAsync, release: jest.fn() })
+
+  const dataUri = await expoImageResizer.createDataUri('file:///plan.png', { maxEdge: 500, format: 'png' })
+
+  expect(dataUri).toBe('data:image/png;base64,AAAA')
+})

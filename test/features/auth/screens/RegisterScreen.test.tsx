@@ -41,3 +41,19 @@ it('keeps the input after a server error', async () => {
   expect(screen.getByText(/The server had a problem/)).toBeOnTheScreen()
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ken Sato')
 })
+
+describe('Back with unsaved input', () => {
+  beforeEach(() => pressButton('Back'))
+
+  it('keeps the input after "Cancel"', async () => {
+    await pressButton('Cancel')
+
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ken Sato')
+  })
+
+  it('leaves the form after "Leave"', async () => {
+    await pressButton('Leave')
+
+    expect(screen.queryByLabelText('Full name')).not.toBeOnTheScreen()
+  })
+})

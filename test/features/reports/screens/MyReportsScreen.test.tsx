@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
 import { describeQueryStates } from '../../../support/describeQueryStates'
+import { buildPickedFile, DESCRIPTION } from '../../../support/factories'
 import { addReport, createSignedInFixture, type Fixture } from '../../../support/fixture'
-import { renderApp, runAndRender } from '../../../support/renderApp'
+import { fillFields, pressButton, renderApp, restartApp, runAndRender } from '../../../support/renderApp'
 
 let fixture: Fixture
 
@@ -44,4 +45,28 @@ it('keeps the list under an "Offline" banner', async () => {
 
   expect(screen.getByText(/Offline/)).toBeOnTheScreen()
   expect(screen.getByText('INC-1001')).toBeOnTheScreen()
+})
+
+describe('an unsent draft', () => {
+  beforeEach(async () => {
+    fixture.device.filePicker.pickDocuments.mockResolvedValueOnce([buildPickedFile()])
+    await renderApp(fixture)
+    await pressButton('New report')
+    await fillFields({ Description: DESCRIPTION })
+    await pressButton('Document')
+    await pressButton('Close')
+  })
+
+  it('is shown above the reports', () => {
+    expect(screen.getByText('Unsent draft')).toBeOnTheScreen()
+  })
+
+  it('is discarded permanently, with its files', async () => {
+    await pressButton('Discard')
+    await pressButton('Discard draft')
+    await restartApp(fixture)
+
+    expect(screen.queryByText('Unsent draft')).not.toBeOnTheScreen()
+    expect(fixture.device.draftFileStore.paths.size).toBe(0)
+  })
 })

@@ -5,7 +5,7 @@ import type { Report } from '@/services/api/types'
 import { describeQueryStates } from '../../../support/describeQueryStates'
 import { buildAttachment, buildUpdate } from '../../../support/factories'
 import { addReport, createSignedInFixture, type Fixture } from '../../../support/fixture'
-import { advanceTime, pressButton, renderApp } from '../../../support/renderApp'
+import { advanceTime, openFirstReport, pressButton, pressControl } from '../../../support/renderApp'
 
 let fixture: Fixture
 let report: Report
@@ -15,14 +15,9 @@ beforeEach(async () => {
   report = addReport(fixture)
 })
 
-async function openReport() {
-  await renderApp(fixture)
-  await pressButton(/INC-1001/)
-}
-
 describeQueryStates({
   getFixture: () => fixture,
-  openScreen: openReport,
+  openScreen: openFirstReport,
   routeName: 'GET /reports/:id',
   errorTitle: 'Couldn’t load this report',
   loadedText: 'Report filed',
@@ -31,14 +26,14 @@ describeQueryStates({
 it('shows photos and documents', async () => {
   report.attachments = [buildAttachment({ kind: 'image', fileName: 'фото.jpg' }), buildAttachment()]
 
-  await openReport()
+  await openFirstReport(fixture)
 
   expect(screen.getByRole('button', { name: 'Open фото.jpg' })).toBeOnTheScreen()
   expect(screen.getByText('plan.pdf')).toBeOnTheScreen()
 })
 
 it('appends a new update to the timeline by itself', async () => {
-  await openReport()
+  await openFirstReport(fixture)
   report.updates.push(buildUpdate({ fromStatus: 'open', toStatus: 'closed' }))
 
   await advanceTime(15_000)
@@ -47,7 +42,7 @@ it('appends a new update to the timeline by itself', async () => {
 })
 
 it('does not offer "Post update" to a supplier', async () => {
-  await openReport()
+  await openFirstReport(fixture)
 
   expect(screen.queryByRole('button', { name: 'Post update' })).not.toBeOnTheScreen()
 })
@@ -59,7 +54,31 @@ it.each([
   setTimeZone(timeZone)
   report.occurredAt = '2027-01-08T06:30:00+07:00'
 
-  await openReport()
+  await openFirstReport(fixture)
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen()
+})
+
+describe('reopening a closed report', () => {
+  async function openPostUpdate(role: 'admin' | 'monitor') {
+    const staffFixture = await createSignedInFixture({ role })
+    addReport(staffFixture, { status: 'closed' })
+    await openFirstReport(staffFixture)
+    await pressButton('Post update')
+  }
+
+  it('is recorded in the timeline for an administrator', async () => {
+    await openPostUpdate('admin')
+
+    await pressControl('radio', 'Reopen')
+    await pressButton('Save update')
+
+    expect(screen.getByText('Report reopened')).toBeOnTheScreen()
+  })
+
+  it('is not offered to a monitor', async () => {
+    await openPostUpdate('monitor')
+
+    expect(screen.queryByRole('radio', { name: 'Reopen' })).not.toBeOnTheScreen()
+  })
 })

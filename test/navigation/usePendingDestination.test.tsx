@@ -1,0 +1,38 @@
+import { screen } from '@testing-library/react-native'
+
+import { PASSWORD } from '../support/factories'
+import { addReport, createFixture, createSignedInFixture, type Fixture } from '../support/fixture'
+import { advanceTime, fillFields, openFirstReport, pressButton, renderApp, runAndRender } from '../support/renderApp'
+
+const openLink = ({ device }: Fixture, url: string) => runAndRender(() => device.links.emit(url))
+
+it('opens a linked report after Sign-in', async () => {
+  const fixture = createFixture()
+  await renderApp(fixture)
+  await openLink(fixture, `flareline://reports/${addReport(fixture).id}`)
+
+  await fillFields({ Email: fixture.user.email, Password: PASSWORD })
+  await pressButton('Sign in')
+  await advanceTime(100)
+
+  expect(screen.getByRole('heading', { name: 'INC-1001' })).toBeOnTheScreen()
+})
+
+it('opens a linked report while another one is open', async () => {
+  const fixture = await createSignedInFixture()
+  addReport(fixture)
+  await openFirstReport(fixture)
+
+  await openLink(fixture, `flareline://reports/${addReport(fixture).id}`)
+
+  expect(screen.getByRole('heading', { name: 'INC-1002' })).toBeOnTheScreen()
+})
+
+it.each(['flareline://', 'flareline://reports/', 'flareline://users/1'])('ignores %s', async (url) => {
+  const fixture = await createSignedInFixture()
+  await renderApp(fixture)
+
+  await openLink(fixture, url)
+
+  expect(screen.getByRole('heading', { name: 'My Reports' })).toBeOnTheScreen()
+})
