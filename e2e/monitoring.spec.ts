@@ -38,11 +38,13 @@ test('the supplier reads how a monitor took the report to closure', async ({ api
   await expect(phone.getTimelineEntries()).toHaveText([/Report filed/, /Open.*In progress/, /In progress.*Closed/])
 })
 
-test('a supplier does not see the report of another supplier of the same company', async ({ api, phone }) => {
+test('a colleague’s report is hidden from a supplier in the list and by direct link', async ({ api, phone }) => {
   const company = { companyName: 'Northfield Castings' }
-  await api.createReport(await api.createUser('supplier', company))
+  const report = await api.createReport(await api.createUser('supplier', company))
 
   await phone.signIn(await api.createUser('supplier', company))
-
   await expect(phone.getText('No reports yet')).toBeVisible()
+
+  await phone.openReportLink(report)
+  await expect(phone.getText('Report not found')).toBeVisible()
 })

@@ -60,3 +60,33 @@ test('a retry after a lost response and a restart files one report', async ({ ph
 
   await expect(phone.getButton(/INC-/)).toHaveCount(1)
 })
+
+test('in airplane mode, a draft survives a restart and Submit stays disabled', async ({ phone }) => {
+  await phone.setAirplaneMode(true)
+  await phone.draftFireReport('Smoke in the paint shop')
+  await phone.fillFields({ Where: 'Plant 2' })
+
+  await phone.restartApp()
+  await phone.tapButton('Continue')
+
+  await expect(phone.page.getByRole('radio', { name: 'Fire' })).toBeChecked()
+  await expect(phone.getField('Where')).toHaveValue('Plant 2')
+  await expect(phone.getField('Description')).toHaveValue('Smoke in the paint shop')
+  await expect(phone.getButton('Submit')).toBeDisabled()
+})
+
+test('every file of an offline draft arrives after a restart', async ({ phone }) => {
+  await phone.setAirplaneMode(true)
+  await phone.draftFireReport()
+  await phone.pickFile('Camera', SAMPLE_FILES.firePhoto.path)
+  await phone.pickFile('Gallery', SAMPLE_FILES.smokePhoto.path)
+  await phone.pickFile('Document', SAMPLE_FILES.pdf.path)
+  await expect(phone.getText(SAMPLE_FILES.pdf.name)).toBeVisible()
+
+  await phone.restartApp()
+  await phone.tapButton('Continue')
+  await phone.setAirplaneMode(false)
+  await phone.tapButton('Submit')
+
+  await expect(phone.getButton(/^Open .*\.(jpg|pdf)$/)).toHaveCount(3)
+})

@@ -1,4 +1,6 @@
-import { expect, type Locator, type Page } from '@playwright/test'
+import { expect, type Download, type Locator, type Page } from '@playwright/test'
+
+import { APP_URL } from './config'
 
 type Credentials = { email: string; password: string }
 type FileInput = Parameters<Locator['setInputFiles']>[0]
@@ -87,6 +89,25 @@ export class Device {
       await route.fetch()
       await route.abort()
     })
+  }
+
+  /** In the preview, a download stands for the system viewer and the share sheet. */
+  async tapAndDownload(buttonName: string): Promise<Download> {
+    const download = this.page.waitForEvent('download')
+    await this.tapButton(buttonName)
+    return download
+  }
+
+  async openReportLink({ id }: { id: string }): Promise<void> {
+    await this.page.goto(`/reports/${id}`)
+  }
+
+  async setAirplaneMode(isEnabled: boolean): Promise<void> {
+    // An installed app starts without a network, so the preview's own files must still load.
+    await this.page.route(`${APP_URL}/**`, async (route) => route.fulfill({ response: await route.fetch() }))
+    // Chromium treats a fulfilled page as a public site, which needs this permission to call the local API.
+    await this.page.context().grantPermissions(['local-network-access'], { origin: APP_URL })
+    await this.page.context().setOffline(isEnabled)
   }
 
   async restartApp(): Promise<void> {

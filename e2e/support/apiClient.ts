@@ -66,6 +66,11 @@ export class ApiClient {
     return this.sendRequest('/files', { caller: uploader, multipart })
   }
 
+  /** Returns the files' storage paths. */
+  uploadFiles(uploader: ActiveUser, files: SampleFile[]): Promise<string[]> {
+    return Promise.all(files.map(async (file) => (await this.uploadFile(uploader, file)).path))
+  }
+
   createReport(supplier: ActiveUser, overrides: Partial<CreateReportRequest> = {}): Promise<ReportResponse> {
     const data: CreateReportRequest = {
       type: 'fire',
