@@ -9,6 +9,8 @@ import type { AppThunk } from '@/store/createStore'
 import { PHOTO_MAX_EDGE } from './documentStyle'
 import { renderReportDocument, type PhotoSources } from './renderReportDocument'
 
+const PHOTO_SOURCE_MAX_LENGTH = 200_000
+
 /** Android's WebView cannot show a PDF, so the preview shows the HTML from which `file` was printed. */
 export type ReportPdf = { html: string; file: LocalFile }
 
@@ -36,11 +38,12 @@ function createPhotoSource(attachment: Attachment): AppThunk<Promise<string>> {
   return async (dispatch, _getState, { services }) => {
     try {
       const uri = await dispatch(downloadAttachment({ attachment }))
-      return await services.imageResizer.createDataUri(uri, {
-        maxEdge: PHOTO_MAX_EDGE,
-        format: getImageFormat(attachment.mimeType),
-      })
-    } catch (error) {
+      const { createDataUri } = services.imageResizer
+      const source = await createDataUri(uri, { maxEdge: PHOTO_MAX_EDGE, format: getImageFormat(attachment.mimeType) })
+      if (source.length <= PHOTO_SOURCE_MAX_LENGTH) return source
+      // A PNG this large is a photograph, which is far smaller as a JPEG.
+      return await createDataUri(uri, { maxEdge: PHOTO_MAX_EDGE, format: 'jpeg' })
+} catch (error) {
       throw new AppError({ code: 'photo_unavailable', message: `path=${attachment.path}: ${String(error)}` })
     }
   }
