@@ -45,18 +45,21 @@ def dispatch_notifications(changed_report_id: UUID | None = None) -> None:
 @app.task
 def deliver_notifications(channel_name: str) -> None:
     channel = Channel(channel_name)
-    # The tasks that hold the semaphore continue until nothing is due, so this one need not wait.
+    # Each task that holds the semaphore publishes a successor, so this one need not wait.
     if not channel_semaphores[channel].acquire(blocking=False):
         return
     try:
         with flask_app.app_context():
-            while batch := delivery.lock_due_batch(channel=channel):
-                if len(batch) == delivery.POLICIES[channel].batch_size:
-                    # Another task takes the remaining rows, in case this batch is slow.
-                    deliver_notifications.delay(channel)
-                delivery.deliver_batch(channel=channel, batch=batch)
+            batch = delivery.lock_due_batch(channel=channel)
+            if not batch:
+                return
+            if len(batch) == delivery.POLICIES[channel].batch_size:
+                # Another task takes the remaining rows, in case this batch is slow.
+                deliver_notifications.delay(channel)
+            delivery.deliver_batch(channel=channel, batch=batch)
     finally:
         channel_semaphores[channel].release()
+    deliver_notifications.delay(channel)
 
 
 @app.task

@@ -12,7 +12,6 @@ from datetime import timedelta
 from sqlalchemy import func, select
 
 from flareline.database import db
-from flareline.devices.models import DevicePlatform
 from flareline.notifications.access import build_recipient_condition
 from flareline.notifications.channels.mail import send_emails
 from flareline.notifications.channels.outcome import Outcome
@@ -37,8 +36,7 @@ class ChannelPolicy:
 
 
 POLICIES = {
-    # A row becomes one relay message for each platform.
-    Channel.PUSH: ChannelPolicy(send_pushes, MAX_MESSAGES_PER_REQUEST // len(DevicePlatform), max_attempts=60),
+    Channel.PUSH: ChannelPolicy(send_pushes, batch_size=MAX_MESSAGES_PER_REQUEST, max_attempts=60),
     Channel.SOCKET: ChannelPolicy(emit_notifications, batch_size=200, max_attempts=5),
     Channel.EMAIL: ChannelPolicy(send_emails, batch_size=1, max_attempts=7 * 24 * 60),
 }

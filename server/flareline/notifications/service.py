@@ -8,6 +8,7 @@ from sqlalchemy import insert
 from flareline.auth.models import UserSession
 from flareline.database import db
 from flareline.devices.models import Device
+from flareline.devices.service import get_devices_by_user_id
 from flareline.errors import ApiError, ErrorCode
 from flareline.notifications.models import Channel, Notification
 from flareline.notifications.payloads import build_test_payload
@@ -20,10 +21,11 @@ DISPATCH_TASK_NAME = "flareline.worker.dispatch_notifications"
 
 def send(user_ids: Sequence[UUID], payload: NotificationPayload) -> None:
     """Queue payload for each user's sockets and devices. A user whom push cannot reach gets an email."""
+    push_user_ids = get_devices_by_user_id(user_ids=user_ids).keys() if get_settings().push_relay_url else ()
     rows = [
         _build_row(user_id, channel, payload) | {"has_email_fallback": channel == Channel.PUSH}
         for user_id in user_ids
-        for channel in (Channel.PUSH, Channel.SOCKET)
+        for channel in (Channel.SOCKET, Channel.PUSH if user_id in push_user_ids else Channel.EMAIL)
     ]
     if rows:
         db.session.execute(insert(Notification), rows)

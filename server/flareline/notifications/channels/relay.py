@@ -2,11 +2,12 @@
 
 import logging
 import re
-from dataclasses import dataclass, field
+from concurrent.futures import ThreadPoolExecutor
+from dataclasses import dataclass
 from typing import Any
 
 import requests
-from pydantic import BaseModel
+from pydantic import BaseModel, ValidationError
 
 from flareline.devices.models import DevicePlatform
 from flareline.notifications.models import NotificationEvent
@@ -35,13 +36,14 @@ class RelayLogEntry(BaseModel):
 
 
 class RelayResponse(BaseModel):
+    counts: int | None = None
     logs: list[RelayLogEntry] | None = None
 
 
 @dataclass(frozen=True)
 class RelayResult:
-    invalid_tokens: set[str] = field(default_factory=set)
-    retryable_tokens: set[str] = field(default_factory=set)
+    invalid_tokens: set[str]
+    retryable_tokens: set[str]
 
 
 def build_message(payload: NotificationPayload, *, platform: DevicePlatform, tokens: list[str]) -> RelayMessage:
@@ -71,22 +73,38 @@ def build_message(payload: NotificationPayload, *, platform: DevicePlatform, tok
 
 
 def post_messages(messages: list[RelayMessage]) -> RelayResult:
-    result = RelayResult()
-    if not messages:
-        return result
+    """Post one concurrent request for each platform, so that an outage of one does not affect the other."""
     relay_url = str(get_settings().push_relay_url)
-    response = requests.post(relay_url, json={"notifications": messages}, timeout=RELAY_TIMEOUT_SECONDS)
-    response.raise_for_status()
+    with ThreadPoolExecutor() as executor:
+        futures = [
+            executor.submit(_post_platform_messages, relay_url, platform_messages)
+            for code in PLATFORM_CODES.values()
+            if (platform_messages := [message for message in messages if message["platform"] == code])
+        ]
+    errors_by_token = {token: error for future in futures for token, error in future.result().items()}
+    for error in set(errors_by_token.values()):
+        logger.warning("A push failed with error=%s", error)
+    invalid_tokens = {token for token, error in errors_by_token.items() if INVALID_TOKEN_ERROR.search(error)}
+    return RelayResult(invalid_tokens=invalid_tokens, retryable_tokens=errors_by_token.keys() - invalid_tokens)
 
-    sent_tokens = {token for message in messages for token in message["tokens"]}
-    for entry in RelayResponse.model_validate_json(response.content).logs or []:
-        if entry.type != "failed-push":
-            continue
-        if entry.token not in sent_tokens:
-            raise ValueError(f"The relay reported error={entry.error} for an unknown token; set log.hide_token=false")
-        logger.warning("The relay reported error=%s", entry.error)
-        if INVALID_TOKEN_ERROR.search(entry.error):
-            result.invalid_tokens.add(entry.token)
-        else:
-            result.retryable_tokens.add(entry.token)
-    return result
+
+def _post_platform_messages(relay_url: str, messages: list[RelayMessage]) -> dict[str, str]:
+    """Return the error of each token that failed."""
+    tokens = {token for message in messages for token in message["tokens"]}
+    try:
+        response = requests.post(relay_url, json={"notifications": messages}, timeout=RELAY_TIMEOUT_SECONDS)
+        response.raise_for_status()
+        body = RelayResponse.model_validate_json(response.content)
+    except requests.HTTPError:
+        return dict.fromkeys(tokens, f"The relay returned status={response.status_code}")
+    except (requests.RequestException, ValidationError) as error:
+        return dict.fromkeys(tokens, f"The request to the relay raised {type(error).__name__}")
+
+    # Gorush discards the messages of a disabled platform without a log entry.
+    if body.counts == 0:
+        return dict.fromkeys(tokens, f"platform={messages[0]['platform']} is not enabled on the relay")
+    errors_by_token = {entry.token: entry.error for entry in body.logs or [] if entry.type == "failed-push"}
+    if not errors_by_token.keys() <= tokens:
+        logger.warning("The relay reported errors=%s", set(errors_by_token.values()))
+        return dict.fromkeys(tokens, "A failure has an empty or masked token; log.hide_token must be false")
+    return errors_by_token
