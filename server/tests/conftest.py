@@ -8,10 +8,10 @@ from sqlalchemy import NullPool, create_engine, make_url, text
 from flareline import create_app
 from flareline.auth.tokens import create_token_pair
 from flareline.database import Base, db
-from flareline.settings import Settings
 from flareline.users.models import Role
 from tests.factories import UserFactory, UserSessionFactory, factory_session
-from tests.helpers import create_client
+from tests.helpers import build_settings, create_client
+from tests.processes import find_free_port, run_redis
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/flareline_dev"
 
@@ -29,10 +29,17 @@ def database_url():
 
 
 @pytest.fixture(scope="session")
-def environment(database_url, tmp_path_factory):
+def redis_url():
+    port = find_free_port()
+    with run_redis(port):
+        yield f"redis://127.0.0.1:{port}"
+
+
+@pytest.fixture(scope="session")
+def environment(database_url, redis_url, tmp_path_factory):
     return {
         "DATABASE_URL": database_url,
-        "REDIS_URL": "redis://localhost:6379",
+        "REDIS_URL": redis_url,
         "SECRET_KEY": uuid4().hex,
         "UPLOAD_DIRECTORY": str(tmp_path_factory.mktemp("uploads")),
         "CORS_ORIGINS": "https://app.example.com",
@@ -41,7 +48,7 @@ def environment(database_url, tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def settings(environment):
-    return Settings(**{name.lower(): value for name, value in environment.items()})
+    return build_settings(environment)
 
 
 @pytest.fixture(scope="session")
@@ -57,6 +64,8 @@ def app(settings):
 def delete_rows(app):
     yield
     factory_session.rollback()
+    # Waits for a delivery in progress, which could otherwise add a row after the deletion.
+    factory_session.execute(text("LOCK TABLE notifications IN EXCLUSIVE MODE"))
     for table in reversed(Base.metadata.sorted_tables):
         factory_session.execute(table.delete())
     factory_session.commit()

@@ -5,6 +5,7 @@ from werkzeug.security import generate_password_hash
 
 from flareline.auth.models import UserSession
 from flareline.database import get_current_time
+from flareline.notification_routes.models import NotificationRoute, RouteEvent
 from flareline.reports.models import Report, ReportStatus, ReportType
 from flareline.users.models import Role, User, UserStatus
 
@@ -58,3 +59,11 @@ class ReportFactory(BaseFactory):
     occurred_at = SelfAttribute("created_at")
     updated_at = SelfAttribute("created_at")
     closed_at = LazyAttribute(lambda report: report.created_at if report.status == ReportStatus.CLOSED else None)
+
+
+class NotificationRouteFactory(BaseFactory):
+    class Meta:
+        model = NotificationRoute
+
+    event = RouteEvent.UPDATE_POSTED
+    target_role = Role.MONITOR

@@ -1,3 +1,4 @@
+import time
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 from threading import Barrier
@@ -5,8 +6,20 @@ from uuid import uuid4
 
 from sqlalchemy import func, select
 
+from flareline import create_app
+from flareline.settings import Settings
 from tests.factories import PASSWORD, factory_session
 from tests.sample_files import PDF_CONTENT
+
+TIMEOUT_SECONDS = 30
+
+
+def build_settings(environment):
+    return Settings(**{name.lower(): value for name, value in environment.items()})
+
+
+def create_app_from_environment(environment):
+    return create_app(build_settings(environment))
 
 
 def create_client(app, token):
@@ -27,6 +40,10 @@ def build_report(**overrides):
         "location": "Hall 2",
         "description": "Smoke in the paint shop",
     } | overrides
+
+
+def file_report(client, **overrides):
+    return client.post("/reports", json=build_report(**overrides)).json
 
 
 def post_file(client, content=PDF_CONTENT, name="document.pdf", **fields):
@@ -79,3 +96,10 @@ def run_concurrently(functions):
 
 def get_sorted_statuses(responses):
     return sorted(response.status_code for response in responses)
+
+
+def wait_until(predicate):
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    while not predicate():
+        assert time.monotonic() < deadline, f"predicate is still false after {TIMEOUT_SECONDS} s"
+        time.sleep(0.01)

@@ -5,7 +5,7 @@ from io import BytesIO
 import pytest
 
 from flareline.users.models import UserStatus
-from tests.factories import PASSWORD, UserFactory
+from tests.factories import PASSWORD, NotificationRouteFactory, UserFactory
 from tests.helpers import build_registration, build_report, create_client, upload_file
 from tests.sample_files import PDF_CONTENT
 
@@ -13,26 +13,32 @@ CALLERS = ("anonymous", "disabled", "supplier", "other_supplier", "monitor", "ad
 
 # fmt: off
 EXPECTED_STATUSES = {
-    "GET /health":                            (200, 200, 200, 200, 200, 200),
-    "POST /auth/register":                    (201, 201, 201, 201, 201, 201),
-    "POST /auth/login":                       (200, 200, 200, 200, 200, 200),
-    "POST /auth/refresh":                     (401, 403, 200, 200, 200, 200),
-    "POST /auth/logout":                      (401, 403, 204, 204, 204, 204),
-    "GET /me":                                (401, 403, 200, 200, 200, 200),
-    "GET /users":                             (401, 403, 403, 403, 403, 200),
-    "GET /users/counts":                      (401, 403, 403, 403, 403, 200),
-    "GET /users/<uuid:user_id>":              (401, 403, 403, 403, 403, 200),
-    "PATCH /users/<uuid:user_id>":            (401, 403, 403, 403, 403, 200),
-    "POST /users/<uuid:user_id>/approve":     (401, 403, 403, 403, 403, 200),
-    "POST /users/<uuid:user_id>/reject":      (401, 403, 403, 403, 403, 200),
-    "POST /files":                            (401, 403, 201, 201, 201, 201),
-    "GET /files/<uuid:path>":                 (401, 403, 200, 404, 200, 200),
-    "GET /reports":                           (401, 403, 200, 200, 200, 200),
-    "POST /reports":                          (401, 403, 201, 201, 403, 403),
-    "GET /reports/<uuid:report_id>":          (401, 403, 200, 404, 200, 200),
-    "POST /reports/<uuid:report_id>/updates": (401, 403, 403, 403, 201, 201),
-    "GET /companies":                         (401, 403, 403, 403, 200, 200),
-    "GET /dashboard/counts":                  (401, 403, 403, 403, 200, 200),
+    "GET /health":                                 (200, 200, 200, 200, 200, 200),
+    "POST /auth/register":                         (201, 201, 201, 201, 201, 201),
+    "POST /auth/login":                            (200, 200, 200, 200, 200, 200),
+    "POST /auth/refresh":                          (401, 403, 200, 200, 200, 200),
+    "POST /auth/logout":                           (401, 403, 204, 204, 204, 204),
+    "GET /me":                                     (401, 403, 200, 200, 200, 200),
+    "GET /users":                                  (401, 403, 403, 403, 403, 200),
+    "GET /users/counts":                           (401, 403, 403, 403, 403, 200),
+    "GET /users/<uuid:user_id>":                   (401, 403, 403, 403, 403, 200),
+    "PATCH /users/<uuid:user_id>":                 (401, 403, 403, 403, 403, 200),
+    "POST /users/<uuid:user_id>/approve":          (401, 403, 403, 403, 403, 200),
+    "POST /users/<uuid:user_id>/reject":           (401, 403, 403, 403, 403, 200),
+    "POST /files":                                 (401, 403, 201, 201, 201, 201),
+    "GET /files/<uuid:path>":                      (401, 403, 200, 404, 200, 200),
+    "GET /reports":                                (401, 403, 200, 200, 200, 200),
+    "POST /reports":                               (401, 403, 201, 201, 403, 403),
+    "GET /reports/<uuid:report_id>":               (401, 403, 200, 404, 200, 200),
+    "POST /reports/<uuid:report_id>/updates":      (401, 403, 403, 403, 201, 201),
+    "GET /companies":                              (401, 403, 403, 403, 200, 200),
+    "GET /dashboard/counts":                       (401, 403, 403, 403, 200, 200),
+    "PUT /me/device":                              (401, 403, 204, 204, 204, 204),
+    "DELETE /me/device":                           (401, 403, 204, 204, 204, 204),
+    "POST /me/test-notification":                  (401, 403, 409, 409, 409, 409),
+    "GET /notification-routes":                    (401, 403, 403, 403, 403, 200),
+    "POST /notification-routes":                   (401, 403, 403, 403, 403, 201),
+    "DELETE /notification-routes/<uuid:route_id>": (401, 403, 403, 403, 403, 204),
 }
 # fmt: on
 
@@ -63,10 +69,13 @@ def send_valid_request(supplier, supplier_client):
     file_path = upload_file(supplier_client)
     path_values = {
         "<uuid:path>": file_path,
+        "<uuid:route_id>": str(NotificationRouteFactory().id),
         "<uuid:report_id>": supplier_client.post("/reports", json=build_report(attachmentPaths=[file_path])).json["id"],
         "<uuid:user_id>": str(UserFactory(status=UserStatus.PENDING).id),
     }
     bodies = {
+        "PUT /me/device": {"json": {"token": "phone", "platform": "ios"}},
+        "POST /notification-routes": {"json": {"event": "update_posted", "targetRole": "admin"}},
         "POST /auth/register": {"json": build_registration()},
         "POST /auth/login": {"json": {"email": supplier.email, "password": PASSWORD}},
         "PATCH /users/<uuid:user_id>": {"json": {"companyName": "Nordic Seals"}},

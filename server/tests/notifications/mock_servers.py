@@ -1,0 +1,60 @@
+import json
+from email import message_from_bytes, policy
+from threading import Event
+
+from werkzeug import Request, Response
+
+
+class MockRelay:
+    """A WSGI application that answers as Gorush does in sync mode."""
+
+    def __init__(self):
+        self.may_respond = Event()
+        self.reset_state()
+
+    def reset_state(self):
+        self.messages = []
+        self.errors_by_token = {}
+        self.status = 200
+        self.masks_tokens = False
+        self.enabled_platforms = {1, 2}
+        self.may_respond.set()
+
+    def sort_messages_by_platform(self):
+        return sorted(self.messages, key=lambda message: message["platform"])
+
+    def get_tokens(self):
+        return [token for message in self.messages for token in message["tokens"]]
+
+    @Request.application
+    def __call__(self, request):
+        messages = [item for item in request.json["notifications"] if item["platform"] in self.enabled_platforms]
+        self.messages.extend(messages)
+        self.may_respond.wait()
+        logs = [
+            {"type": "failed-push", "token": "***" if self.masks_tokens else token, "error": error}
+            for message in messages
+            for token in message["tokens"]
+            if (error := self.errors_by_token.get(token))
+        ]
+        return Response(json.dumps({"success": "ok", "counts": len(messages), "logs": logs}), self.status)
+
+
+class MockMailServer:
+    """An aiosmtpd handler."""
+
+    def __init__(self):
+        self.reset_state()
+
+    def reset_state(self):
+        self.messages = []
+        self.refused_addresses = set()
+
+    def get_recipients(self):
+        return [message["To"] for message in self.messages]
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        if self.refused_addresses.intersection(envelope.rcpt_tos):
+            return "451 Try again later"
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"

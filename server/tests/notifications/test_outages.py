@@ -1,0 +1,88 @@
+"""Real workers, on a Redis instance that each test starts for itself."""
+
+import socket
+import time
+
+import pytest
+
+from flareline.notifications.channels.relay import RELAY_TIMEOUT_SECONDS
+from flareline.notifications.models import Notification
+from tests.factories import PASSWORD
+from tests.helpers import build_report, count_rows, create_app_from_environment, create_client, file_report, wait_until
+from tests.processes import find_free_port, run_redis, run_worker
+
+
+@pytest.fixture
+def redis_port():
+    return find_free_port()
+
+
+@pytest.fixture
+def outage_environment(delivery_environment, redis_port):
+    return delivery_environment | {"REDIS_URL": f"redis://127.0.0.1:{redis_port}"}
+
+
+@pytest.fixture
+def supplier_client(outage_environment, issue_tokens, supplier):
+    return create_client(create_app_from_environment(outage_environment), issue_tokens(supplier).access_token)
+
+
+@pytest.fixture(autouse=True)
+def register_monitor_device(register_device, monitor):
+    register_device(monitor)
+
+
+def test_report_filed_without_redis_or_a_worker_is_notified_later(
+    supplier_client, redis_port, outage_environment, relay, caplog
+):
+    file_report(supplier_client)
+    wait_until(lambda: f"{redis_port}. Connection refused" in caplog.text)
+
+    with run_redis(redis_port), run_worker(outage_environment, "--beat"):
+        wait_until(lambda: count_rows(Notification) == 0)
+
+    assert relay.get_tokens() == ["phone"]
+
+
+def test_unresponsive_redis_delays_neither_sign_in_nor_filing(supplier_client, supplier, redis_port):
+    with socket.create_server(("127.0.0.1", redis_port)):
+        started_at = time.monotonic()
+        login_response = supplier_client.post("/auth/login", json={"email": supplier.email, "password": PASSWORD})
+        report_response = supplier_client.post("/reports", json=build_report())
+        elapsed_seconds = time.monotonic() - started_at
+
+    assert (login_response.status_code, report_response.status_code) == (200, 201)
+    assert elapsed_seconds < 2
+
+
+def test_push_of_a_killed_worker_is_sent_again(supplier_client, redis_port, outage_environment, relay):
+    relay.may_respond.clear()
+    with run_redis(redis_port):
+        with run_worker(outage_environment) as worker:
+            file_report(supplier_client)
+            wait_until(lambda: relay.messages)
+            worker.kill()
+        relay.may_respond.set()
+
+        with run_worker(outage_environment, "--beat"):
+            wait_until(lambda: count_rows(Notification) == 0)
+
+    assert relay.get_tokens() == ["phone", "phone"]
+
+
+def test_unresponsive_relay_does_not_delay_email(
+    supplier_client, admin, redis_port, outage_environment, relay, mail_server
+):
+    report_count = 25
+    relay.may_respond.clear()
+    with run_redis(redis_port), run_worker(outage_environment):
+        file_report(supplier_client)
+        wait_until(lambda: relay.messages)
+        started_at = time.monotonic()
+        for _ in range(report_count - 1):
+            file_report(supplier_client)
+        wait_until(lambda: len(mail_server.messages) == report_count)
+        elapsed_seconds = time.monotonic() - started_at
+        relay.may_respond.set()
+
+    assert elapsed_seconds < RELAY_TIMEOUT_SECONDS
