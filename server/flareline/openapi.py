@@ -7,7 +7,6 @@ from flask import Flask
 
 from flareline.api.operations import api_specification
 from flareline.blueprints import register_blueprints
-from flareline.notifications.schemas import NotificationPayload
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
@@ -20,11 +19,6 @@ def render_document() -> str:
     # SpecTree describes JSON responses only.
     download_response = document["paths"]["/files/{path}"]["get"]["responses"]["200"]
     download_response["content"] = {"*/*": {"schema": {"type": "string", "format": "binary"}}}
-    # No route returns this schema: it is the data of pushes and socket events.
-    payload_schema = NotificationPayload.model_json_schema(
-        ref_template="#/components/schemas/{model}", mode="serialization"
-    )
-    document["components"]["schemas"] |= payload_schema.pop("$defs") | {"NotificationPayload": payload_schema}
     return json.dumps(document, indent=2) + "\n"
 
 

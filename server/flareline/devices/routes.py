@@ -5,6 +5,7 @@ from flareline.auth.guards import get_current_session, require_role
 from flareline.devices import service
 from flareline.devices.schemas import RegisterDeviceRequest
 from flareline.notifications import service as notification_service
+from flareline.notifications.schemas import NotificationPayload
 from flareline.users.models import Role
 
 blueprint = Blueprint("devices", __name__)
@@ -30,8 +31,7 @@ def unregister_device() -> tuple[str, int]:
 
 @blueprint.post("/me/test-notification")
 @require_role(*Role)
-@define_operation("sendTestNotification", {204: None}, errors=(409,))
-def send_test_notification() -> tuple[str, int]:
+@define_operation("sendTestNotification", {202: NotificationPayload}, errors=(409,))
+def send_test_notification() -> tuple[NotificationPayload, int]:
     """Queue a push to the device of the caller's session."""
-    notification_service.send_test_notification(session=get_current_session())
-    return "", 204
+    return notification_service.send_test_notification(session=get_current_session()), 202

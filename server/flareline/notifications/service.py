@@ -40,15 +40,17 @@ def request_delivery(*, changed_report_id: UUID | None = None) -> None:
     publish_task(DISPATCH_TASK_NAME, changed_report_id)
 
 
-def send_test_notification(*, session: UserSession) -> None:
+def send_test_notification(*, session: UserSession) -> NotificationPayload:
     if get_settings().push_relay_url is None:
         raise ApiError(ErrorCode.PUSH_UNAVAILABLE, "PUSH_RELAY_URL is not set")
     if db.session.get(Device, session.id) is None:
         raise ApiError(ErrorCode.PUSH_UNAVAILABLE, f"session_id={session.id} has no device")
-    row = _build_row(session.user_id, Channel.PUSH, build_test_payload())
+    payload = build_test_payload()
+    row = _build_row(session.user_id, Channel.PUSH, payload)
     db.session.add(Notification(**row, session_ids=[session.id]))
     db.session.commit()
     request_delivery()
+    return payload
 
 
 def _build_row(user_id: UUID, channel: Channel, payload: NotificationPayload) -> dict[str, object]:

@@ -243,7 +243,7 @@ export type RegisterDeviceApiArg = {
 }
 export type UnregisterDeviceApiResponse = unknown
 export type UnregisterDeviceApiArg = void
-export type SendTestNotificationApiResponse = unknown
+export type SendTestNotificationApiResponse = /** status 202 Accepted */ NotificationPayload
 export type SendTestNotificationApiArg = void
 export type ListNotificationRoutesApiResponse = /** status 200 OK */ NotificationRoutePage
 export type ListNotificationRoutesApiArg = {
@@ -440,6 +440,14 @@ export type DevicePlatform = 'ios' | 'android'
 export type RegisterDeviceRequest = {
   token: string
   platform: DevicePlatform
+}
+export type NotificationEvent = 'report_created' | 'update_posted' | 'registration' | 'test'
+export type NotificationPayload = {
+  id: string
+  event: NotificationEvent
+  title: string
+  body: string
+  reportId: string | null
 }
 export type RouteEvent = 'report_created' | 'update_posted' | 'registration'
 export type NotificationRouteResponse = {
