@@ -8,6 +8,8 @@ export const browserLinks: Links = {
     history.replaceState(null, '', '/')
     return () => undefined
   },
+  // The preview acts as a tablet without a dialer.
+  openUrl: (url) => Promise.reject(new Error(`No app handles url=${url}`)),
 }
 
 /** The Escape key stands for Android's back button. */

@@ -6,9 +6,12 @@ import type { ReportFilters } from '@/features/reports/reportFilters'
 import type { Attachment, Report } from '@/services/api/types'
 
 export type AuthStackParamList = {
-  SignIn: undefined
+  SignIn: { notice: string } | undefined
+  ForgotPassword: { email: string }
+  ResetPassword: { email: string }
   Register: undefined
   RegistrationSent: { email: string }
+  ConfirmEmail: { email: string }
 }
 
 export type TabParamList = {

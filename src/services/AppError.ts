@@ -4,6 +4,7 @@ const RETRYABLE_CODES: AppErrorCode[] = [
   'network_error',
   'timeout',
   'cancelled',
+  'rate_limited',
   'internal_error',
   'service_unavailable',
   'unknown_error',

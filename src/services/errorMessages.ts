@@ -31,6 +31,7 @@ export const ERROR_MESSAGES: Record<AppErrorCode, string> = {
   forbidden: 'Your role doesn’t allow this.',
   gallery_denied: 'Flareline needs photo access to attach photos from your gallery. You can allow it in Settings.',
   internal_error: 'The server had a problem. Try again.',
+  invalid_code: 'This code is wrong or has expired. Check it, or ask for a new one.',
   invalid_credentials: 'The email or password is incorrect.',
   invalid_route_target: 'That role isn’t allowed to see this event.',
   invalid_transition: 'Someone else changed the status first. Check it, then save again.',
@@ -41,6 +42,7 @@ export const ERROR_MESSAGES: Record<AppErrorCode, string> = {
   not_found: 'This doesn’t exist, or you don’t have access to it.',
   photo_unavailable: 'A photo couldn’t be loaded, so the document would be incomplete. Check your connection.',
   push_unavailable: 'The server can’t send notifications to this device, so alerts reach you by email.',
+  rate_limited: 'Too many attempts. Wait a few minutes, then try again.',
   request_too_large: 'This is too long to send. Shorten it and try again.',
   route_exists: 'This route already exists.',
   service_unavailable: 'The server is unavailable. Try again in a moment.',
@@ -50,4 +52,5 @@ export const ERROR_MESSAGES: Record<AppErrorCode, string> = {
   unknown_error: GENERIC_MESSAGE,
   unsupported_file_type: 'Only JPEG, PNG, HEIC, PDF and Excel (XLS, XLSX) files can be attached.',
   validation_error: 'Some details weren’t accepted. Check them and try again.',
+  wrong_password: 'This password is incorrect.',
 }

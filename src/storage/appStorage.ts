@@ -10,6 +10,7 @@ export type AppStorage = {
   /** Refresh tokens of sessions that were signed out and that the server has not revoked yet. */
   unrevokedTokens: StoredValue<string[]>
   clockOffsetMs: StoredValue<number>
+  dutyPhoneNumber: StoredValue<string | null>
   pendingPick: StoredValue<PendingPick>
   /** Null until the user has chosen on this device. */
   getIsPushEnabled: (userId: string) => StoredValue<boolean>
@@ -22,6 +23,7 @@ export function createAppStorage({ secureStore, localStore }: AppServices): AppS
     user: createStoredValue(secureStore, 'v1.user'),
     unrevokedTokens: createStoredValue(secureStore, 'v1.unrevokedTokens'),
     clockOffsetMs: createStoredValue(localStore, 'v1.clockOffsetMs'),
+    dutyPhoneNumber: createStoredValue(localStore, 'v1.dutyPhoneNumber'),
     pendingPick: createStoredValue(localStore, 'v1.pendingPick'),
     getIsPushEnabled: (userId) => createStoredValue(localStore, `v1.isPushEnabled.${userId}`),
     getDrafts: (userId) => createStoredValue(localStore, `v1.drafts.${userId}`),

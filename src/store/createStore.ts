@@ -1,3 +1,4 @@
+import { addDutyPhoneListeners, dutyPhoneSlice } from '@/features/dutyPhone/dutyPhoneSlice'
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit'
 import type { Store, ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit'
 
@@ -25,8 +26,7 @@ const rootReducer = combineSlices(
   destinationSlice,
   draftsSlice,
   submissionsSlice,
-  notificationsSlice,
-  baseApi,
+  notificationsSlice, dutyPhoneSlice, baseApi,
   fileApi,
 )
 
@@ -57,6 +57,7 @@ export function createStore(services: AppServices): AppStore {
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({ extra })
   addSessionListeners(listeners.startListening)
   addNotificationListeners(listeners.startListening)
+  addDutyPhoneListeners(listeners.startListening)
   addCacheListeners(listeners.startListening)
   addDraftListeners(listeners.startListening)
 

@@ -1,3 +1,4 @@
+import { syncDutyPhone } from '@/features/dutyPhone/dutyPhoneSlice'
 import { AppState } from 'react-native'
 
 import { restoreSession, syncSession } from '@/features/auth/sessionThunks'
@@ -42,6 +43,7 @@ export function startApp(): AppThunk<() => void> {
     const unsubscribePush = services.pushGateway.onOpen((payload) => dispatch(openNotification(payload)))
 
     void dispatch(restoreStoredState())
+    void dispatch(syncDutyPhone())
 
     return () => {
       appStateSubscription.remove()

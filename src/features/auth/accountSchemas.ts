@@ -1,3 +1,4 @@
+import { isPhoneNumber } from '@/utils/phoneNumber'
 import * as z from 'zod'
 
 import { LIMITS } from '@/config/limits'
@@ -20,19 +21,28 @@ const newPasswordSchema = z
     `Use at most ${LIMITS.passwordMaxLength} characters.`,
   )
 
-export const signInSchema = z.object({ email: emailSchema, password: z.string().min(1, 'Enter your password.') })
+const currentPasswordSchema = z.string().min(1, 'Enter your password.')
+
+export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema })
+export const forgotPasswordSchema = z.object({ email: emailSchema })
+export const emailCodeSchema = z.object({ code: z.string().trim().min(1, 'Enter the code from the email.') })
+export const resetPasswordSchema = emailCodeSchema.extend({ newPassword: newPasswordSchema })
+export const changePasswordSchema = z.object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema })
+export const deleteAccountSchema = z.object({ password: currentPasswordSchema })
+
+export const profileSchema = z.object({
+  fullName: createTextSchema(LIMITS.fullNameMaxLength).min(1, 'Enter your full name.'),
+  phoneNumber: createTextSchema(LIMITS.phoneNumberMaxLength).refine((text) => text === '' || isPhoneNumber(text), 'Enter a phone number, like +44 20 7946 0000.'),
+})
 
 export const companySchema = z.object({
   companyName: createTextSchema(LIMITS.companyNameMaxLength).min(1, 'Enter the company name.'),
   supplierCode: createTextSchema(LIMITS.supplierCodeMaxLength),
 })
 
-export const registerSchema = companySchema.extend({
-  fullName: createTextSchema(LIMITS.fullNameMaxLength).min(1, 'Enter your full name.'),
-  email: emailSchema,
-  password: newPasswordSchema,
-})
+export const registerSchema = z.object({ ...profileSchema.shape, ...companySchema.shape, email: emailSchema, password: newPasswordSchema })
 
 export type SignInValues = z.infer<typeof signInSchema>
 export type RegisterValues = z.infer<typeof registerSchema>
 export type CompanyValues = z.infer<typeof companySchema>
+export type ResetPasswordValues = z.infer<typeof resetPasswordSchema>

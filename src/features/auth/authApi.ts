@@ -1,5 +1,3 @@
 import { generatedApi } from '@/services/api/generated'
 
-export const authApi = generatedApi
-
-export const { useLoginMutation, useRegisterMutation } = authApi
+export const authApi = generatedApi.enhanceEndpoints({ endpoints: { updateProfile: { invalidatesTags: ['User'] } } })

@@ -2,7 +2,7 @@ import { createChoices } from '@/components/ui/ChoiceTiles'
 import type { Appearance } from '@/components/ui/Pill'
 import type { Role, User } from '@/services/api/types'
 
-export const ROLES: Role[] = ['supplier', 'monitor', 'admin']
+const ROLES: Role[] = ['supplier', 'monitor', 'admin']
 
 export const ROLE_APPEARANCES: Record<Role, Appearance> = {
   supplier: { label: 'Supplier', icon: 'business', tone: 'safety' },

@@ -2,14 +2,14 @@ import { useSubmitForm, type SubmitForm } from '@/components/form/useSubmitForm'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
 
 import { signInSchema, type SignInValues } from './accountSchemas'
-import { useLoginMutation } from './authApi'
+import { authApi } from './authApi'
 import { selectEndError } from './sessionSlice'
 import { completeSignIn } from './sessionThunks'
 
 export function useSignInForm(): SubmitForm<SignInValues> {
   const dispatch = useAppDispatch()
   const endError = useAppSelector(selectEndError)
-  const [logIn, { isUninitialized }] = useLoginMutation()
+  const [logIn, { isUninitialized }] = authApi.useLoginMutation()
 
   const form = useSubmitForm({
     schema: signInSchema,

@@ -1,4 +1,4 @@
-import { generatedApi, type ListUsersApiArg, type UserPage } from '@/services/api/generated'
+import { generatedApi, type AuditEntryPage, type ListUsersApiArg, type UserPage } from '@/services/api/generated'
 import { CURSOR_PAGINATION, PAGE_SIZE, type Cursor } from '@/services/api/pagination'
 
 export const usersApi = generatedApi
@@ -13,6 +13,11 @@ export const usersApi = generatedApi
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      listAuditEntryPages: build.infiniteQuery<AuditEntryPage, string, Cursor>({
+        infiniteQueryOptions: CURSOR_PAGINATION,
+        query: ({ queryArg, pageParam }) => ({ url: `/users/${queryArg}/audit-entries`, params: { cursor: pageParam } }),
+        providesTags: ['User'],
+      }),
       listUserPages: build.infiniteQuery<UserPage, ListUsersApiArg, Cursor>({
         infiniteQueryOptions: CURSOR_PAGINATION,
         query: ({ queryArg, pageParam }) => ({

@@ -6,7 +6,8 @@ import { EmailField } from '@/components/form/EmailField'
 import { FormScreen } from '@/components/form/FormScreen'
 import { PasswordField } from '@/components/form/PasswordField'
 import { SubmitButton } from '@/components/form/SubmitButton'
-import { TextInputField } from '@/components/form/TextInputField'
+import { FullNameField } from '@/components/form/FullNameField'
+import { PhoneNumberField } from '@/components/form/PhoneNumberField'
 import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard'
 import type { AuthScreenProps } from '@/navigation/types'
 
@@ -25,24 +26,17 @@ export function RegisterScreen({ navigation }: AuthScreenProps<'Register'>): Rea
       <Text className="text-body text-textSecondary">
         An administrator checks every request before you can sign in.
       </Text>
-      <TextInputField
-        control={control}
-        name="fullName"
-        label="Full name"
-        icon="person-outline"
-        autoComplete="name"
-        autoCapitalize="words"
-        onSubmitEditing={() => setFocus('email')}
-      />
-      <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
+      <FullNameField control={control} name="fullName" onSubmitEditing={() => setFocus('email')} />
+<EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
       <PasswordField
         control={control}
         name="password"
         label="Password"
         isNew
-        onSubmitEditing={() => setFocus('companyName')}
+        onSubmitEditing={() => setFocus('phoneNumber')}
       />
-      <FormProvider {...form}>
+      <PhoneNumberField control={control} name="phoneNumber" onSubmitEditing={() => setFocus('companyName')} />
+<FormProvider {...form}>
         <CompanyFields onSubmit={form.submit} />
       </FormProvider>
       <UnsavedChangesGuard form={form} />

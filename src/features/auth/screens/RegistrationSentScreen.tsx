@@ -1,21 +1,33 @@
 import type { ReactNode } from 'react'
+import { Text } from 'react-native'
 
+import { ErrorBanner } from '@/components/feedback/ErrorBanner'
+import { Button } from '@/components/ui/Button'
 import { Screen } from '@/components/ui/Screen'
+import { ScreenFooter } from '@/components/ui/ScreenFooter'
 import { ScrollContent } from '@/components/ui/ScrollContent'
 import { StateMessage } from '@/components/ui/StateMessage'
+import { useAsyncAction } from '@/hooks/useAsyncAction'
 import type { AuthScreenProps } from '@/navigation/types'
 
+import { useRequestConfirmationCode } from '../useEmailConfirmation'
+
 export function RegistrationSentScreen({ navigation, route }: AuthScreenProps<'RegistrationSent'>): ReactNode {
+  const { email } = route.params
+  const requestCode = useRequestConfirmationCode(email)
+  const sendCode = useAsyncAction(() => requestCode().then(() => navigation.navigate('ConfirmEmail', { email })))
+  const footer = (
+    <ScreenFooter>
+      <Text className="text-center text-caption text-textMuted">Confirming shows the administrator that the address is yours.</Text>
+      <ErrorBanner error={sendCode.error} />
+      <Button label="Confirm my email" isLoading={sendCode.isRunning} onPress={sendCode.run} />
+      <Button label="Back to sign-in" variant="plain" onPress={() => navigation.popToTop()} />
+    </ScreenFooter>
+  )
   return (
-    <Screen title="Register" onClose={() => navigation.popToTop()}>
+    <Screen title="Register" onClose={() => navigation.popToTop()} footer={footer}>
       <ScrollContent>
-        <StateMessage
-          icon="checkmark-circle"
-          tone="success"
-          title="Request sent"
-          message={`You can sign in as ${route.params.email} once an administrator has approved your account.`}
-          action={{ label: 'Back to sign-in', onPress: () => navigation.popToTop() }}
-        />
+        <StateMessage icon="checkmark-circle" tone="success" title="Request sent" message={`An administrator will review it. We’ll email the decision to ${email}.`} />
       </ScrollContent>
     </Screen>
   )

@@ -1,3 +1,5 @@
+import { Banner } from '@/components/ui/Banner'
+import { DutyPhoneButton } from '@/features/dutyPhone/DutyPhoneButton'
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
@@ -17,10 +19,10 @@ import { useSignInForm } from '../useSignInForm'
 // The space under the focused field that keeps the Sign in button above the keyboard.
 const BUTTON_CLEARANCE = 150
 
-export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactNode {
+export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>): ReactNode {
   const insets = useSafeAreaInsets()
   const { isCompact } = useWindowLayout()
-  const { control, error, isSubmitting, submit, setFocus } = useSignInForm()
+  const { control, error, isSubmitting, submit, setFocus, getValues } = useSignInForm()
   return (
     <View className="flex-1 bg-surface">
       <KeyboardAwareScrollView
@@ -30,7 +32,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactNo
       >
         <BrandHero />
         <View className="w-full max-w-md grow gap-4 self-center p-6">
-          <SignInErrorBanner error={error} />
+          {route.params && error === null && <Banner tone="success" icon="checkmark-circle" message={route.params.notice} />}<SignInErrorBanner error={error} />
           <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
           <PasswordField
             control={control}
@@ -39,12 +41,14 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactNo
             returnKeyType="go"
             onSubmitEditing={submit}
           />
-          <Button label="Sign in" isLoading={isSubmitting} onPress={submit} className="mt-2" />
+          <View className="-my-3 self-end"><TextButton label="Forgot password?" onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })} /></View>
+<Button label="Sign in" isLoading={isSubmitting} onPress={submit} />
           <View className="flex-row flex-wrap items-center justify-center">
             <Text className="text-secondary text-textSecondary">New here?</Text>
             <TextButton label="Register" onPress={() => navigation.navigate('Register')} />
-          </View>
-        </View>
+</View>
+<View className="mt-auto gap-2"><DutyPhoneButton /></View>
+</View>
       </KeyboardAwareScrollView>
     </View>
   )

@@ -18,6 +18,8 @@ type Props<Values extends Draft['values']> = {
   title: string
   submitLabel: string
   form: DraftForm<Values>
+  /** Shown under the offline banner. */
+  offlineActions?: ReactNode
   children: ReactNode
 }
 
@@ -26,6 +28,7 @@ export function DraftScreen<Values extends Draft['values']>({
   title,
   submitLabel,
   form,
+  offlineActions,
   children,
 }: Props<Values>): ReactNode {
   const navigation = useNavigation()
@@ -56,7 +59,8 @@ export function DraftScreen<Values extends Draft['values']>({
             message="Your draft is saved on this device and has not been sent."
           />
         )}
-        {children}
+{!isOnline && offlineActions}
+{children}
         <AttachmentsField draftId={draftId} picker={attachmentPicker} />
       </FormScreen>
       {form.error?.code === 'content_mismatch' ? (

@@ -1,3 +1,4 @@
+import { DutyPhoneButton } from '@/features/dutyPhone/DutyPhoneButton'
 import type { ReactNode } from 'react'
 
 import { ChoiceField } from '@/components/form/ChoiceField'
@@ -16,7 +17,7 @@ export function NewReportScreen({ navigation, route }: AppScreenProps<'NewReport
   )
   const { control, setFocus } = form
   return (
-    <DraftScreen title="New Report" submitLabel="Submit" form={form}>
+    <DraftScreen title="New Report" submitLabel="Submit" form={form} offlineActions={<DutyPhoneButton />}>
       <ChoiceField control={control} name="type" label="What happened?" choices={TYPE_CHOICES} />
       <OccurredAtField control={control} />
       <TextInputField

@@ -1,3 +1,4 @@
+import { useUpdateUser } from '../useUpdateUser'
 import { useState, type ReactNode } from 'react'
 
 import { DetailRow } from '@/components/ui/DetailRow'
@@ -6,11 +7,12 @@ import { ROLE_APPEARANCES } from '@/features/auth/roles'
 import { useDateTimeFormat } from '@/hooks/useDateTimeFormat'
 import type { User } from '@/services/api/types'
 
-import { ChangeRoleSheet } from './ChangeRoleSheet'
+import { RoleSheet } from './RoleSheet'
 import { EditCompanySheet } from './EditCompanySheet'
 
 export function AccountDetails({ user }: { user: User }): ReactNode {
   const { formatDateTime } = useDateTimeFormat()
+  const updateUser = useUpdateUser(user.id)
   const [openSheet, setOpenSheet] = useState<'role' | 'company' | null>(null)
   return (
     <>
@@ -37,12 +39,15 @@ export function AccountDetails({ user }: { user: User }): ReactNode {
         />
       </RowGroup>
       <RowGroup>
-        <DetailRow icon="calendar-outline" label="Registered" value={formatDateTime(user.createdAt)} />
+        <DetailRow icon="mail-outline" label="Email" value={user.isEmailConfirmed ? 'Confirmed' : 'Not confirmed'} />
+{user.phoneNumber !== null && <DetailRow icon="call-outline" label="Phone" value={user.phoneNumber} />}
+<DetailRow icon="pulse-outline" label="Last active" value={user.lastActiveAt ? formatDateTime(user.lastActiveAt) : 'Never'} />
+<DetailRow icon="calendar-outline" label="Registered" value={formatDateTime(user.createdAt)} />
         {user.rejectReason !== null && (
           <DetailRow icon="close-circle-outline" label="Reason for rejection" value={user.rejectReason} />
         )}
       </RowGroup>
-      {openSheet === 'role' && <ChangeRoleSheet user={user} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'role' && <RoleSheet user={user} title="Change role" saveLabel="Save role" saveRole={(role) => updateUser({ role })} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'company' && <EditCompanySheet user={user} onClose={() => setOpenSheet(null)} />}
     </>
   )

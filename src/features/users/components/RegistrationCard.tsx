@@ -1,3 +1,4 @@
+import { EmailStatusPill } from './EmailStatusPill'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
@@ -23,7 +24,9 @@ export function RegistrationCard({ user, onApprove, onReject }: Props): ReactNod
       />
       <View className="gap-2">
         <IconText icon="mail-outline" text={user.email} />
+{user.phoneNumber !== null && <IconText icon="call-outline" text={user.phoneNumber} />}
         <IconText icon="barcode-outline" text={supplierCode ? `Supplier code ${supplierCode}` : 'No supplier code'} />
+<View className="flex-row"><EmailStatusPill isConfirmed={user.isEmailConfirmed} /></View>
       </View>
       <View className="flex-row gap-2">
         <Button

@@ -18,7 +18,7 @@ export function RejectSheet({ user, onClose }: { user: User; onClose: () => void
   return (
     <FormSheet
       title={`Reject ${user.fullName}?`}
-      message="They won’t be able to sign in or report an emergency."
+      message="They won’t be able to sign in or report an emergency. They get an email with your reason."
       submitLabel="Reject request"
       form={form}
       onClose={onClose}

@@ -1,3 +1,4 @@
+import { UserHistory } from './UserHistory'
 import type { ReactNode } from 'react'
 
 import { QueryPlaceholder } from '@/components/feedback/QueryPlaceholder'
@@ -24,7 +25,7 @@ export function UserEdit({ userId, onBack }: { userId: string; onBack?: () => vo
           <>
             <IdentityCard user={user} extraPill={<Pill {...USER_STATUS_APPEARANCES[user.status]} />} />
             <AccountDetails user={user} />
-            <AccountStatusActions user={user} />
+            <AccountStatusActions user={user} /><UserHistory userId={userId} />
           </>
         ) : (
           <QueryPlaceholder query={query} errorTitle="Couldn’t load this user" />
