@@ -5,6 +5,7 @@ from flask_cors import CORS
 from flask_jwt_extended import JWTManager
 from flask_mail import Mail
 from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from flareline.api.error_handlers import register_error_handlers
 from flareline.auth.tokens import ACCESS_TOKEN_LIFETIME, SESSION_LIFETIME
@@ -12,6 +13,7 @@ from flareline.blueprints import register_blueprints
 from flareline.database import ENGINE_OPTIONS, POOL_SIZE, db
 from flareline.files.storage import DiskStorage, register_storage
 from flareline.notifications.socket_server import register_socket_server
+from flareline.rate_limits import register_rate_limits
 from flareline.settings import Settings, load_settings, register_settings
 from flareline.task_queue import register_task_queue
 from flareline.users.commands import create_admin_command
@@ -34,14 +36,16 @@ def create_app(settings: Settings | None = None, *, max_database_connections: in
         MAIL_DEFAULT_SENDER=settings.mail_default_sender,
     )
 
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     JWTManager(app)
     Mail(app)
     if settings.cors_origins:
-        CORS(app, origins=settings.cors_origins, expose_headers=["Content-Disposition", "Date"])
+        CORS(app, origins=settings.cors_origins, expose_headers=["Content-Disposition", "Date", "Retry-After"])
 
     register_settings(app, settings)
+    register_rate_limits(app, settings)
     register_task_queue(app, settings)
     register_socket_server(app, settings)
     register_storage(app, DiskStorage(settings.upload_directory))

@@ -23,6 +23,9 @@ class ErrorCode(StrEnum):
     UNSUPPORTED_FILE_TYPE = auto()
     VALIDATION_ERROR = auto()
     INVALID_ROUTE_TARGET = auto()
+    INVALID_CODE = auto()
+    WRONG_PASSWORD = auto()
+    RATE_LIMITED = auto()
     INTERNAL_ERROR = auto()
     SERVICE_UNAVAILABLE = auto()
 
@@ -49,6 +52,9 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.UNSUPPORTED_FILE_TYPE: 415,
     ErrorCode.VALIDATION_ERROR: 422,
     ErrorCode.INVALID_ROUTE_TARGET: 422,
+    ErrorCode.INVALID_CODE: 422,
+    ErrorCode.WRONG_PASSWORD: 422,
+    ErrorCode.RATE_LIMITED: 429,
     ErrorCode.INTERNAL_ERROR: 500,
     ErrorCode.SERVICE_UNAVAILABLE: 503,
 }

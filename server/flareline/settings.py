@@ -7,6 +7,8 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import ArgumentError
 
+from flareline.phone_numbers import PhoneNumber
+
 
 class Settings(BaseSettings):
     """Each field is read from the environment variable of the same name in upper case."""
@@ -30,6 +32,9 @@ class Settings(BaseSettings):
     mail_username: str | None = None
     mail_password: SecretStr | None = None
     mail_default_sender: str = "flareline@localhost"
+    duty_phone_number: PhoneNumber = None
+    # A client can forge X-Forwarded-For, so only the values that this many proxies appended are trusted.
+    trusted_proxy_count: int = Field(default=0, ge=0)
 
     @field_validator("database_url")
     @classmethod

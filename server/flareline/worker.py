@@ -7,6 +7,7 @@ from uuid import UUID
 from celery import Celery
 
 from flareline import create_app
+from flareline.email_codes import service as email_code_service
 from flareline.files import service as file_service
 from flareline.notifications import delivery
 from flareline.notifications.channels.sockets import emit_report_changed
@@ -68,5 +69,12 @@ def delete_expired_uploads() -> None:
         file_service.delete_expired_uploads()
 
 
+@app.task
+def delete_expired_codes() -> None:
+    with flask_app.app_context():
+        email_code_service.delete_expired_codes()
+
+
 app.add_periodic_task(OUTBOX_POLL_INTERVAL_SECONDS, dispatch_notifications.s())
 app.add_periodic_task(timedelta(hours=1).total_seconds(), delete_expired_uploads.s())
+app.add_periodic_task(timedelta(hours=1).total_seconds(), delete_expired_codes.s())

@@ -8,6 +8,7 @@ from sqlalchemy import NullPool, create_engine, make_url, text
 from flareline import create_app
 from flareline.auth.tokens import create_token_pair
 from flareline.database import Base, db
+from flareline.rate_limits import limiter
 from flareline.users.models import Role
 from tests.factories import UserFactory, UserSessionFactory, factory_session
 from tests.helpers import build_settings, create_client
@@ -66,10 +67,17 @@ def delete_rows(app):
     factory_session.rollback()
     # Waits for a delivery in progress, which could otherwise add a row after the deletion.
     factory_session.execute(text("LOCK TABLE notifications IN EXCLUSIVE MODE"))
+    factory_session.execute(text("ALTER TABLE audit_entries DISABLE TRIGGER append_only"))
     for table in reversed(Base.metadata.sorted_tables):
         factory_session.execute(table.delete())
+    factory_session.execute(text("ALTER TABLE audit_entries ENABLE TRIGGER append_only"))
     factory_session.commit()
     factory_session.remove()
+
+
+@pytest.fixture(autouse=True)
+def reset_rate_limits(app):
+    limiter.reset()
 
 
 @pytest.fixture

@@ -22,10 +22,13 @@ RecordT = TypeVar("RecordT", bound=Record)
 RECORD_SORT_KEY: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[Timestamp, UUID])
 
 
-class PageQuery(Schema):
-    q: Annotated[str | None, Field(max_length=100), TrimmedOrNone] = None
+class CursorQuery(Schema):
     cursor: Annotated[str | None, Field(max_length=2000), TrimmedOrNone] = None
     limit: Annotated[int, Field(ge=1, le=100)] = 20
+
+
+class PageQuery(CursorQuery):
+    q: Annotated[str | None, Field(max_length=100), TrimmedOrNone] = None
 
 
 class PageResponse(ResponseSchema, Generic[ItemT]):
@@ -54,7 +57,7 @@ def build_page(rows: Sequence[ItemT], *, limit: int, get_sort_key: Callable[[Ite
 
 
 def paginate_newest_first(
-    model: type[RecordT], *, conditions: Sequence[ColumnElement[bool]], query: PageQuery
+    model: type[RecordT], *, conditions: Sequence[ColumnElement[bool]], query: CursorQuery
 ) -> Page[RecordT]:
     statement = select(model).where(*conditions).order_by(model.created_at.desc(), model.id.desc())
     if query.cursor:

@@ -4,6 +4,7 @@ from flareline.api.operations import define_operation
 from flareline.auth import service
 from flareline.auth.schemas import LoginRequest, LoginResponse, TokenPairResponse
 from flareline.auth.tokens import create_token_pair, read_bearer_token
+from flareline.rate_limits import limit_failed_logins, limit_logins, limit_registrations
 from flareline.users import service as user_service
 from flareline.users.schemas import RegisterRequest, UserResponse
 
@@ -11,14 +12,17 @@ blueprint = Blueprint("auth", __name__)
 
 
 @blueprint.post("/auth/register")
-@define_operation("register", {201: UserResponse}, errors=(409,), is_public=True)
+@define_operation("register", {201: UserResponse}, errors=(409, 429), is_public=True)
+@limit_registrations
 def register_user(json: RegisterRequest) -> tuple[UserResponse, int]:
     """Create an account that awaits approval."""
     return UserResponse.model_validate(user_service.register_user(registration=json)), 201
 
 
 @blueprint.post("/auth/login")
-@define_operation("login", {200: LoginResponse}, errors=(401, 403), is_public=True)
+@define_operation("login", {200: LoginResponse}, errors=(401, 403, 429), is_public=True)
+@limit_logins
+@limit_failed_logins
 def create_session(json: LoginRequest) -> LoginResponse:
     """Start a session."""
     session = service.create_session(email=json.email, password=json.password)

@@ -1,14 +1,10 @@
-from typing import Annotated
-
-from pydantic import Field
-
-from flareline.api.schemas import ResponseSchema, Schema, Untrimmed
-from flareline.users.schemas import MAX_PASSWORD_LENGTH, Email, UserResponse
+from flareline.api.schemas import ResponseSchema, Schema
+from flareline.users.schemas import CurrentPassword, Email, UserResponse
 
 
 class LoginRequest(Schema):
     email: Email
-    password: Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH, repr=False), Untrimmed]
+    password: CurrentPassword
 
 
 class TokenPairResponse(ResponseSchema):

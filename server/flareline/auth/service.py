@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, delete, select, update
@@ -6,8 +7,11 @@ from flareline.auth.models import UserSession
 from flareline.auth.passwords import verify_password
 from flareline.auth.tokens import SESSION_LIFETIME, TokenClaims
 from flareline.database import db, get_current_time
+from flareline.email_codes.models import EmailCode
 from flareline.errors import ApiError, ErrorCode
 from flareline.users.models import User, UserStatus
+
+ACTIVITY_WRITE_INTERVAL = timedelta(minutes=5)
 
 
 def create_session(*, email: str, password: str) -> UserSession:
@@ -17,9 +21,13 @@ def create_session(*, email: str, password: str) -> UserSession:
     if not verify_password(password, password_hash):
         raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
 
-    # The shared lock orders this sign-in with a concurrent deactivation, which deletes the user's sessions.
-    user = db.session.scalars(select(User).where(User.email == email).with_for_update(read=True)).one()
+    # The lock orders this sign-in with a concurrent deactivation or password change, which deletes sessions.
+    statement = select(User).where(User.email == email, User.password_hash == password_hash)
+    user = db.session.scalar(statement.with_for_update(key_share=True))
+    if user is None:
+        raise ApiError(ErrorCode.INVALID_CREDENTIALS, "A concurrent request changed the credentials")
     _validate_active(user)
+    user.last_active_at = get_current_time()
     session = UserSession(user=user)
     db.session.add(session)
     db.session.commit()
@@ -30,10 +38,11 @@ def authenticate_session(*, claims: TokenClaims) -> UserSession:
     """Load the session of a verified token. An inactive account is reported ahead of a revoked session."""
     session = db.session.get(UserSession, claims.session_id)
     user = session.user if session else db.session.get(User, claims.user_id)
-    if user is not None:
+    if user is not None and user.deleted_at is None:
         _validate_active(user)
     if session is None or session.last_used_at + SESSION_LIFETIME < get_current_time():
         raise ApiError(ErrorCode.UNAUTHORIZED, "The session is revoked or expired")
+    _record_activity(session.user)
     return session
 
 
@@ -47,6 +56,12 @@ def revoke_session(*, session_id: UUID) -> None:
     db.session.commit()
 
 
+def revoke_access(*, user_id: UUID, except_session_id: UUID | None = None) -> None:
+    """Delete the user's sessions and emailed codes in the caller's transaction."""
+    db.session.execute(delete(UserSession).where(UserSession.user_id == user_id, UserSession.id != except_session_id))
+    db.session.execute(delete(EmailCode).where(EmailCode.user_id == user_id))
+
+
 def build_unexpired_condition() -> ColumnElement[bool]:
     return UserSession.last_used_at >= get_current_time() - SESSION_LIFETIME
 
@@ -54,6 +69,13 @@ def build_unexpired_condition() -> ColumnElement[bool]:
 def select_active_session_ids() -> Select[UUID]:
     """Select the unexpired sessions of active users. Further conditions can refer to User."""
     return select(UserSession.id).join(User).where(User.status == UserStatus.ACTIVE, build_unexpired_condition())
+
+
+def _record_activity(user: User) -> None:
+    now = get_current_time()
+    if user.last_active_at is None or now - user.last_active_at >= ACTIVITY_WRITE_INTERVAL:
+        user.last_active_at = now
+        db.session.commit()
 
 
 def _validate_active(user: User) -> None:

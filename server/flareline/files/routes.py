@@ -9,6 +9,7 @@ from flareline.api.operations import define_operation
 from flareline.auth.guards import get_current_user, require_role
 from flareline.files import service
 from flareline.files.schemas import AttachmentResponse, DownloadFileQuery, UploadFileRequest
+from flareline.rate_limits import limit_uploads
 from flareline.users.models import Role
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
@@ -24,7 +25,8 @@ def set_upload_size_limit() -> None:
 
 @blueprint.post("/files")
 @require_role(*Role)
-@define_operation("uploadFile", {201: AttachmentResponse}, errors=(415,))
+@limit_uploads
+@define_operation("uploadFile", {201: AttachmentResponse}, errors=(415, 429))
 def upload_file(form: UploadFileRequest) -> tuple[AttachmentResponse, int]:
     """Store one file, to be attached to a report or an update."""
     file_name = form.file_name or form.file.filename or ""

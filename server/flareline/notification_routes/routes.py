@@ -4,7 +4,7 @@ from flask import Blueprint
 
 from flareline.api.operations import define_operation
 from flareline.api.pagination import PageQuery
-from flareline.auth.guards import require_role
+from flareline.auth.guards import get_current_user, require_role
 from flareline.notification_routes import service
 from flareline.notification_routes.schemas import (
     CreateNotificationRouteRequest,
@@ -29,7 +29,8 @@ def list_routes(query: PageQuery) -> NotificationRoutePage:
 @define_operation("createNotificationRoute", {201: NotificationRouteResponse}, errors=(409,))
 def create_route(json: CreateNotificationRouteRequest) -> tuple[NotificationRouteResponse, int]:
     """Add either a role or a user to the recipients of an event."""
-    return NotificationRouteResponse.model_validate(service.create_route(content=json)), 201
+    route = service.create_route(content=json, actor=get_current_user())
+    return NotificationRouteResponse.model_validate(route), 201
 
 
 @blueprint.delete("/notification-routes/<uuid:route_id>")
@@ -37,5 +38,5 @@ def create_route(json: CreateNotificationRouteRequest) -> tuple[NotificationRout
 @define_operation("deleteNotificationRoute", {204: None}, errors=(404,))
 def delete_route(route_id: UUID) -> tuple[str, int]:
     """Delete a route."""
-    service.delete_route(route_id=route_id)
+    service.delete_route(route_id=route_id, actor=get_current_user())
     return "", 204

@@ -16,4 +16,7 @@ def build_recipient_condition(
         (event == NotificationEvent.REGISTRATION, User.role == Role.ADMIN),
         else_=build_reader_condition(report_id),
     )
-    return and_(User.status == UserStatus.ACTIVE, may_read_subject)
+    return case(
+        (event == NotificationEvent.ACCOUNT, User.status != UserStatus.DISABLED),
+        else_=and_(User.status == UserStatus.ACTIVE, may_read_subject),
+    )

@@ -9,7 +9,7 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import func, or_, select
 
 from flareline.database import db
 from flareline.notifications.access import build_recipient_condition
@@ -61,7 +61,7 @@ def lock_due_batch(*, channel: Channel) -> Sequence[Notification]:
 
 def deliver_batch(*, channel: Channel, batch: Sequence[Notification]) -> None:
     """Send a batch from lock_due_batch, then commit the outcomes, which releases its locks."""
-    outcomes = _send_batch(channel, _delete_unauthorized(batch))
+    outcomes = _send_batch(channel, _delete_undeliverable(batch))
     has_queued_email = False
     for notification, outcome in outcomes.items():
         if outcome == Outcome.FAILED:
@@ -79,21 +79,22 @@ def deliver_batch(*, channel: Channel, batch: Sequence[Notification]) -> None:
         request_delivery()
 
 
-def _delete_unauthorized(batch: Sequence[Notification]) -> list[Notification]:
-    """Delete the rows whose user has lost access since they were queued, and return the others."""
+def _delete_undeliverable(batch: Sequence[Notification]) -> list[Notification]:
+    """Delete the rows that have expired or whose user has lost access, and return the others."""
     statement = (
         select(Notification.id)
         .join(Notification.user)
         .where(
             Notification.id.in_([notification.id for notification in batch]),
             build_recipient_condition(Notification.event, Notification.report_id),
+            or_(Notification.expires_at.is_(None), Notification.expires_at > func.now()),
         )
     )
-    authorized_ids = set(db.session.scalars(statement))
+    deliverable_ids = set(db.session.scalars(statement))
     for notification in batch:
-        if notification.id not in authorized_ids:
+        if notification.id not in deliverable_ids:
             db.session.delete(notification)
-    return [notification for notification in batch if notification.id in authorized_ids]
+    return [notification for notification in batch if notification.id in deliverable_ids]
 
 
 def _send_batch(channel: Channel, batch: Sequence[Notification]) -> dict[Notification, Outcome]:

@@ -14,6 +14,8 @@ class NotificationEvent(StrEnum):
     UPDATE_POSTED = auto()
     REGISTRATION = auto()
     TEST = auto()
+    # About the recipient's own account. It is sent by email only.
+    ACCOUNT = auto()
 
 
 class Channel(StrEnum):
@@ -40,6 +42,8 @@ class Notification(Base):
     session_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
     has_email_fallback: Mapped[bool] = mapped_column(server_default=false())
     failure_count: Mapped[int] = mapped_column(server_default="0")
+    # A row that is still undelivered at this time is deleted unsent.
+    expires_at: Mapped[datetime | None]
     # Both times use the database's clock, because the clocks of a server and a worker can differ.
     next_attempt_at: Mapped[datetime] = mapped_column(server_default=func.now())
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())

@@ -39,6 +39,10 @@ def build_test_payload() -> NotificationPayload:
     return _build_payload(NotificationEvent.TEST, "Test notification", "Notifications reach this device.")
 
 
+def build_account_payload(title: str, body: str) -> NotificationPayload:
+    return _build_payload(NotificationEvent.ACCOUNT, title, body)
+
+
 def restore_payload(notification: Notification) -> NotificationPayload:
     return NotificationPayload(
         id=notification.payload_id,

@@ -1,6 +1,7 @@
 """Writes the outbox. Call send in the transaction of the change, and request_delivery after its commit."""
 
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import insert
@@ -31,8 +32,8 @@ def send(user_ids: Sequence[UUID], payload: NotificationPayload) -> None:
         db.session.execute(insert(Notification), rows)
 
 
-def queue_email(*, user_id: UUID, payload: NotificationPayload) -> None:
-    db.session.add(Notification(**_build_row(user_id, Channel.EMAIL, payload)))
+def queue_email(*, user_id: UUID, payload: NotificationPayload, expires_at: datetime | None = None) -> None:
+    db.session.add(Notification(**_build_row(user_id, Channel.EMAIL, payload), expires_at=expires_at))
 
 
 def request_delivery(*, changed_report_id: UUID | None = None) -> None:

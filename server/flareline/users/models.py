@@ -1,7 +1,8 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from flareline.database import Record
@@ -39,6 +40,11 @@ class User(Record):
     status: Mapped[UserStatus]
     reject_reason: Mapped[str | None]
     approved_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    phone_number: Mapped[str | None]
+    is_email_confirmed: Mapped[bool] = mapped_column(server_default=false())
+    last_active_at: Mapped[datetime | None]
+    # A deleted account stays as a disabled row without contact details, because incident records refer to it.
+    deleted_at: Mapped[datetime | None]
 
     @property
     def is_active_admin(self) -> bool:

@@ -65,7 +65,8 @@ def approve_user(user_id: UUID, json: ApproveUserRequest) -> UserResponse:
 @define_operation("rejectUser", {200: UserResponse}, errors=(404, 409))
 def reject_user(user_id: UUID, json: RejectUserRequest) -> UserResponse:
     """Reject a pending account."""
-    return UserResponse.model_validate(service.reject_user(user_id=user_id, reason=json.reason))
+    user = service.reject_user(user_id=user_id, reason=json.reason, actor=get_current_user())
+    return UserResponse.model_validate(user)
 
 
 @blueprint.patch("/users/<uuid:user_id>")
@@ -73,4 +74,4 @@ def reject_user(user_id: UUID, json: RejectUserRequest) -> UserResponse:
 @define_operation("updateUser", {200: UserResponse}, errors=(404, 409))
 def update_user(user_id: UUID, json: UpdateUserRequest) -> UserResponse:
     """Change an account's role, status, company or supplier code."""
-    return UserResponse.model_validate(service.update_user(user_id=user_id, changes=json))
+    return UserResponse.model_validate(service.update_user(user_id=user_id, changes=json, actor=get_current_user()))

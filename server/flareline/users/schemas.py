@@ -7,6 +7,7 @@ from pydantic import AfterValidator, Field
 
 from flareline.api.pagination import PageQuery, PageResponse
 from flareline.api.schemas import Omittable, ResponseSchema, Schema, Trimmed, TrimmedOrNone, Untrimmed
+from flareline.phone_numbers import PhoneNumber
 from flareline.users.models import Role, UserStatus
 
 MAX_PASSWORD_LENGTH = 128
@@ -19,16 +20,20 @@ def normalize_email(email: str) -> str:
 
 
 Email = Annotated[str, Field(max_length=254), Trimmed, AfterValidator(normalize_email)]
+FullName = Annotated[str, Field(min_length=1, max_length=100), Trimmed]
+NewPassword = Annotated[str, Field(min_length=8, max_length=MAX_PASSWORD_LENGTH, repr=False), Untrimmed]
+CurrentPassword = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH, repr=False), Untrimmed]
 CompanyName = Annotated[str, Field(min_length=1, max_length=MAX_COMPANY_NAME_LENGTH), Trimmed]
 SupplierCode = Annotated[str | None, Field(max_length=40), TrimmedOrNone]
 
 
 class RegisterRequest(Schema):
-    full_name: Annotated[str, Field(min_length=1, max_length=100), Trimmed]
+    full_name: FullName
     email: Email
-    password: Annotated[str, Field(min_length=8, max_length=MAX_PASSWORD_LENGTH, repr=False), Untrimmed]
+    password: NewPassword
     company_name: CompanyName
     supplier_code: SupplierCode = None
+    phone_number: PhoneNumber = None
 
 
 class ApproveUserRequest(Schema):
@@ -64,6 +69,9 @@ class UserResponse(ResponseSchema):
     reject_reason: str | None
     created_at: datetime
     approved_by: UUID | None
+    phone_number: str | None
+    is_email_confirmed: bool
+    last_active_at: datetime | None
 
 
 class UserPage(PageResponse[UserResponse]):

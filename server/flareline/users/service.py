@@ -1,18 +1,29 @@
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, select
+from sqlalchemy import ColumnElement, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from flareline.api.pagination import Page, paginate_newest_first
-from flareline.auth.models import UserSession
+from flareline.audit.models import AuditAction
+from flareline.audit.service import add_audit_entry
 from flareline.auth.passwords import hash_password
-from flareline.database import acquire_transaction_lock, db
+from flareline.auth.service import revoke_access
+from flareline.database import acquire_transaction_lock, db, get_current_time
 from flareline.errors import ApiError, ErrorCode
+from flareline.notification_routes.service import delete_user_routes
+from flareline.notifications.account_emails import queue_approval_email, queue_rejection_email
 from flareline.notifications.routing import notify_registration
 from flareline.notifications.service import request_delivery
 from flareline.search import fold_case, match_substring
 from flareline.users.models import Role, User, UserStatus
 from flareline.users.schemas import RegisterRequest, UpdateUserRequest, UserListQuery
+
+AUDIT_ACTIONS_BY_FIELD = {
+    "role": AuditAction.ROLE_CHANGED,
+    "status": AuditAction.STATUS_CHANGED,
+    "company_name": AuditAction.COMPANY_CHANGED,
+    "supplier_code": AuditAction.SUPPLIER_CODE_CHANGED,
+}
 
 
 def register_user(*, registration: RegisterRequest) -> User:
@@ -32,13 +43,19 @@ def create_admin(*, registration: RegisterRequest) -> User:
 def get_user(*, user_id: UUID) -> User:
     # Authentication has already loaded the caller's own row, which may have changed since.
     user = db.session.get(User, user_id, populate_existing=True)
-    if user is None:
+    if user is None or user.deleted_at:
         raise ApiError(ErrorCode.NOT_FOUND, f"user_id={user_id} does not exist")
     return user
 
 
+def lock_user(user_id: UUID) -> User:
+    # One lock covers all accounts: with row locks, two administrators could disable each other concurrently.
+    acquire_transaction_lock("user_administration")
+    return get_user(user_id=user_id)
+
+
 def list_users(*, query: UserListQuery) -> Page[User]:
-    conditions = []
+    conditions: list[ColumnElement[bool]] = [User.deleted_at.is_(None)]
     if query.status:
         conditions.append(User.status == query.status)
     if query.role:
@@ -54,44 +71,69 @@ def count_pending_users() -> int:
 
 
 def approve_user(*, user_id: UUID, role: Role, approver: User) -> User:
-    user = _lock_user(user_id)
+    user = lock_user(user_id)
     _validate_status(user, allowed_statuses=(UserStatus.PENDING, UserStatus.REJECTED))
     user.status = UserStatus.ACTIVE
     user.role = role
     user.approved_by = approver.id
     user.reject_reason = None
+    add_audit_entry(AuditAction.APPROVED, user_id=user_id, actor=approver, new_value=role)
+    queue_approval_email(user=user)
     db.session.commit()
+    request_delivery()
     return user
 
 
-def reject_user(*, user_id: UUID, reason: str | None) -> User:
-    user = _lock_user(user_id)
+def reject_user(*, user_id: UUID, reason: str | None, actor: User) -> User:
+    user = lock_user(user_id)
     _validate_status(user, allowed_statuses=(UserStatus.PENDING,))
     user.status = UserStatus.REJECTED
     user.reject_reason = reason
+    add_audit_entry(AuditAction.REJECTED, user_id=user_id, actor=actor, new_value=reason)
+    queue_rejection_email(user=user)
     db.session.commit()
+    request_delivery()
     return user
 
 
-def update_user(*, user_id: UUID, changes: UpdateUserRequest) -> User:
-    user = _lock_user(user_id)
+def update_user(*, user_id: UUID, changes: UpdateUserRequest, actor: User) -> User:
+    user = lock_user(user_id)
     if changes.role or changes.status:
         _validate_status(user, allowed_statuses=(UserStatus.ACTIVE, UserStatus.DISABLED))
 
     was_active_admin = user.is_active_admin
-    user.role = changes.role or user.role
-    user.status = changes.status or user.status
-    user.company_name = changes.company_name or user.company_name
-    if "supplier_code" in changes.model_fields_set:
-        user.supplier_code = changes.supplier_code
-    db.session.flush()
-
-    if was_active_admin and not _has_active_admin():
-        raise ApiError(ErrorCode.LAST_ADMIN, f"user_id={user_id} is the last active administrator")
-    if changes.status == UserStatus.DISABLED:
-        db.session.execute(delete(UserSession).where(UserSession.user_id == user_id))
+    for field_name, action in AUDIT_ACTIONS_BY_FIELD.items():
+        old_value, new_value = getattr(user, field_name), getattr(changes, field_name)
+        if field_name in changes.model_fields_set and new_value != old_value:
+            setattr(user, field_name, new_value)
+            add_audit_entry(action, user_id=user_id, actor=actor, old_value=old_value, new_value=new_value)
+    _apply_access_change(user, was_active_admin=was_active_admin)
     db.session.commit()
     return user
+
+
+def delete_user(*, user_id: UUID) -> None:
+    """Remove contact details and access. Reports, updates and audit entries keep their copies of the name."""
+    user = lock_user(user_id)
+    delete_user_routes(user=user)
+    was_active_admin = user.is_active_admin
+    user.status = UserStatus.DISABLED
+    user.deleted_at = get_current_time()
+    # Email validation refuses the reserved domain "invalid", so no request can name this account.
+    user.email = f"{user.id}@deleted.invalid"
+    user.password_hash = ""
+    user.full_name = "Deleted user"
+    user.phone_number = None
+    _apply_access_change(user, was_active_admin=was_active_admin)
+    db.session.commit()
+
+
+def _apply_access_change(user: User, *, was_active_admin: bool) -> None:
+    db.session.flush()
+    if was_active_admin and not _has_active_admin():
+        raise ApiError(ErrorCode.LAST_ADMIN, f"user_id={user.id} is the last active administrator")
+    if user.status == UserStatus.DISABLED:
+        revoke_access(user_id=user.id)
 
 
 def _insert_user(registration: RegisterRequest, *, status: UserStatus, role: Role | None) -> User:
@@ -101,6 +143,7 @@ def _insert_user(registration: RegisterRequest, *, status: UserStatus, role: Rol
         full_name=registration.full_name,
         company_name=registration.company_name,
         supplier_code=registration.supplier_code,
+        phone_number=registration.phone_number,
         status=status,
         role=role,
     )
@@ -108,12 +151,6 @@ def _insert_user(registration: RegisterRequest, *, status: UserStatus, role: Rol
     if user is None:
         raise ApiError(ErrorCode.EMAIL_TAKEN, f"email={registration.email} is already registered")
     return user
-
-
-def _lock_user(user_id: UUID) -> User:
-    # One lock covers all accounts: with row locks, two administrators could disable each other concurrently.
-    acquire_transaction_lock("user_administration")
-    return get_user(user_id=user_id)
 
 
 def _validate_status(user: User, *, allowed_statuses: tuple[UserStatus, ...]) -> None:

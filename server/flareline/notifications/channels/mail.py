@@ -6,7 +6,7 @@ from flask import current_app
 from flask_mail import Connection, Message
 
 from flareline.notifications.channels.outcome import Outcome
-from flareline.notifications.models import Notification
+from flareline.notifications.models import Notification, NotificationEvent
 from flareline.settings import get_settings
 
 SMTP_TIMEOUT_SECONDS = 15
@@ -35,9 +35,15 @@ def send_emails(batch: Sequence[Notification]) -> dict[Notification, Outcome]:
         message = Message(
             subject=f"Flareline: {notification.title}",
             recipients=[notification.user.email],
-            body=f"{notification.title}\n{notification.body}\n\nOpen Flareline to see the details.\n",
+            body=_build_body(notification),
             extra_headers={"Auto-Submitted": "auto-generated"},
         )
         with SmtpConnection(current_app.extensions["mail"]) as connection:
             connection.send(message)
     return dict.fromkeys(batch, Outcome.DELIVERED)
+
+
+def _build_body(notification: Notification) -> str:
+    if notification.event == NotificationEvent.ACCOUNT:
+        return f"{notification.title}\n\n{notification.body}\n"
+    return f"{notification.title}\n{notification.body}\n\nOpen Flareline to see the details.\n"

@@ -1,0 +1,65 @@
+"""Every rate limit. A whole plant shares one client address, so the limits on an address alone are high.
+
+Apply a limit below require_role if its key is the user, and below define_operation if its key has the email.
+"""
+
+from flask import Flask, Response, request
+from flask_limiter import Limiter
+
+from flareline.api.client_address import get_client_address
+from flareline.auth.guards import get_current_user
+from flareline.errors import ErrorCode
+from flareline.settings import Settings
+
+REDIS_TIMEOUT_SECONDS = 0.5
+
+limiter = Limiter(get_client_address, strategy="moving-window", in_memory_fallback_enabled=True, swallow_errors=True)
+
+
+def register_rate_limits(app: Flask, settings: Settings) -> None:
+    app.config.update(
+        RATELIMIT_STORAGE_URI=str(settings.redis_url),
+        RATELIMIT_STORAGE_OPTIONS={
+            "key_prefix": f"{settings.redis_namespace}:rate_limits",
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+    )
+    limiter.init_app(app)
+
+
+def _get_email_key() -> str:
+    email: str = request.context.json.email  # type: ignore[attr-defined]  # SpecTree adds the validated body.
+    return email
+
+
+def _get_address_and_email_key() -> str:
+    return f"{get_client_address()} {_get_email_key()}"
+
+
+def _get_user_key() -> str:
+    return str(get_current_user().id)
+
+
+def _is_success(response: Response) -> bool:
+    return response.status_code == 204
+
+
+def _is_wrong_password(response: Response) -> bool:
+    body = response.get_json(silent=True) or {}
+    return body.get("code") in (ErrorCode.INVALID_CREDENTIALS, ErrorCode.WRONG_PASSWORD)
+
+
+limit_registrations = limiter.limit("300/hour")
+limit_logins = limiter.limit("600/minute")
+limit_failed_logins = limiter.limit(
+    "10/15 minutes", key_func=_get_address_and_email_key, deduct_when=_is_wrong_password
+)
+limit_wrong_passwords = limiter.shared_limit(
+    "10/15 minutes", scope="wrong_passwords", key_func=_get_user_key, deduct_when=_is_wrong_password
+)
+limit_code_calls = limiter.limit("300/hour")
+limit_code_emails_per_address = limiter.limit("5/hour", key_func=_get_address_and_email_key)
+# Refused requests are not counted, so one client address cannot exhaust this limit.
+limit_code_emails = limiter.limit("20/hour", key_func=_get_email_key, deduct_when=_is_success)
+limit_uploads = limiter.limit("300/10 minutes", key_func=_get_user_key)
