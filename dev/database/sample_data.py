@@ -49,6 +49,7 @@ def _build_registration(sample: SampleUser) -> RegisterRequest:
         full_name=sample.full_name,
         company_name=sample.company_name,
         supplier_code=sample.supplier_code,
+        phone_number=sample.phone_number,
     )
 
 
@@ -58,6 +59,7 @@ def _create_users() -> dict[str, User]:
     for sample in [*ACCOUNTS.test_logins.values(), *ACCOUNTS.other_users]:
         user = admin if sample.email == admin.email else _create_user(sample, approver=admin)
         user.created_at -= sample.age
+        user.is_email_confirmed = sample.is_email_confirmed
         users_by_email[user.email] = user
     return users_by_email
 
@@ -65,11 +67,11 @@ def _create_users() -> dict[str, User]:
 def _create_user(sample: SampleUser, *, approver: User) -> User:
     user = register_user(registration=_build_registration(sample))
     if sample.status == UserStatus.REJECTED:
-        reject_user(user_id=user.id, reason=sample.reject_reason)
+        reject_user(user_id=user.id, reason=sample.reject_reason, actor=approver)
     if sample.status in (UserStatus.ACTIVE, UserStatus.DISABLED):
         approve_user(user_id=user.id, role=sample.role, approver=approver)
     if sample.status == UserStatus.DISABLED:
-        update_user(user_id=user.id, changes=UpdateUserRequest(status=UserStatus.DISABLED))
+        update_user(user_id=user.id, changes=UpdateUserRequest(status=UserStatus.DISABLED), actor=approver)
     return user
 
 

@@ -24,6 +24,8 @@ class SampleUser(SampleSchema):
     full_name: str
     company_name: str
     supplier_code: str | None = None
+    phone_number: str | None = None
+    is_email_confirmed: bool = True
     role: Role = Role.SUPPLIER
     status: UserStatus = UserStatus.ACTIVE
     reject_reason: str | None = None

@@ -11,6 +11,9 @@ import { ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths'
 const GUNICORN_COMMAND = 'gunicorn --log-level warning --keep-alive 0 --graceful-timeout 1'
 const WORKER_COMMAND = 'celery --quiet --app flareline.worker worker --beat'
 
+/** Ofcom reserves 020 7946 0xxx for fiction. */
+export const DUTY_PHONE_NUMBER = '+44 20 7946 0999'
+
 /** What differs between the backends of the preview, the phone and the end-to-end tests. */
 export interface BackendConfig {
   host: string
@@ -75,6 +78,7 @@ export function buildBackendEnvironment(config: BackendConfig): Record<string, s
     MAIL_SERVER: '127.0.0.1',
     MAIL_PORT: String(getStandInPorts(config.port).smtp),
     MAIL_DEFAULT_SENDER: 'flareline@example.com',
+    DUTY_PHONE_NUMBER,
     PYTHONPATH: ROOT_DIRECTORY,
   }
 }

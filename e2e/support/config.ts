@@ -4,6 +4,8 @@ import { getPushRelayUrl, getStandInPorts, type BackendConfig } from '../../dev/
 import { DATABASE_URL, readPort, REDIS_URL } from '../../dev/scripts/environment'
 import { DATA_DIRECTORY } from '../../dev/scripts/paths'
 
+export { DUTY_PHONE_NUMBER } from '../../dev/scripts/backend'
+
 // Every resource of a run derives from this port, so that several checkouts can run at once.
 const BASE_PORT = readPort('E2E_BASE_PORT', 8100)
 const DATABASE_NAME = `${new URL(DATABASE_URL).pathname.slice(1)}_e2e_${BASE_PORT}`

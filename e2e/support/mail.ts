@@ -1,4 +1,8 @@
+import { expect } from '@playwright/test'
+
 import { MAIL_SINK_URL } from './config'
+
+const CODE_PATTERN = /^\d{8}$/m
 
 export interface MailMessage {
   to: string[]
@@ -13,4 +17,15 @@ export async function listMailMessages(address: string): Promise<MailMessage[]> 
     throw new Error(`The mail sink returned status=${response.status} for address=${address}`)
   }
   return response.json()
+}
+
+/** Waits until `address` has received a code, and returns the newest. Use an address that no other test uses. */
+export async function waitForEmailCode(address: string): Promise<string> {
+  let code = ''
+  await expect(async () => {
+    const messages = await listMailMessages(address)
+    code = messages.flatMap((message) => message.text.match(CODE_PATTERN) ?? []).at(-1) ?? ''
+    expect(code, `the code sent to address=${address}`).not.toBe('')
+  }).toPass()
+  return code
 }
