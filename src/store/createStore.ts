@@ -1,4 +1,3 @@
-import { addDutyPhoneListeners, dutyPhoneSlice } from '@/features/dutyPhone/dutyPhoneSlice'
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit'
 import type { Store, ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit'
 
@@ -9,6 +8,7 @@ import { handleSessionError } from '@/features/auth/sessionThunks'
 import { addDraftListeners } from '@/features/drafts/draftListeners'
 import { draftsSlice } from '@/features/drafts/draftsSlice'
 import { submissionsSlice } from '@/features/drafts/submissionsSlice'
+import { addDutyPhoneListeners, dutyPhoneSlice } from '@/features/dutyPhone/dutyPhoneSlice'
 import { addNotificationListeners } from '@/features/notifications/notificationListeners'
 import { notificationsSlice } from '@/features/notifications/notificationsSlice'
 import { createApiClient, type ApiClient } from '@/services/api/apiClient'
@@ -26,7 +26,9 @@ const rootReducer = combineSlices(
   destinationSlice,
   draftsSlice,
   submissionsSlice,
-  notificationsSlice, dutyPhoneSlice, baseApi,
+  notificationsSlice,
+  dutyPhoneSlice,
+  baseApi,
   fileApi,
 )
 

@@ -1,7 +1,7 @@
-import { syncDutyPhone } from '@/features/dutyPhone/dutyPhoneSlice'
 import { AppState } from 'react-native'
 
 import { restoreSession, syncSession } from '@/features/auth/sessionThunks'
+import { syncDutyPhone } from '@/features/dutyPhone/dutyPhoneSlice'
 import { openNotification } from '@/features/notifications/notificationThunks'
 import { parseLink } from '@/navigation/parseLink'
 import { observeClockOffset } from '@/services/api/serverClock'

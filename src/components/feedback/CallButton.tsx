@@ -13,7 +13,9 @@ export function CallButton({ label, phoneNumber }: { label: string; phoneNumber:
   const call = useAsyncAction(() => links.openUrl(createTelUrl(phoneNumber)))
   return (
     <>
-      {call.error && <Banner tone="info" icon="call" message={`The call didn’t start. Dial ${phoneNumber} on a phone.`} />}
+      {call.error && (
+        <Banner tone="info" icon="call" message={`The call didn’t start. Dial ${phoneNumber} on a phone.`} />
+      )}
       <Button label={label} icon="call" variant="danger" onPress={call.run} />
     </>
   )

@@ -1,7 +1,7 @@
-import { isPhoneNumber } from '@/utils/phoneNumber'
 import * as z from 'zod'
 
 import { LIMITS } from '@/config/limits'
+import { isPhoneNumber } from '@/utils/phoneNumber'
 import { countCodePoints } from '@/utils/text'
 import { createTextSchema } from '@/utils/textSchema'
 
@@ -32,7 +32,10 @@ export const deleteAccountSchema = z.object({ password: currentPasswordSchema })
 
 export const profileSchema = z.object({
   fullName: createTextSchema(LIMITS.fullNameMaxLength).min(1, 'Enter your full name.'),
-  phoneNumber: createTextSchema(LIMITS.phoneNumberMaxLength).refine((text) => text === '' || isPhoneNumber(text), 'Enter a phone number, like +44 20 7946 0000.'),
+  phoneNumber: createTextSchema(LIMITS.phoneNumberMaxLength).refine(
+    (text) => text === '' || isPhoneNumber(text),
+    'Enter a phone number, like +44 20 7946 0000.',
+  ),
 })
 
 export const companySchema = z.object({
@@ -40,7 +43,12 @@ export const companySchema = z.object({
   supplierCode: createTextSchema(LIMITS.supplierCodeMaxLength),
 })
 
-export const registerSchema = z.object({ ...profileSchema.shape, ...companySchema.shape, email: emailSchema, password: newPasswordSchema })
+export const registerSchema = z.object({
+  ...profileSchema.shape,
+  ...companySchema.shape,
+  email: emailSchema,
+  password: newPasswordSchema,
+})
 
 export type SignInValues = z.infer<typeof signInSchema>
 export type RegisterValues = z.infer<typeof registerSchema>

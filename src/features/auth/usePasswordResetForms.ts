@@ -10,7 +10,10 @@ function useRequestResetCode(): (email: string) => Promise<unknown> {
   return (email) => requestPasswordReset({ emailCodeRequest: { email } }).unwrap()
 }
 
-export function useForgotPasswordForm(defaultEmail: string, onCodeSent: (email: string) => void): SubmitForm<{ email: string }> {
+export function useForgotPasswordForm(
+  defaultEmail: string,
+  onCodeSent: (email: string) => void,
+): SubmitForm<{ email: string }> {
   const requestResetCode = useRequestResetCode()
   return useSubmitForm({
     schema: forgotPasswordSchema,

@@ -5,9 +5,16 @@ import { joinDetails } from '@/utils/text'
 
 import { USER_STATUS_APPEARANCES } from './userStatuses'
 
-const APPEARANCES_BY_VALUE: Record<string, { label: string }> = { ...ROLE_APPEARANCES, ...USER_STATUS_APPEARANCES, ...EVENT_APPEARANCES }
+const APPEARANCES_BY_VALUE: Record<string, { label: string }> = {
+  ...ROLE_APPEARANCES,
+  ...USER_STATUS_APPEARANCES,
+  ...EVENT_APPEARANCES,
+}
 
-export function describeAuditEntry({ action, oldValue, newValue }: AuditEntryResponse): { title: string; detail: string } {
+export function describeAuditEntry({ action, oldValue, newValue }: AuditEntryResponse): {
+  title: string
+  detail: string
+} {
   switch (action) {
     case 'approved':
       return { title: 'Approved', detail: formatEnumValue(newValue) }

@@ -15,7 +15,10 @@ export const usersApi = generatedApi
     endpoints: (build) => ({
       listAuditEntryPages: build.infiniteQuery<AuditEntryPage, string, Cursor>({
         infiniteQueryOptions: CURSOR_PAGINATION,
-        query: ({ queryArg, pageParam }) => ({ url: `/users/${queryArg}/audit-entries`, params: { cursor: pageParam } }),
+        query: ({ queryArg, pageParam }) => ({
+          url: `/users/${queryArg}/audit-entries`,
+          params: { cursor: pageParam },
+        }),
         providesTags: ['User'],
       }),
       listUserPages: build.infiniteQuery<UserPage, ListUsersApiArg, Cursor>({

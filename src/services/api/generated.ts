@@ -16,13 +16,16 @@ const injectedRtkApi = api.injectEndpoints({
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
       query: () => ({ url: `/me` }),
     }),
+    updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+      query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.updateProfileRequest }),
+    }),
     listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
       query: (queryArg) => ({
         url: `/users`,
         params: {
-          q: queryArg.q,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
+          q: queryArg.q,
           status: queryArg.status,
           role: queryArg.role,
         },
@@ -70,9 +73,9 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/reports`,
         params: {
-          q: queryArg.q,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
+          q: queryArg.q,
           status: queryArg.status,
           type: queryArg['type'],
           supplier: queryArg.supplier,
@@ -98,9 +101,9 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/companies`,
         params: {
-          q: queryArg.q,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
+          q: queryArg.q,
         },
       }),
     }),
@@ -125,9 +128,9 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/notification-routes`,
         params: {
-          q: queryArg.q,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
+          q: queryArg.q,
         },
       }),
     }),
@@ -143,6 +146,44 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/notification-routes/${encodeURIComponent(String(queryArg.routeId))}`,
         method: 'DELETE',
       }),
+    }),
+    requestPasswordReset: build.mutation<RequestPasswordResetApiResponse, RequestPasswordResetApiArg>({
+      query: (queryArg) => ({ url: `/auth/password-reset`, method: 'POST', body: queryArg.emailCodeRequest }),
+    }),
+    confirmPasswordReset: build.mutation<ConfirmPasswordResetApiResponse, ConfirmPasswordResetApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/password-reset/confirm`,
+        method: 'POST',
+        body: queryArg.confirmPasswordResetRequest,
+      }),
+    }),
+    requestEmailConfirmation: build.mutation<RequestEmailConfirmationApiResponse, RequestEmailConfirmationApiArg>({
+      query: (queryArg) => ({ url: `/auth/email-confirmation`, method: 'POST', body: queryArg.emailCodeRequest }),
+    }),
+    confirmEmail: build.mutation<ConfirmEmailApiResponse, ConfirmEmailApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/email-confirmation/confirm`,
+        method: 'POST',
+        body: queryArg.confirmEmailRequest,
+      }),
+    }),
+    changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+      query: (queryArg) => ({ url: `/me/password`, method: 'POST', body: queryArg.changePasswordRequest }),
+    }),
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      query: (queryArg) => ({ url: `/me/deletion`, method: 'POST', body: queryArg.deleteAccountRequest }),
+    }),
+    listAuditEntries: build.query<ListAuditEntriesApiResponse, ListAuditEntriesApiArg>({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.userId))}/audit-entries`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getConfig: build.query<GetConfigApiResponse, GetConfigApiArg>({
+      query: () => ({ url: `/config` }),
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
@@ -165,11 +206,15 @@ export type LogoutApiResponse = unknown
 export type LogoutApiArg = void
 export type GetMeApiResponse = /** status 200 OK */ UserResponse
 export type GetMeApiArg = void
+export type UpdateProfileApiResponse = /** status 200 OK */ UserResponse
+export type UpdateProfileApiArg = {
+  updateProfileRequest: UpdateProfileRequest
+}
 export type ListUsersApiResponse = /** status 200 OK */ UserPage
 export type ListUsersApiArg = {
-  q?: string | null
   cursor?: string | null
   limit?: number
+  q?: string | null
   status?: UserStatus | null
   role?: Role | null
 }
@@ -205,9 +250,9 @@ export type DownloadFileApiArg = {
 }
 export type ListReportsApiResponse = /** status 200 OK */ ReportPage
 export type ListReportsApiArg = {
-  q?: string | null
   cursor?: string | null
   limit?: number
+  q?: string | null
   status?: ReportStatus | null
   type?: ReportType | null
   supplier?: string | null
@@ -229,9 +274,9 @@ export type CreateUpdateApiArg = {
 }
 export type ListCompaniesApiResponse = /** status 200 OK */ CompanyPage
 export type ListCompaniesApiArg = {
-  q?: string | null
   cursor?: string | null
   limit?: number
+  q?: string | null
 }
 export type GetDashboardCountsApiResponse = /** status 200 OK */ DashboardCountsResponse
 export type GetDashboardCountsApiArg = {
@@ -247,9 +292,9 @@ export type SendTestNotificationApiResponse = /** status 202 Accepted */ Notific
 export type SendTestNotificationApiArg = void
 export type ListNotificationRoutesApiResponse = /** status 200 OK */ NotificationRoutePage
 export type ListNotificationRoutesApiArg = {
-  q?: string | null
   cursor?: string | null
   limit?: number
+  q?: string | null
 }
 export type CreateNotificationRouteApiResponse = /** status 201 Created */ NotificationRouteResponse
 export type CreateNotificationRouteApiArg = {
@@ -259,6 +304,38 @@ export type DeleteNotificationRouteApiResponse = unknown
 export type DeleteNotificationRouteApiArg = {
   routeId: string
 }
+export type RequestPasswordResetApiResponse = unknown
+export type RequestPasswordResetApiArg = {
+  emailCodeRequest: EmailCodeRequest
+}
+export type ConfirmPasswordResetApiResponse = unknown
+export type ConfirmPasswordResetApiArg = {
+  confirmPasswordResetRequest: ConfirmPasswordResetRequest
+}
+export type RequestEmailConfirmationApiResponse = unknown
+export type RequestEmailConfirmationApiArg = {
+  emailCodeRequest: EmailCodeRequest
+}
+export type ConfirmEmailApiResponse = unknown
+export type ConfirmEmailApiArg = {
+  confirmEmailRequest: ConfirmEmailRequest
+}
+export type ChangePasswordApiResponse = unknown
+export type ChangePasswordApiArg = {
+  changePasswordRequest: ChangePasswordRequest
+}
+export type DeleteAccountApiResponse = unknown
+export type DeleteAccountApiArg = {
+  deleteAccountRequest: DeleteAccountRequest
+}
+export type ListAuditEntriesApiResponse = /** status 200 OK */ AuditEntryPage
+export type ListAuditEntriesApiArg = {
+  userId: string
+  cursor?: string | null
+  limit?: number
+}
+export type GetConfigApiResponse = /** status 200 OK */ ConfigResponse
+export type GetConfigApiArg = void
 export type GetHealthApiResponse = /** status 200 OK */ HealthResponse
 export type GetHealthApiArg = void
 export type Role = 'supplier' | 'monitor' | 'admin'
@@ -274,6 +351,9 @@ export type UserResponse = {
   rejectReason: string | null
   createdAt: string
   approvedBy: string | null
+  phoneNumber: string | null
+  isEmailConfirmed: boolean
+  lastActiveAt: string | null
 }
 export type ErrorCode =
   | 'invalid_credentials'
@@ -297,6 +377,9 @@ export type ErrorCode =
   | 'unsupported_file_type'
   | 'validation_error'
   | 'invalid_route_target'
+  | 'invalid_code'
+  | 'wrong_password'
+  | 'rate_limited'
   | 'internal_error'
   | 'service_unavailable'
 export type ErrorResponse = {
@@ -312,6 +395,7 @@ export type RegisterRequest = {
   password: string
   companyName: string
   supplierCode?: string | null
+  phoneNumber?: string | null
 }
 export type LoginResponse = {
   accessToken: string
@@ -325,6 +409,10 @@ export type LoginRequest = {
 export type TokenPairResponse = {
   accessToken: string
   refreshToken: string
+}
+export type UpdateProfileRequest = {
+  fullName?: string
+  phoneNumber?: string | null
 }
 export type UserPage = {
   items: UserResponse[]
@@ -441,7 +529,7 @@ export type RegisterDeviceRequest = {
   token: string
   platform: DevicePlatform
 }
-export type NotificationEvent = 'report_created' | 'update_posted' | 'registration' | 'test'
+export type NotificationEvent = 'report_created' | 'update_posted' | 'registration' | 'test' | 'account'
 export type NotificationPayload = {
   id: string
   event: NotificationEvent
@@ -465,6 +553,49 @@ export type CreateNotificationRouteRequest = {
   event: RouteEvent
   targetRole?: Role | null
   targetUserId?: string | null
+}
+export type EmailCodeRequest = {
+  email: string
+}
+export type ConfirmPasswordResetRequest = {
+  email: string
+  code: string
+  newPassword: string
+}
+export type ConfirmEmailRequest = {
+  email: string
+  code: string
+}
+export type ChangePasswordRequest = {
+  currentPassword: string
+  newPassword: string
+}
+export type DeleteAccountRequest = {
+  password: string
+}
+export type AuditAction =
+  | 'approved'
+  | 'rejected'
+  | 'role_changed'
+  | 'status_changed'
+  | 'company_changed'
+  | 'supplier_code_changed'
+  | 'route_added'
+  | 'route_removed'
+export type AuditEntryResponse = {
+  id: string
+  action: AuditAction
+  actorName: string
+  oldValue: string | null
+  newValue: string | null
+  createdAt: string
+}
+export type AuditEntryPage = {
+  items: AuditEntryResponse[]
+  nextCursor: string | null
+}
+export type ConfigResponse = {
+  dutyPhoneNumber: string | null
 }
 export type HealthResponse = {
   status: 'ok'

@@ -7,7 +7,9 @@ import { TextInputField, type TextInputFieldProps } from '@/components/form/Text
 import { TextButton } from '@/components/ui/TextButton'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 
-type Props<Values extends FieldValues> = Omit<TextInputFieldProps<Values>, 'label'> & { requestCode: () => Promise<unknown> }
+type Props<Values extends FieldValues> = Omit<TextInputFieldProps<Values>, 'label'> & {
+  requestCode: () => Promise<unknown>
+}
 
 export function EmailCodeField<Values extends FieldValues>({ requestCode, ...fieldProps }: Props<Values>): ReactNode {
   const [hasResent, setHasResent] = useState(false)
@@ -18,7 +20,13 @@ export function EmailCodeField<Values extends FieldValues>({ requestCode, ...fie
   })
   return (
     <View>
-      <TextInputField label="Code" icon="keypad-outline" inputMode="numeric" autoComplete="one-time-code" {...fieldProps} />
+      <TextInputField
+        label="Code"
+        icon="keypad-outline"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        {...fieldProps}
+      />
       <View className="flex-row flex-wrap items-center justify-between">
         <Text aria-live="polite" className="text-secondary text-textSecondary">
           {hasResent ? 'A new code is on its way.' : 'No email? Check your spam.'}

@@ -15,9 +15,23 @@ export function ConfirmEmailScreen({ navigation, route }: AuthScreenProps<'Confi
   const requestCode = useRequestConfirmationCode(email)
   const form = useConfirmEmailForm(email, () => navigation.popTo('SignIn', { notice: CONFIRMED_NOTICE }))
   return (
-    <FormScreen title="Confirm Email" onBack={() => navigation.goBack()} footer={<SubmitButton form={form} label="Confirm" />}>
-      <FormIntro icon="mail-open-outline" title="Check your email" message={`Enter the code that we sent to ${email}.`} />
-      <EmailCodeField control={form.control} name="code" requestCode={requestCode} returnKeyType="go" onSubmitEditing={form.submit} />
+    <FormScreen
+      title="Confirm Email"
+      onBack={() => navigation.goBack()}
+      footer={<SubmitButton form={form} label="Confirm" />}
+    >
+      <FormIntro
+        icon="mail-open-outline"
+        title="Check your email"
+        message={`Enter the code that we sent to ${email}.`}
+      />
+      <EmailCodeField
+        control={form.control}
+        name="code"
+        requestCode={requestCode}
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+      />
     </FormScreen>
   )
 }

@@ -4,10 +4,10 @@ import { Text } from 'react-native'
 
 import { EmailField } from '@/components/form/EmailField'
 import { FormScreen } from '@/components/form/FormScreen'
-import { PasswordField } from '@/components/form/PasswordField'
-import { SubmitButton } from '@/components/form/SubmitButton'
 import { FullNameField } from '@/components/form/FullNameField'
+import { PasswordField } from '@/components/form/PasswordField'
 import { PhoneNumberField } from '@/components/form/PhoneNumberField'
+import { SubmitButton } from '@/components/form/SubmitButton'
 import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard'
 import type { AuthScreenProps } from '@/navigation/types'
 
@@ -27,7 +27,7 @@ export function RegisterScreen({ navigation }: AuthScreenProps<'Register'>): Rea
         An administrator checks every request before you can sign in.
       </Text>
       <FullNameField control={control} name="fullName" onSubmitEditing={() => setFocus('email')} />
-<EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
+      <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
       <PasswordField
         control={control}
         name="password"
@@ -36,7 +36,7 @@ export function RegisterScreen({ navigation }: AuthScreenProps<'Register'>): Rea
         onSubmitEditing={() => setFocus('phoneNumber')}
       />
       <PhoneNumberField control={control} name="phoneNumber" onSubmitEditing={() => setFocus('companyName')} />
-<FormProvider {...form}>
+      <FormProvider {...form}>
         <CompanyFields onSubmit={form.submit} />
       </FormProvider>
       <UnsavedChangesGuard form={form} />

@@ -18,7 +18,9 @@ export function RegistrationSentScreen({ navigation, route }: AuthScreenProps<'R
   const sendCode = useAsyncAction(() => requestCode().then(() => navigation.navigate('ConfirmEmail', { email })))
   const footer = (
     <ScreenFooter>
-      <Text className="text-center text-caption text-textMuted">Confirming shows the administrator that the address is yours.</Text>
+      <Text className="text-center text-caption text-textMuted">
+        Confirming shows the administrator that the address is yours.
+      </Text>
       <ErrorBanner error={sendCode.error} />
       <Button label="Confirm my email" isLoading={sendCode.isRunning} onPress={sendCode.run} />
       <Button label="Back to sign-in" variant="plain" onPress={() => navigation.popToTop()} />
@@ -27,7 +29,12 @@ export function RegistrationSentScreen({ navigation, route }: AuthScreenProps<'R
   return (
     <Screen title="Register" onClose={() => navigation.popToTop()} footer={footer}>
       <ScrollContent>
-        <StateMessage icon="checkmark-circle" tone="success" title="Request sent" message={`An administrator will review it. We’ll email the decision to ${email}.`} />
+        <StateMessage
+          icon="checkmark-circle"
+          tone="success"
+          title="Request sent"
+          message={`An administrator will review it. We’ll email the decision to ${email}.`}
+        />
       </ScrollContent>
     </Screen>
   )

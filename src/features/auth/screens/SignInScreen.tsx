@@ -1,5 +1,3 @@
-import { Banner } from '@/components/ui/Banner'
-import { DutyPhoneButton } from '@/features/dutyPhone/DutyPhoneButton'
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
@@ -7,8 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { EmailField } from '@/components/form/EmailField'
 import { PasswordField } from '@/components/form/PasswordField'
+import { Banner } from '@/components/ui/Banner'
 import { Button } from '@/components/ui/Button'
 import { TextButton } from '@/components/ui/TextButton'
+import { DutyPhoneButton } from '@/features/dutyPhone/DutyPhoneButton'
 import type { AuthScreenProps } from '@/navigation/types'
 import { useWindowLayout } from '@/theme/useWindowLayout'
 
@@ -32,7 +32,10 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>): 
       >
         <BrandHero />
         <View className="w-full max-w-md grow gap-4 self-center p-6">
-          {route.params && error === null && <Banner tone="success" icon="checkmark-circle" message={route.params.notice} />}<SignInErrorBanner error={error} />
+          {route.params && error === null && (
+            <Banner tone="success" icon="checkmark-circle" message={route.params.notice} />
+          )}
+          <SignInErrorBanner error={error} />
           <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
           <PasswordField
             control={control}
@@ -41,14 +44,21 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>): 
             returnKeyType="go"
             onSubmitEditing={submit}
           />
-          <View className="-my-3 self-end"><TextButton label="Forgot password?" onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })} /></View>
-<Button label="Sign in" isLoading={isSubmitting} onPress={submit} />
+          <View className="-my-3 self-end">
+            <TextButton
+              label="Forgot password?"
+              onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+            />
+          </View>
+          <Button label="Sign in" isLoading={isSubmitting} onPress={submit} />
           <View className="flex-row flex-wrap items-center justify-center">
             <Text className="text-secondary text-textSecondary">New here?</Text>
             <TextButton label="Register" onPress={() => navigation.navigate('Register')} />
-</View>
-<View className="mt-auto gap-2"><DutyPhoneButton /></View>
-</View>
+          </View>
+          <View className="mt-auto gap-2">
+            <DutyPhoneButton />
+          </View>
+        </View>
       </KeyboardAwareScrollView>
     </View>
   )

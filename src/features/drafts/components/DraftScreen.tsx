@@ -59,8 +59,8 @@ export function DraftScreen<Values extends Draft['values']>({
             message="Your draft is saved on this device and has not been sent."
           />
         )}
-{!isOnline && offlineActions}
-{children}
+        {!isOnline && offlineActions}
+        {children}
         <AttachmentsField draftId={draftId} picker={attachmentPicker} />
       </FormScreen>
       {form.error?.code === 'content_mismatch' ? (

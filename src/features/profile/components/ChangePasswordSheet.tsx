@@ -15,9 +15,27 @@ export function ChangePasswordSheet({ onChanged, onClose }: { onChanged: () => v
     onSubmit: (changePasswordRequest) => changePassword({ changePasswordRequest }).unwrap().then(onChanged),
   })
   return (
-    <FormSheet title="Change password" message="You will be signed out on your other devices." submitLabel="Save password" form={form} onClose={onClose}>
-      <PasswordField control={form.control} name="currentPassword" label="Current password" onSubmitEditing={() => form.setFocus('newPassword')} />
-      <PasswordField control={form.control} name="newPassword" label="New password" isNew returnKeyType="done" onSubmitEditing={form.submit} />
+    <FormSheet
+      title="Change password"
+      message="You will be signed out on your other devices."
+      submitLabel="Save password"
+      form={form}
+      onClose={onClose}
+    >
+      <PasswordField
+        control={form.control}
+        name="currentPassword"
+        label="Current password"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <PasswordField
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        isNew
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+      />
     </FormSheet>
   )
 }

@@ -24,7 +24,13 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
       form={form}
       onClose={onClose}
     >
-      <PasswordField control={form.control} name="password" label="Password" returnKeyType="done" submitBehavior="blurAndSubmit" />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
     </FormSheet>
   )
 }

@@ -23,7 +23,13 @@ export function EditProfileSheet({ onClose }: { onClose: () => void }): ReactNod
     },
   })
   return (
-    <FormSheet title="Edit your details" message="To change your company or role, ask an administrator." submitLabel="Save details" form={form} onClose={onClose}>
+    <FormSheet
+      title="Edit your details"
+      message="To change your company or role, ask an administrator."
+      submitLabel="Save details"
+      form={form}
+      onClose={onClose}
+    >
       <FullNameField control={form.control} name="fullName" onSubmitEditing={() => form.setFocus('phoneNumber')} />
       <PhoneNumberField control={form.control} name="phoneNumber" returnKeyType="done" onSubmitEditing={form.submit} />
     </FormSheet>

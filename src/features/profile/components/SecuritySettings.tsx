@@ -11,12 +11,16 @@ export function SecuritySettings(): ReactNode {
   const [step, setStep] = useState<'idle' | 'changingPassword' | 'passwordChanged' | 'deletingAccount'>('idle')
   return (
     <>
-      {step === 'passwordChanged' && <Banner tone="success" icon="checkmark-circle" message="Your password has been changed." />}
+      {step === 'passwordChanged' && (
+        <Banner tone="success" icon="checkmark-circle" message="Your password has been changed." />
+      )}
       <RowGroup>
         <DetailRow icon="key-outline" label="Change password" onPress={() => setStep('changingPassword')} />
         <DetailRow icon="trash-outline" label="Delete my account" onPress={() => setStep('deletingAccount')} />
       </RowGroup>
-      {step === 'changingPassword' && <ChangePasswordSheet onChanged={() => setStep('passwordChanged')} onClose={() => setStep('idle')} />}
+      {step === 'changingPassword' && (
+        <ChangePasswordSheet onChanged={() => setStep('passwordChanged')} onClose={() => setStep('idle')} />
+      )}
       {step === 'deletingAccount' && <DeleteAccountSheet onClose={() => setStep('idle')} />}
     </>
   )

@@ -16,15 +16,29 @@ import { SignOutButton } from '../components/SignOutButton'
 export function ProfileScreen(): ReactNode {
   const user = useCurrentUser()
   const [isEditing, setIsEditing] = useState(false)
-  const editButton = <TextButton label="Edit" accessibilityLabel="Edit your details" color="onBrand" onPress={() => setIsEditing(true)} />
+  const editButton = (
+    <TextButton
+      label="Edit"
+      accessibilityLabel="Edit your details"
+      color="onBrand"
+      onPress={() => setIsEditing(true)}
+    />
+  )
   return (
     <Screen title="Profile" trailing={editButton}>
       <ScrollContent>
         <IdentityCard user={user} />
         <RowGroup>
           <DetailRow icon="business-outline" label="Company" value={user.companyName} />
-          {user.supplierCode !== null && <DetailRow icon="barcode-outline" label="Supplier code" value={user.supplierCode} />}
-          <DetailRow icon="call-outline" label="Phone" value={user.phoneNumber ?? 'Add'} onPress={() => setIsEditing(true)} />
+          {user.supplierCode !== null && (
+            <DetailRow icon="barcode-outline" label="Supplier code" value={user.supplierCode} />
+          )}
+          <DetailRow
+            icon="call-outline"
+            label="Phone"
+            value={user.phoneNumber ?? 'Add'}
+            onPress={() => setIsEditing(true)}
+          />
         </RowGroup>
         <NotificationSettings />
         <SecuritySettings />

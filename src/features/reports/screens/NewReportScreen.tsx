@@ -1,10 +1,10 @@
-import { DutyPhoneButton } from '@/features/dutyPhone/DutyPhoneButton'
 import type { ReactNode } from 'react'
 
 import { ChoiceField } from '@/components/form/ChoiceField'
 import { TextInputField } from '@/components/form/TextInputField'
 import { LIMITS } from '@/config/limits'
 import { DraftScreen } from '@/features/drafts/components/DraftScreen'
+import { DutyPhoneButton } from '@/features/dutyPhone/DutyPhoneButton'
 import type { AppScreenProps } from '@/navigation/types'
 
 import { TYPE_CHOICES } from '../appearances'

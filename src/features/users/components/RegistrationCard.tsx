@@ -1,4 +1,3 @@
-import { EmailStatusPill } from './EmailStatusPill'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
@@ -9,6 +8,8 @@ import { CardHeading } from '@/components/ui/CardHeading'
 import { IconText } from '@/components/ui/IconText'
 import { RelativeTime } from '@/components/ui/RelativeTime'
 import type { User } from '@/services/api/types'
+
+import { EmailStatusPill } from './EmailStatusPill'
 
 type Props = { user: User; onApprove: (user: User) => void; onReject: (user: User) => void }
 
@@ -24,9 +25,11 @@ export function RegistrationCard({ user, onApprove, onReject }: Props): ReactNod
       />
       <View className="gap-2">
         <IconText icon="mail-outline" text={user.email} />
-{user.phoneNumber !== null && <IconText icon="call-outline" text={user.phoneNumber} />}
+        {user.phoneNumber !== null && <IconText icon="call-outline" text={user.phoneNumber} />}
         <IconText icon="barcode-outline" text={supplierCode ? `Supplier code ${supplierCode}` : 'No supplier code'} />
-<View className="flex-row"><EmailStatusPill isConfirmed={user.isEmailConfirmed} /></View>
+        <View className="flex-row">
+          <EmailStatusPill isConfirmed={user.isEmailConfirmed} />
+        </View>
       </View>
       <View className="flex-row gap-2">
         <Button

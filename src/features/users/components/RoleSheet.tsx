@@ -17,7 +17,13 @@ const ROLE_DESCRIPTIONS: Record<Role, string> = {
   admin: 'Sees every supplier’s reports, closes incidents and manages all accounts.',
 }
 
-type Props = { user: User; title: string; saveLabel: string; saveRole: (role: Role) => Promise<unknown>; onClose: () => void }
+type Props = {
+  user: User
+  title: string
+  saveLabel: string
+  saveRole: (role: Role) => Promise<unknown>
+  onClose: () => void
+}
 
 /** Chooses a role. Granting a staff role takes a second step. */
 export function RoleSheet({ user, title, saveLabel, saveRole, onClose }: Props): ReactNode {
@@ -43,7 +49,12 @@ export function RoleSheet({ user, title, saveLabel, saveRole, onClose }: Props):
         </Field>
       )}
       {isConfirming && !user.isEmailConfirmed && (
-        <Banner tone="warning" icon="warning" title="Email not confirmed" message="Anyone could have typed this address. Check with the person first." />
+        <Banner
+          tone="warning"
+          icon="warning"
+          title="Email not confirmed"
+          message="Anyone could have typed this address. Check with the person first."
+        />
       )}
       <ErrorBanner error={save.error} />
     </ConfirmSheet>

@@ -1,4 +1,3 @@
-import { UserHistory } from './UserHistory'
 import type { ReactNode } from 'react'
 
 import { QueryPlaceholder } from '@/components/feedback/QueryPlaceholder'
@@ -8,6 +7,7 @@ import { Screen } from '@/components/ui/Screen'
 import { ScrollContent } from '@/components/ui/ScrollContent'
 import { IdentityCard } from '@/features/auth/components/IdentityCard'
 
+import { UserHistory } from './UserHistory'
 import { USER_STATUS_APPEARANCES } from '../userStatuses'
 import { useUser } from '../useUserQueries'
 import { AccountDetails } from './AccountDetails'
@@ -25,7 +25,8 @@ export function UserEdit({ userId, onBack }: { userId: string; onBack?: () => vo
           <>
             <IdentityCard user={user} extraPill={<Pill {...USER_STATUS_APPEARANCES[user.status]} />} />
             <AccountDetails user={user} />
-            <AccountStatusActions user={user} /><UserHistory userId={userId} />
+            <AccountStatusActions user={user} />
+            <UserHistory userId={userId} />
           </>
         ) : (
           <QueryPlaceholder query={query} errorTitle="Couldn’t load this user" />

@@ -25,7 +25,14 @@ export function UserHistory({ userId }: { userId: string }): ReactNode {
         <HistoryEntry key={entry.id} entry={entry} />
       ))}
       <ErrorBanner error={query.error} />
-      {query.hasNextPage && <Button label="Show older" variant="secondary" isLoading={query.isFetchingNextPage} onPress={query.fetchNextPage} />}
+      {query.hasNextPage && (
+        <Button
+          label="Show older"
+          variant="secondary"
+          isLoading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
     </Card>
   )
 }
@@ -37,7 +44,9 @@ function HistoryEntry({ entry }: { entry: AuditEntryResponse }): ReactNode {
     <View accessible className="border-t border-border pt-3">
       <Text className="text-body font-bold text-textPrimary">{title}</Text>
       <Text className="text-secondary text-textPrimary">{detail}</Text>
-      <Text className="text-caption text-textMuted">{joinDetails(entry.actorName, formatDateTime(entry.createdAt))}</Text>
+      <Text className="text-caption text-textMuted">
+        {joinDetails(entry.actorName, formatDateTime(entry.createdAt))}
+      </Text>
     </View>
   )
 }
