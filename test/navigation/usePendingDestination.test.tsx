@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
-import { PASSWORD } from '../support/factories'
 import { addReport, createFixture, createSignedInFixture, type Fixture } from '../support/fixture'
-import { advanceTime, fillFields, openFirstReport, pressButton, renderApp, runAndRender } from '../support/renderApp'
+import { openFirstReport, renderApp, runAndRender, signIn } from '../support/renderApp'
 
 const openLink = ({ device }: Fixture, url: string) => runAndRender(() => device.links.emit(url))
 
@@ -11,9 +10,7 @@ it('opens a linked report after Sign-in', async () => {
   await renderApp(fixture)
   await openLink(fixture, `flareline://reports/${addReport(fixture).id}`)
 
-  await fillFields({ Email: fixture.user.email, Password: PASSWORD })
-  await pressButton('Sign in')
-  await advanceTime(100)
+  await signIn(fixture.user)
 
   expect(screen.getByRole('heading', { name: 'INC-1001' })).toBeOnTheScreen()
 })

@@ -47,6 +47,7 @@ describe('with a device clock that is 20 minutes fast', () => {
     ["ignores the time of a captive portal's page", respondFromProxy(200), NOW],
   ])('%s', async (_name, interceptor, expectedTime) => {
     fixture.api.interceptNext('GET /me', interceptor)
+    fixture.api.interceptNext('PUT /me/device', interceptor)
 
     expect((await startStore(fixture)).dispatch(getServerTime())).toEqual(new Date(expectedTime))
   })

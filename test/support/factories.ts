@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
+import type { NotificationPayload } from '@/services/api/generated'
 import type { Attachment, Report, ReportUpdate, User } from '@/services/api/types'
 import type { PickedFile } from '@/services/device/filePicker'
 import type { ReportDraft } from '@/storage/draft'
@@ -7,6 +8,7 @@ import type { ReportDraft } from '@/storage/draft'
 /** The time at which every test starts. */
 export const NOW = '2027-01-08T10:00:00.000Z'
 export const PASSWORD = 'correct horse battery'
+export const PUSH_TOKEN = 'push-token'
 export const DESCRIPTION = 'Smoke in the paint shop'
 
 export function buildUser(overrides: Partial<User> = {}): User {
@@ -72,6 +74,17 @@ export function buildAttachment(overrides: Partial<Attachment> = {}): Attachment
     mimeType: 'application/pdf',
     sizeBytes: 2048,
     kind: 'pdf',
+    ...overrides,
+  }
+}
+
+export function buildNotification(overrides: Partial<NotificationPayload> = {}): NotificationPayload {
+  return {
+    id: randomUUID(),
+    event: 'report_created',
+    title: 'New emergency',
+    body: 'Fire at Siam Castings',
+    reportId: null,
     ...overrides,
   }
 }

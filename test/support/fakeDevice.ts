@@ -1,9 +1,13 @@
+import type { LiveHandlers } from '@/services/api/liveUpdates'
 import type { AppServices } from '@/services/AppServices'
 import type { DateTimePickerProps } from '@/services/device/DateTimePicker'
 import type { PickedFile } from '@/services/device/filePicker'
 import type { FileStore } from '@/services/device/fileStore'
 import type { LocalFile } from '@/services/device/fileViewer'
 import type { HtmlViewProps } from '@/services/device/HtmlView'
+
+import { PUSH_TOKEN } from './factories'
+import { createFakePush } from '../../dev/fakePush'
 
 function createKeyValueStore() {
   const items = new Map<string, string>()
@@ -67,6 +71,17 @@ function createBackButton() {
   return { press: emit, intercept: subscribe }
 }
 
+function createLiveUpdates() {
+  const connections = new Set<LiveHandlers>()
+  return {
+    connections,
+    connect(handlers: LiveHandlers) {
+      connections.add(handlers)
+      return () => void connections.delete(handlers)
+    },
+  }
+}
+
 const createCancelledPicker = () => jest.fn(async (): Promise<PickedFile[]> => [])
 
 /** The services that outlive an app restart. */
@@ -84,10 +99,12 @@ export function createFakeDevice() {
     },
     imageResizer: {
       resizeImage: jest.fn(async (uri: string) => `${uri}.resized`),
-      createDataUri: async () => 'data:image/jpeg;base64,AAAA',
+      createDataUri: jest.fn(async (_uri: string, _options: { format: string }) => 'data:image/jpeg;base64,AAAA'),
     },
     connectivity: createConnectivity(),
     haptics: { signalSuccess: jest.fn(), signalError: jest.fn() },
+    liveUpdates: createLiveUpdates(),
+    pushGateway: createFakePush(PUSH_TOKEN),
     backButton: createBackButton(),
     links: createEmitter<string>(),
     cacheDatabase: createKeyValueStore(),

@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native'
 
 import { App } from '@/App'
 
+import { PASSWORD } from './factories'
 import { createServices, type Fixture } from './fixture'
 
 // Redux Toolkit notifies its subscribers on the next animation frame.
@@ -45,6 +46,12 @@ export async function fillFields(textsByLabel: Record<string, string>) {
   }
 }
 
+export async function signIn({ email }: { email: string }) {
+  await fillFields({ Email: email, Password: PASSWORD })
+  await pressButton('Sign in')
+  await advanceTime(RENDER_DELAY_MS)
+}
+
 export async function enterSearchTerm(label: string, searchTerm: string) {
   await fillFields({ [label]: searchTerm })
   await advanceTime(SEARCH_DELAY_MS)
@@ -57,6 +64,11 @@ export const queryButton = (name: string | RegExp) => screen.queryByRole('button
 export async function openFirstReport(fixture: Fixture) {
   await renderApp(fixture)
   await pressButton(/INC-1001/)
+}
+
+export async function openProfile(fixture: Fixture) {
+  await renderApp(fixture)
+  await pressControl('tab', 'Profile')
 }
 
 export const WINDOW_SIZES = {

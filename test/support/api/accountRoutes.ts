@@ -4,7 +4,8 @@ import type * as Api from '@/services/api/generated'
 import type { TokenPair, User } from '@/services/api/types'
 
 import { buildUser, PASSWORD } from '../factories'
-import { createErrorResponse, createJsonResponse, createPageResponse, requireUser } from './route'
+import { unregisterDevices } from './notificationRoutes'
+import { createErrorResponse, createJsonResponse, createPageResponse, EMPTY_RESPONSE, requireUser } from './route'
 import type { ApiRequest, Database, Routes } from './route'
 
 export function issueTokens(database: Database, user: User): TokenPair {
@@ -42,8 +43,9 @@ export const accountRoutes = {
     'usersByRefreshToken',
   ),
   'POST /auth/logout': ({ database, token }) => {
+    unregisterDevices(database, database.usersByRefreshToken.get(token))
     database.usersByRefreshToken.delete(token)
-    return { status: 204, text: '', contentType: 'application/json' }
+    return EMPTY_RESPONSE
   },
   'GET /me': requireUser((_request, user) => createJsonResponse(user)),
   'GET /users': requireUser(({ database, params }) => createPageResponse(findUsers(database, params.status), params)),

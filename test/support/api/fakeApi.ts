@@ -2,13 +2,14 @@ import { AxiosError, CanceledError, type AxiosRequestConfig, type InternalAxiosR
 
 import { accountRoutes } from './accountRoutes'
 import type { Interceptor } from './interceptors'
+import { notificationRoutes } from './notificationRoutes'
 import { reportRoutes } from './reportRoutes'
 import type { Database, Routes } from './route'
 
-const ROUTES: Routes = { ...accountRoutes, ...reportRoutes }
+const ROUTES: Routes = { ...accountRoutes, ...notificationRoutes, ...reportRoutes }
 const UUID_PATTERN = /[0-9a-f-]{36}/
 
-export type RouteName = keyof typeof accountRoutes | keyof typeof reportRoutes
+export type RouteName = keyof typeof accountRoutes | keyof typeof notificationRoutes | keyof typeof reportRoutes
 
 /** Rejects as axios's XHR adapter does when the request is aborted or exceeds its `timeout`. */
 function waitForAbort({ signal, timeout }: AxiosRequestConfig) {
@@ -26,6 +27,8 @@ export class FakeApi {
     uploads: new Map(),
     usersByAccessToken: new Map(),
     usersByRefreshToken: new Map(),
+    usersByPushToken: new Map(),
+    notificationRoutes: [],
   }
   /** Server time minus device time. */
   clockOffsetMs = 0

@@ -1,4 +1,4 @@
-import type { ErrorCode, ErrorResponse } from '@/services/api/generated'
+import type { ErrorCode, ErrorResponse, NotificationRouteResponse } from '@/services/api/generated'
 import type { Attachment, Page, Report, User } from '@/services/api/types'
 
 export type Database = {
@@ -9,6 +9,8 @@ export type Database = {
   uploads: Map<string, Attachment>
   usersByAccessToken: Map<string, User>
   usersByRefreshToken: Map<string, User>
+  usersByPushToken: Map<string, User>
+  notificationRoutes: NotificationRouteResponse[]
 }
 
 export type ApiResponse = { status: number; text: string; contentType: string }
@@ -24,6 +26,8 @@ export type ApiRequest<Body = never> = {
 
 /** By method and path, such as `GET /reports/:id`. */
 export type Routes = Record<string, (request: ApiRequest) => ApiResponse>
+
+export const EMPTY_RESPONSE: ApiResponse = { status: 204, text: '', contentType: 'application/json' }
 
 export function createJsonResponse<Body>(body: Body, status = 200): ApiResponse {
   return { status, text: JSON.stringify(body), contentType: 'application/json' }
