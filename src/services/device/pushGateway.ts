@@ -48,8 +48,9 @@ const FOREGROUND_BEHAVIOR = {
 
 export const expoPushGateway: PushGateway = {
   async getPermission() {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
-    if (granted) return 'granted'
+    const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync()
+    // On Android 13, `granted` covers only the runtime permission. `status` also covers the app's notification setting.
+    if (granted) return status === Notifications.PermissionStatus.GRANTED ? 'granted' : 'denied'
     return canAskAgain ? 'undetermined' : 'denied'
   },
 

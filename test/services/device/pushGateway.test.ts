@@ -1,0 +1,118 @@
+import * as Notifications from 'expo-notifications'
+import { Platform } from 'react-native'
+
+import { expoPushGateway } from '@/services/device/pushGateway'
+
+import { buildNotification, PUSH_TOKEN } from '../../support/factories'
+
+// An automatic mock would load native modules that the Android preset lacks.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 'default', HIGH: 'high' },
+  PermissionStatus: jest.requireActual('expo').PermissionStatus,
+  addNotificationReceivedListener: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}))
+
+const notifications = jest.mocked(Notifications)
+const payload = buildNotification()
+const subscription = { remove: jest.fn() }
+const handler = jest.fn()
+
+function buildResponse(data: Record<string, unknown> = payload) {
+  return { notification: { request: { identifier: data.id, content: { data } } } } as Notifications.NotificationResponse
+}
+
+function emitResponse(response: Notifications.NotificationResponse) {
+  notifications.addNotificationResponseReceivedListener.mock.lastCall?.[0](response)
+}
+
+beforeEach(() => {
+  notifications.addNotificationReceivedListener.mockReturnValue(subscription)
+  notifications.addNotificationResponseReceivedListener.mockReturnValue(subscription)
+  notifications.getDevicePushTokenAsync.mockResolvedValue({ type: 'ios', data: PUSH_TOKEN })
+})
+
+it.each([
+  ['allowed', { status: 'granted', granted: true, canAskAgain: true }, 'granted'],
+  ['not yet requested on iOS', { status: 'undetermined', granted: false, canAskAgain: true }, 'undetermined'],
+  ['not yet requested on Android 13', { status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
+  ['refused', { status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+  ['permitted but disabled on Android 13', { status: 'denied', granted: true, canAskAgain: true }, 'denied'],
+])('maps the permission when notifications are %s', async (_name, response, expectedPermission) => {
+  notifications.getPermissionsAsync.mockResolvedValueOnce(response as Notifications.NotificationPermissionsStatus)
+
+  expect(await expoPushGateway.getPermission()).toBe(expectedPermission)
+})
+
+it.each(['requestPermission', 'registerDevice'] as const)('%s creates channels on Android only', async (method) => {
+  await expoPushGateway[method]()
+
+  expect(notifications.setNotificationChannelAsync.mock.calls).toMatchObject(
+    Platform.OS === 'android'
+      ? [
+          ['emergencies', { importance: 'high' }],
+          ['updates', { importance: 'default' }],
+        ]
+      : [],
+  )
+})
+
+it('opens the system permission dialog', async () => {
+  await expoPushGateway.requestPermission()
+
+  expect(notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1)
+})
+
+it('returns the device token with the platform', async () => {
+  expect(await expoPushGateway.registerDevice()).toEqual({ token: PUSH_TOKEN, platform: Platform.OS })
+})
+
+it('forwards a foreground push', () => {
+  expoPushGateway.onReceive(handler)
+
+  notifications.addNotificationReceivedListener.mock.lastCall?.[0](buildResponse().notification)
+
+  expect(handler.mock.calls).toEqual([[payload]])
+})
+
+it('suppresses the system banner in the foreground', async () => {
+  expoPushGateway.onReceive(handler)
+
+  const behavior = await notifications.setNotificationHandler.mock.lastCall?.[0]?.handleNotification(
+    buildResponse().notification,
+  )
+
+  expect(behavior).toMatchObject({ shouldShowBanner: false, shouldPlaySound: Platform.OS === 'ios' })
+})
+
+it('consumes the launching tap once when it also arrives as an event', () => {
+  notifications.getLastNotificationResponse.mockReturnValueOnce(buildResponse())
+  expoPushGateway.onOpen(handler)
+  expect(notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1)
+
+  emitResponse(buildResponse())
+
+  expect(handler.mock.calls).toEqual([[payload]])
+})
+
+it('forwards only the taps that have a payload', () => {
+  expoPushGateway.onOpen(handler)
+
+  emitResponse(buildResponse({ id: 'other' }))
+  emitResponse(buildResponse())
+
+  expect(handler.mock.calls).toEqual([[payload]])
+})
+
+it.each(['onReceive', 'onOpen'] as const)('%s returns the unsubscribe function', (method) => {
+  expoPushGateway[method](handler)()
+
+  expect(subscription.remove).toHaveBeenCalledTimes(1)
+})
