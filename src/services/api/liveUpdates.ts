@@ -6,8 +6,8 @@ const REJECTION_RETRY_DELAY_MS = 2000
 
 export type LiveHandlers = {
   getAccessToken: () => string | undefined
-  /** The server refused or closed the connection. It is retried after this has renewed or ended the session. */
-  onRejected: () => Promise<void>
+  /** The server refused or closed the connection. It is retried until this has renewed or ended the session. */
+  onRejected: () => void
   onConnected: () => void
   onNotification: (payload: NotificationPayload) => void
   onReportChanged: (event: { reportId: string }) => void
@@ -30,10 +30,10 @@ export function createLiveUpdates(apiUrl: string): LiveUpdates {
         auth: (sendCredentials) => sendCredentials({ token: handlers.getAccessToken() }),
       })
 
-      async function recoverFromRejection(): Promise<void> {
+      function recoverFromRejection(): void {
         // After a network failure the socket stays active and reconnects by itself.
         if (isClosed || socket.active) return
-        await handlers.onRejected()
+        handlers.onRejected()
         setTimeout(() => {
           if (!isClosed) socket.connect()
         }, REJECTION_RETRY_DELAY_MS)
