@@ -9,8 +9,13 @@ export function syncPushRegistration(): AppThunk {
   return async (dispatch, getState) => {
     const userId = selectUser(getState())?.id
     if (userId === undefined) return
-    const status = await dispatch(applyPushChoice(userId))
-    if (selectUser(getState())?.id === userId) dispatch(pushStatusChanged(status))
+    const isEnabled = await dispatch(loadPushChoice(userId))
+    const status = await dispatch(applyPushChoice(isEnabled))
+    const isChoiceStale = isEnabled !== (await dispatch(loadPushChoice(userId)))
+    if (selectUser(getState())?.id !== userId) return
+    // The request for a stale choice may have reached the server after the request for the current one.
+    if (isChoiceStale) await dispatch(syncPushRegistration())
+    else dispatch(pushStatusChanged(status))
   }
 }
 
@@ -25,10 +30,18 @@ export function setPushEnabled(isEnabled: boolean): AppThunk {
   }
 }
 
-function applyPushChoice(userId: string): AppThunk<Promise<PushStatus>> {
-  return async (dispatch, _getState, { services, storage }) => {
+function loadPushChoice(userId: string): AppThunk<Promise<boolean | null>> {
+  // An unreadable choice must not prevent alerts.
+  return (_dispatch, _getState, { storage }) =>
+    storage
+      .getIsPushEnabled(userId)
+      .load()
+      .catch(() => null)
+}
+
+function applyPushChoice(isEnabled: boolean | null): AppThunk<Promise<PushStatus>> {
+  return async (dispatch, _getState, { services }) => {
     const permission = await services.pushGateway.getPermission()
-    const isEnabled = await storage.getIsPushEnabled(userId).load()
     if (permission === 'undetermined' && isEnabled === null) return 'unasked'
     if (permission === 'granted' && isEnabled !== false) return dispatch(registerDevice())
 
