@@ -15,9 +15,9 @@ export function receiveNotification(payload: NotificationPayload): AppThunk<void
   }
 }
 
-export function openNotification({ event, reportId }: NotificationPayload): AppThunk<void> {
+export function openNotification({ id, event, reportId }: NotificationPayload): AppThunk<void> {
   return (dispatch) => {
-    dispatch(bannerDismissed())
+    dispatch(bannerDismissed(id))
     if (reportId) dispatch(destinationRequested({ screen: 'report', reportId }))
     else if (event === 'registration') dispatch(destinationRequested({ screen: 'requests' }))
   }

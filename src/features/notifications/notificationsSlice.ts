@@ -12,16 +12,17 @@ const RECENT_ID_COUNT = 200
  */
 export type PushStatus = 'unknown' | 'unasked' | 'denied' | 'unavailable' | 'turningOn' | 'on' | 'turningOff' | 'off'
 
-type NotificationsState = { pushStatus: PushStatus; banner: NotificationPayload | null; recentIds: string[] }
+type NotificationsState = {
+  pushStatus: PushStatus
+  /** In display order: every urgent event, newest first, then the latest other event. */
+  banners: NotificationPayload[]
+  recentIds: string[]
+}
 
-const initialState: NotificationsState = { pushStatus: 'unknown', banner: null, recentIds: [] }
+const initialState: NotificationsState = { pushStatus: 'unknown', banners: [], recentIds: [] }
 
 export function isUrgentNotification({ event }: NotificationPayload): boolean {
   return event === 'report_created'
-}
-
-function clearBanner(state: NotificationsState): void {
-  state.banner = null
 }
 
 export const notificationsSlice = createSlice({
@@ -35,17 +36,19 @@ export const notificationsSlice = createSlice({
       // One event arrives by socket and by push, and a delivery can be repeated.
       if (state.recentIds.includes(payload.id)) return
       state.recentIds = [payload.id, ...state.recentIds].slice(0, RECENT_ID_COUNT)
-      const isUrgentShown = state.banner !== null && isUrgentNotification(state.banner)
-      if (!isUrgentShown || isUrgentNotification(payload)) state.banner = payload
+      if (isUrgentNotification(payload)) state.banners.unshift(payload)
+      else state.banners = [...state.banners.filter(isUrgentNotification), payload]
     },
-    bannerDismissed: clearBanner,
+    bannerDismissed(state, { payload: dismissedId }: PayloadAction<string>) {
+      state.banners = state.banners.filter(({ id }) => id !== dismissedId)
+    },
   },
   extraReducers: (builder) => {
-    builder.addCase(sessionEnded, () => initialState).addCase(roleChanged, clearBanner)
+    builder.addCase(sessionEnded, () => initialState).addCase(roleChanged, (state) => ({ ...state, banners: [] }))
   },
   selectors: {
     selectPushStatus: (state) => state.pushStatus,
-    selectBanner: (state) => state.banner,
+    selectBanner: (state) => state.banners[0],
   },
 })
 

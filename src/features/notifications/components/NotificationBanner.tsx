@@ -22,7 +22,7 @@ export function NotificationBanner({ payload }: { payload: NotificationPayload }
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${payload.title}. ${payload.body}`)
     if (isUrgent) return
-    const timeout = setTimeout(() => dispatch(bannerDismissed()), DISPLAY_DURATION_MS)
+    const timeout = setTimeout(() => dispatch(bannerDismissed(payload.id)), DISPLAY_DURATION_MS)
     return () => clearTimeout(timeout)
   }, [dispatch, isUrgent, payload])
 
@@ -48,7 +48,7 @@ export function NotificationBanner({ payload }: { payload: NotificationPayload }
             </Text>
           </View>
         </Pressable>
-        <IconButton icon="close" label="Dismiss notification" onPress={() => dispatch(bannerDismissed())} />
+        <IconButton icon="close" label="Dismiss notification" onPress={() => dispatch(bannerDismissed(payload.id))} />
       </View>
     </View>
   )
