@@ -43,7 +43,7 @@ function createPhotoSource(attachment: Attachment): AppThunk<Promise<string>> {
       if (source.length <= PHOTO_SOURCE_MAX_LENGTH) return source
       // A PNG this large is a photograph, which is far smaller as a JPEG.
       return await createDataUri(uri, { maxEdge: PHOTO_MAX_EDGE, format: 'jpeg' })
-} catch (error) {
+    } catch (error) {
       throw new AppError({ code: 'photo_unavailable', message: `path=${attachment.path}: ${String(error)}` })
     }
   }
