@@ -22,7 +22,11 @@ export class Device {
   }
 
   getReportCard({ reference }: { reference: string }): Locator {
-    return this.getButton(new RegExp(reference))
+    return this.getButton(new RegExp(`^(?!Notification:).*${reference}`))
+  }
+
+  getBanner(): Locator {
+    return this.getButton(/^Notification:/)
   }
 
   /** Navigators keep other screens mounted, so this excludes text that the user cannot see. */
@@ -108,6 +112,15 @@ export class Device {
     // Chromium treats a fulfilled page as a public site, which needs this permission to call the local API.
     await this.page.context().grantPermissions(['local-network-access'], { origin: APP_URL })
     await this.page.context().setOffline(isEnabled)
+  }
+
+  /** A banner for a test's setup data can arrive at any time, and covers the header's buttons. */
+  async dismissBannersAutomatically(): Promise<void> {
+    await this.page.addLocatorHandler(
+      this.getButton('Dismiss notification'),
+      (button) => button.dispatchEvent('click'),
+      { noWaitAfter: true },
+    )
   }
 
   async restartApp(): Promise<void> {

@@ -7,7 +7,7 @@ import { Device } from './Device'
 // Chromium itself logs each failed request, and many tests fail one on purpose.
 const BROWSER_NETWORK_LOG = /^Failed to load resource/
 
-type DeviceOptions = BrowserContextOptions & { user?: ActiveUser }
+type DeviceOptions = BrowserContextOptions & { user?: ActiveUser; keepsBanners?: boolean }
 
 interface Fixtures {
   /** Runs before every test, and leaves only the test administrator in the database. */
@@ -35,7 +35,7 @@ export const test = baseTest.extend<Fixtures>({
   openDevice: async ({ browser }, provideFixture) => {
     const contexts: BrowserContext[] = []
     const loggedProblems: string[] = []
-    await provideFixture(async ({ user, ...contextOptions } = {}) => {
+    await provideFixture(async ({ user, keepsBanners, ...contextOptions } = {}) => {
       const context = await browser.newContext(contextOptions)
       contexts.push(context)
       context.on('weberror', (webError) => loggedProblems.push(webError.error().message))
@@ -44,6 +44,7 @@ export const test = baseTest.extend<Fixtures>({
         if (isProblem) loggedProblems.push(message.text())
       })
       const device = new Device(await context.newPage())
+      if (!keepsBanners) await device.dismissBannersAutomatically()
       await device.page.goto('/')
       if (user) await device.signIn(user)
       return device
