@@ -10,6 +10,7 @@ from flareline.reports.models import Report, ReportStatus, ReportType
 from flareline.users.models import Role, User, UserStatus
 
 PASSWORD = "correct horse battery"
+NEW_PASSWORD = "another horse staple"
 
 # Separate from the application's session, so that tests see only committed rows.
 factory_session = scoped_session(sessionmaker(expire_on_commit=False))

@@ -39,6 +39,15 @@ EXPECTED_STATUSES = {
     "GET /notification-routes":                    (401, 403, 403, 403, 403, 200),
     "POST /notification-routes":                   (401, 403, 403, 403, 403, 201),
     "DELETE /notification-routes/<uuid:route_id>": (401, 403, 403, 403, 403, 204),
+    "GET /config":                                 (200, 200, 200, 200, 200, 200),
+    "POST /auth/password-reset":                   (204, 204, 204, 204, 204, 204),
+    "POST /auth/password-reset/confirm":           (422, 422, 422, 422, 422, 422),
+    "POST /auth/email-confirmation":               (204, 204, 204, 204, 204, 204),
+    "POST /auth/email-confirmation/confirm":       (422, 422, 422, 422, 422, 422),
+    "PATCH /me":                                   (401, 403, 200, 200, 200, 200),
+    "POST /me/password":                           (401, 403, 204, 204, 204, 204),
+    "POST /me/deletion":                           (401, 403, 204, 204, 204, 409),
+    "GET /users/<uuid:user_id>/audit-entries":     (401, 403, 403, 403, 403, 200),
 }
 # fmt: on
 
@@ -73,7 +82,15 @@ def send_valid_request(supplier, supplier_client):
         "<uuid:report_id>": supplier_client.post("/reports", json=build_report(attachmentPaths=[file_path])).json["id"],
         "<uuid:user_id>": str(UserFactory(status=UserStatus.PENDING).id),
     }
+    code_body = {"json": {"email": supplier.email, "code": "00000000", "newPassword": PASSWORD}}
     bodies = {
+        "POST /auth/password-reset": code_body,
+        "POST /auth/password-reset/confirm": code_body,
+        "POST /auth/email-confirmation": code_body,
+        "POST /auth/email-confirmation/confirm": code_body,
+        "PATCH /me": {"json": {"fullName": "Mai Tran"}},
+        "POST /me/password": {"json": {"currentPassword": PASSWORD, "newPassword": PASSWORD}},
+        "POST /me/deletion": {"json": {"password": PASSWORD}},
         "PUT /me/device": {"json": {"token": "phone", "platform": "ios"}},
         "POST /notification-routes": {"json": {"event": "update_posted", "targetRole": "admin"}},
         "POST /auth/register": {"json": build_registration()},

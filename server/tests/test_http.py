@@ -64,10 +64,10 @@ def test_response_is_not_cacheable(monitor_client, path):
     assert monitor_client.get(path).headers["Cache-Control"] == "no-store"
 
 
-def test_allowed_origin_can_read_the_date_and_file_name_headers(anonymous_client):
+def test_allowed_origin_can_read_the_headers_that_the_app_uses(anonymous_client):
     response = anonymous_client.get("/me", headers={"Origin": "https://app.example.com"})
 
-    assert response.headers["Access-Control-Expose-Headers"] == "Content-Disposition, Date"
+    assert response.headers["Access-Control-Expose-Headers"] == "Content-Disposition, Date, Retry-After"
 
 
 def test_other_origin_is_not_allowed(anonymous_client):

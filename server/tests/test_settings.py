@@ -24,6 +24,8 @@ def test_missing_variable_is_named(monkeypatch, name):
         ("DATABASE_URL", "postgresql://localhost:port/flareline"),
         ("REDIS_URL", "localhost"),
         ("SECRET_KEY", "short"),
+        ("DUTY_PHONE_NUMBER", "ask reception"),
+        ("TRUSTED_PROXY_COUNT", "-1"),
     ],
 )
 def test_invalid_variable_is_named(monkeypatch, name, value):

@@ -1,12 +1,8 @@
 import pytest
 
 from flareline.users.models import UserStatus
-from tests.factories import PASSWORD, UserFactory
-from tests.helpers import build_registration, create_client, get_error
-
-
-def post_login(client, email, password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
+from tests.factories import UserFactory
+from tests.helpers import build_registration, create_client, get_error, post_login
 
 
 def test_login_returns_an_access_token_for_the_user(app, anonymous_client, supplier):

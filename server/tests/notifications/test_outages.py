@@ -4,12 +4,14 @@ import socket
 import time
 
 import pytest
+import requests
 
+from flareline import create_app
 from flareline.notifications.channels.relay import RELAY_TIMEOUT_SECONDS
 from flareline.notifications.models import Notification
 from tests.factories import PASSWORD
 from tests.helpers import build_report, count_rows, create_app_from_environment, create_client, file_report, wait_until
-from tests.processes import find_free_port, run_redis, run_worker
+from tests.processes import find_free_port, run_gunicorn, run_redis, run_worker
 
 
 @pytest.fixture
@@ -23,8 +25,10 @@ def outage_environment(delivery_environment, redis_port):
 
 
 @pytest.fixture
-def supplier_client(outage_environment, issue_tokens, supplier):
-    return create_client(create_app_from_environment(outage_environment), issue_tokens(supplier).access_token)
+def supplier_client(outage_environment, issue_tokens, supplier, settings):
+    yield create_client(create_app_from_environment(outage_environment), issue_tokens(supplier).access_token)
+    # The limiter uses the Redis of the newest application in the process.
+    create_app(settings)
 
 
 @pytest.fixture(autouse=True)
@@ -44,11 +48,14 @@ def test_report_filed_without_redis_or_a_worker_is_notified_later(
     assert relay.get_tokens() == ["phone"]
 
 
-def test_unresponsive_redis_delays_neither_sign_in_nor_filing(supplier_client, supplier, redis_port):
-    with socket.create_server(("127.0.0.1", redis_port)):
+def test_unresponsive_redis_delays_neither_sign_in_nor_filing(outage_environment, issue_tokens, supplier, redis_port):
+    headers = {"Authorization": f"Bearer {issue_tokens(supplier).access_token}"}
+    with socket.create_server(("127.0.0.1", redis_port)), run_gunicorn(outage_environment) as (host, port):
+        server_url = f"http://{host}:{port}"
+        requests.get(f"{server_url}/health")
         started_at = time.monotonic()
-        login_response = supplier_client.post("/auth/login", json={"email": supplier.email, "password": PASSWORD})
-        report_response = supplier_client.post("/reports", json=build_report())
+        login_response = requests.post(f"{server_url}/auth/login", json={"email": supplier.email, "password": PASSWORD})
+        report_response = requests.post(f"{server_url}/reports", json=build_report(), headers=headers)
         elapsed_seconds = time.monotonic() - started_at
 
     assert (login_response.status_code, report_response.status_code) == (200, 201)
