@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO'
 import { format } from 'date-fns/format'
 import { useState, type ReactNode } from 'react'
 
@@ -6,14 +7,14 @@ import { Sheet } from '@/components/ui/Sheet'
 import type { DateTimePickerProps } from '@/services/device/DateTimePicker'
 import { useColors } from '@/theme/useColors'
 
-export function BrowserDateTimePicker({ title, value, onConfirm, onDismiss }: DateTimePickerProps): ReactNode {
+export function BrowserDateTimePicker({ title, value, isDateOnly, onConfirm, onDismiss }: DateTimePickerProps): ReactNode {
   const colors = useColors()
-  const [inputValue, setInputValue] = useState(format(value, "yyyy-MM-dd'T'HH:mm"))
+  const [inputValue, setInputValue] = useState(format(value, isDateOnly ? 'yyyy-MM-dd' : "yyyy-MM-dd'T'HH:mm"))
   return (
     <Sheet title={title} onClose={onDismiss}>
       <input
-        type="datetime-local"
-        aria-label="Date and time"
+        type={isDateOnly ? 'date' : 'datetime-local'}
+        aria-label={isDateOnly ? 'Date' : 'Date and time'}
         value={inputValue}
         onChange={(event) => setInputValue(event.target.value)}
         style={{
@@ -25,7 +26,7 @@ export function BrowserDateTimePicker({ title, value, onConfirm, onDismiss }: Da
           colorScheme: 'light dark',
         }}
       />
-      <Button label="Done" isDisabled={inputValue === ''} onPress={() => onConfirm(new Date(inputValue))} />
+      <Button label="Done" isDisabled={inputValue === ''} onPress={() => onConfirm(parseISO(inputValue))} />
     </Sheet>
   )
 }

@@ -13,6 +13,8 @@ export const LIMITS = {
   descriptionMaxLength: 2000,
   actionMaxLength: 200,
   noteMaxLength: 2000,
+  affectedPartsMaxLength: 500,
+  stockCoverMaxDays: 999,
   searchTermMaxLength: 100,
   attachmentMaxCount: 10,
 }

@@ -1,3 +1,4 @@
+import { ReplyScreen } from '@/features/reports/screens/ReplyScreen'
 import type { ReactNode } from 'react'
 
 import { MyReportsScreen } from '@/features/reports/screens/MyReportsScreen'
@@ -17,6 +18,7 @@ export function SupplierNavigator(): ReactNode {
   return (
     <RoleStack tabs={SupplierTabs}>
       <Stack.Screen name="NewReport" component={NewReportScreen} />
-    </RoleStack>
+    <Stack.Screen name="Reply" component={ReplyScreen} />
+</RoleStack>
   )
 }

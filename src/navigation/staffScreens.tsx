@@ -1,3 +1,4 @@
+import { OverviewScreen } from '@/features/dashboard/screens/OverviewScreen'
 import { DashboardScreen } from '@/features/dashboard/screens/DashboardScreen'
 import { IncidentListScreen } from '@/features/incidents/screens/IncidentListScreen'
 import { PdfPreviewScreen } from '@/features/pdf/screens/PdfPreviewScreen'
@@ -16,5 +17,6 @@ export const staffStackScreens = (
   <Stack.Group>
     <Stack.Screen name="PostUpdate" component={PostUpdateScreen} />
     <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
-  </Stack.Group>
+<Stack.Screen name="Overview" component={OverviewScreen} />
+</Stack.Group>
 )

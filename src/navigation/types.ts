@@ -29,6 +29,8 @@ export type AppStackParamList = {
   ImageViewer: { images: Attachment[]; initialIndex: number }
   PdfPreview: { report: Report }
   NotificationRoutes: undefined
+  Overview: undefined
+  Reply: { reportId: string }
   UserEdit: { userId: string }
   NewReport: { lastLocation?: string } | undefined
   PostUpdate: { reportId: string }

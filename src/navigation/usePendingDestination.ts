@@ -1,3 +1,4 @@
+import { isStaff } from '@/features/auth/roles'
 import { useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
 
@@ -18,5 +19,6 @@ export function usePendingDestination(): void {
     if (destination.screen === 'report') navigation.navigate('ReportDetail', { reportId: destination.reportId })
     if (destination.screen === 'requests' && role === 'admin')
       navigation.navigate('Tabs', { screen: 'Requests' }, { pop: true })
+    if (destination.screen === 'unacknowledged' && isStaff({ role })) navigation.navigate('Tabs', { screen: 'Incidents', params: { filters: { isUnacknowledged: true } } }, { pop: true })
   }, [destination, dispatch, navigation, role])
 }

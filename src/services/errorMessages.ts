@@ -19,6 +19,7 @@ const GENERIC_MESSAGE = 'Something went wrong. Try again.'
 
 export const ERROR_MESSAGES: Record<AppErrorCode, string> = {
   access_denied: 'This account can’t use Flareline. Contact your administrator.',
+  assignee_changed: 'A colleague took this report just before you.',
   attachment_not_found: 'A file is no longer on the server. Try again.',
   awaiting_approval: 'You can sign in once an administrator has approved your account.',
   camera_denied: 'Flareline needs camera access to take photos of the incident. You can allow it in Settings.',
@@ -26,6 +27,7 @@ export const ERROR_MESSAGES: Record<AppErrorCode, string> = {
   conflict: GENERIC_MESSAGE,
   content_mismatch: 'An earlier version was already sent. Your latest changes were not.',
   email_taken: 'An account with this email already exists.',
+  export_too_large: 'An export holds at most 10,000 incidents. Narrow the filters and try again.',
   file_too_large: `This file is too large. The limit is ${ATTACHMENT_MAX_MEGABYTES} MB.`,
   file_unreadable: 'This file can’t be read.',
   forbidden: 'Your role doesn’t allow this.',
@@ -43,6 +45,7 @@ export const ERROR_MESSAGES: Record<AppErrorCode, string> = {
   photo_unavailable: 'A photo couldn’t be loaded, so the document would be incomplete. Check your connection.',
   push_unavailable: 'The server can’t send notifications to this device, so alerts reach you by email.',
   rate_limited: 'Too many attempts. Wait a few minutes, then try again.',
+  report_closed: 'This report has been closed in the meantime.',
   request_too_large: 'This is too long to send. Shorten it and try again.',
   route_exists: 'This route already exists.',
   service_unavailable: 'The server is unavailable. Try again in a moment.',

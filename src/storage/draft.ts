@@ -1,4 +1,4 @@
-import type { AttachmentKind, ReportStatus, ReportType } from '@/services/api/types'
+import type { AttachmentKind, ProductionStatus, ReportStatus, ReportType } from '@/services/api/types'
 
 export type DraftAttachment = {
   /** The file's path in the draft file store. It also identifies the attachment. */
@@ -20,7 +20,10 @@ export type BaseDraft = {
   isEdited: boolean
 }
 
-export type ReportDraftValues = { type: ReportType | null; occurredAt: string; location: string; description: string }
+/** Null means unanswered. */
+export type ImpactAnswers = { hasInjuries: boolean | null; productionStatus: ProductionStatus | null }
+
+export type ReportDraftValues = ImpactAnswers & { type: ReportType | null; occurredAt: string; location: string; description: string }
 export type ReportDraft = BaseDraft & { kind: 'report'; values: ReportDraftValues }
 
 /** `fromStatus` is the status that the author saw when choosing `toStatus`. */
@@ -28,7 +31,10 @@ export type StatusChange = { fromStatus: ReportStatus; toStatus: ReportStatus }
 export type UpdateDraftValues = { statusChange: StatusChange | null; action: string; note: string }
 export type UpdateDraft = BaseDraft & { kind: 'update'; reportId: string; values: UpdateDraftValues }
 
-export type Draft = ReportDraft | UpdateDraft
+export type ReplyDraftValues = ImpactAnswers & { note: string; expectedRecoveryDate: string | null; affectedParts: string; stockCoverDays: string }
+export type ReplyDraft = BaseDraft & { kind: 'reply'; reportId: string; values: ReplyDraftValues }
+
+export type Draft = ReportDraft | UpdateDraft | ReplyDraft
 
 export type AttachmentSource = 'camera' | 'gallery' | 'document'
 export type PendingPick = { draftId: string; source: AttachmentSource }

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
-export type Destination = { screen: 'report'; reportId: string } | { screen: 'requests' }
+export type Destination = { screen: 'report'; reportId: string } | { screen: 'requests' | 'unacknowledged' }
 
 const initialState: { pending: Destination | null } = { pending: null }
 

@@ -23,3 +23,9 @@ export function formatFileSize(sizeBytes: number): string {
 export function joinDetails(...details: (string | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ')
 }
+
+/** Accepts the full-width digits of Japanese keyboards. Returns null for any other text. */
+export function parseWholeNumber(text: string): number | null {
+  const digits = text.normalize('NFKC').trim()
+  return /^\d+$/.test(digits) ? Number(digits) : null
+}

@@ -25,6 +25,19 @@ export function formatRelativeTime(instant: Instant, now: Instant): string {
   return formatDate(instant, now)
 }
 
+export function formatDuration(seconds: number): string {
+  const minuteCount = Math.floor(seconds / 60)
+  if (minuteCount < 1) return '< 1 min'
+  if (minuteCount < 120) return `${minuteCount} min`
+  if (minuteCount < 48 * 60) return `${Math.round(minuteCount / 60)} h`
+  return `${Math.round(minuteCount / (24 * 60))} days`
+}
+
+/** The device's IANA time zone name. */
+export function getTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone
+}
+
 function formatDate(instant: Instant, now: Instant): string {
   return format(instant, isSameYear(instant, now) ? 'd MMM' : 'd MMM yyyy')
 }

@@ -11,7 +11,7 @@ export type ActiveFilter = { label: string; onRemove: () => void }
 
 type Props = {
   searchField: ReactNode
-  /** The most used filter, as chips that are always at hand. */
+  /** The most used filters, as chips that are always at hand. */
   quickFilter: ReactNode
   /** The filters in effect that `quickFilter` does not show. */
   activeFilters: ActiveFilter[]
@@ -40,7 +40,7 @@ export function FilterBar({ searchField, quickFilter, activeFilters, onOpenFilte
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="px-4"
         >
-          {quickFilter}
+        <View className={clsx('gap-x-2', isCompact && 'flex-row')}>{quickFilter}</View>
         </ScrollView>
       </View>
       <View className="flex-row flex-wrap gap-x-2 px-4">

@@ -9,6 +9,8 @@ type Props<Values extends FieldValues, Name extends Path<Values>> = {
   name: Name
   label: string
   choices: Choice<PathValue<Values, Name>>[]
+  /** A second tap on the selected choice resets the value to null. */
+  isOptional?: boolean
 }
 
 export function ChoiceField<Values extends FieldValues, Name extends Path<Values>>({
@@ -16,14 +18,15 @@ export function ChoiceField<Values extends FieldValues, Name extends Path<Values
   name,
   label,
   choices,
+  isOptional = false,
 }: Props<Values, Name>): ReactNode {
   return (
     <Controller
       control={control}
       name={name}
       render={({ field, fieldState }) => (
-        <PickerField ref={field.ref} label={label} error={fieldState.error?.message}>
-          <ChoiceTiles label={label} choices={choices} value={field.value} onChange={field.onChange} />
+        <PickerField ref={field.ref} label={label} hint={isOptional ? 'Optional' : undefined} error={fieldState.error?.message}>
+          <ChoiceTiles label={label} choices={choices} value={field.value} onChange={(value) => field.onChange(isOptional && value === field.value ? null : value)} />
         </PickerField>
       )}
     />

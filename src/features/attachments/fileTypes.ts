@@ -4,7 +4,7 @@ import type { ImageFormat } from '@/services/device/imageResizer'
 
 export const PDF_MIME_TYPE = 'application/pdf'
 const XLS_MIME_TYPE = 'application/vnd.ms-excel'
-const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'
+export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'
 
 export const DOCUMENT_MIME_TYPES = [PDF_MIME_TYPE, XLS_MIME_TYPE, XLSX_MIME_TYPE]
 

@@ -1,5 +1,4 @@
-import { baseApi } from '@/services/api/baseApi'
-import type { GetDashboardCountsApiArg, ReportPage } from '@/services/api/generated'
+import { generatedApi, type GetDashboardCountsApiArg, type ReportPage } from '@/services/api/generated'
 import { runQueryThunk } from '@/services/api/runQueryThunk'
 import type { DashboardCounts, ReportSummary } from '@/services/api/types'
 import { getDayStart } from '@/store/connectivitySlice'
@@ -21,7 +20,7 @@ function fetchDashboard(): AppThunk<Promise<Dashboard>> {
   }
 }
 
-const dashboardApi = baseApi.injectEndpoints({
+export const dashboardApi = generatedApi.injectEndpoints({
   endpoints: (build) => ({
     getDashboard: build.query<Dashboard, void>({
       queryFn: (_arg, api) => runQueryThunk(api, fetchDashboard()),
@@ -29,5 +28,3 @@ const dashboardApi = baseApi.injectEndpoints({
     }),
   }),
 })
-
-export const { useGetDashboardQuery } = dashboardApi

@@ -1,14 +1,15 @@
+import { parseWholeNumber } from '@/utils/text'
+import { getChangedReportTags } from '@/services/api/reportTags'
 import { generatedApi } from '@/services/api/generated'
 import { assertResponseField } from '@/services/api/httpClient'
-import type { Draft, ReportDraft, UpdateDraft } from '@/storage/draft'
+import type { Draft, ReplyDraft, ReportDraft, UpdateDraft } from '@/storage/draft'
 import type { AppThunk } from '@/store/createStore'
 
 const recordsApi = generatedApi.enhanceEndpoints({
   endpoints: {
     createReport: { invalidatesTags: ['ReportList'] },
-    createUpdate: {
-      invalidatesTags: (_result, _error, { reportId }) => ['ReportList', { type: 'Report', id: reportId }],
-    },
+    createUpdate: { invalidatesTags: getChangedReportTags },
+    createReply: { invalidatesTags: getChangedReportTags },
   },
 })
 
@@ -20,6 +21,8 @@ export function createRecord(draft: Draft): AppThunk {
       return createReport(draft, attachmentPaths)
     case 'update':
       return createUpdate(draft, attachmentPaths)
+    case 'reply':
+      return createReply(draft, attachmentPaths)
   }
 }
 
@@ -44,5 +47,13 @@ function createUpdate({ recordId, reportId, values }: UpdateDraft, attachmentPat
       recordsApi.endpoints.createUpdate.initiate({ reportId, createUpdateRequest }),
     ).unwrap()
     assertResponseField(update, 'reportId')
+  }
+}
+
+function createReply({ recordId, reportId, values }: ReplyDraft, attachmentPaths: string[]): AppThunk {
+  return async (dispatch) => {
+    const createReplyRequest = { ...values, stockCoverDays: parseWholeNumber(values.stockCoverDays), id: recordId, attachmentPaths }
+    const reply = await dispatch(recordsApi.endpoints.createReply.initiate({ reportId, createReplyRequest })).unwrap()
+    assertResponseField(reply, 'reportId')
   }
 }

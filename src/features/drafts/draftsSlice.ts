@@ -76,6 +76,8 @@ export const draftsSlice = createSlice({
       state.items
         .filter((draft) => draft.kind === 'update')
         .find((draft) => draft.isEdited && draft.reportId === reportId),
+    selectReplyDraft: (state, reportId: string) =>
+      state.items.filter((draft) => draft.kind === 'reply').find((draft) => draft.isEdited && draft.reportId === reportId),
     selectHasSaveFailed: (state) => state.hasSaveFailed,
   },
 })
@@ -87,5 +89,6 @@ export const {
   selectAttachments,
   selectReportDraft,
   selectUpdateDraft,
+  selectReplyDraft,
   selectHasSaveFailed,
 } = draftsSlice.selectors

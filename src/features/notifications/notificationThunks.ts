@@ -1,3 +1,5 @@
+import { selectUser } from '@/features/auth/sessionSlice'
+import { getReportTags } from '@/services/api/reportTags'
 import { syncSession } from '@/features/auth/sessionThunks'
 import { baseApi } from '@/services/api/baseApi'
 import type { NotificationPayload } from '@/services/api/generated'
@@ -8,10 +10,13 @@ import { destinationRequested } from '@/store/destinationSlice'
 import { bannerDismissed, notificationReceived } from './notificationsSlice'
 
 export function receiveNotification(payload: NotificationPayload): AppThunk<void> {
-  return (dispatch) => {
+  return (dispatch, getState) => {
+    // A push can be delayed until after another user has signed in on this device.
+    if (payload.recipientId !== selectUser(getState())?.id) return
     dispatch(notificationReceived(payload))
     if (payload.reportId) dispatch(refreshReport(payload.reportId))
     if (payload.event === 'registration') dispatch(baseApi.util.invalidateTags(['User']))
+    if (payload.event === 'escalation') dispatch(baseApi.util.invalidateTags(['ReportList']))
   }
 }
 
@@ -20,6 +25,7 @@ export function openNotification({ id, event, reportId }: NotificationPayload): 
     dispatch(bannerDismissed(id))
     if (reportId) dispatch(destinationRequested({ screen: 'report', reportId }))
     else if (event === 'registration') dispatch(destinationRequested({ screen: 'requests' }))
+    else if (event === 'escalation') dispatch(destinationRequested({ screen: 'unacknowledged' }))
   }
 }
 
@@ -41,6 +47,6 @@ export function connectLiveUpdates(): AppThunk<() => void> {
 
 function refreshReport(reportId: string): AppThunk<void> {
   return (dispatch) => {
-    dispatch(baseApi.util.invalidateTags(['ReportList', { type: 'Report', id: reportId }]))
+    dispatch(baseApi.util.invalidateTags(getReportTags(reportId)))
   }
 }

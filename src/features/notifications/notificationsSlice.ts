@@ -22,7 +22,7 @@ type NotificationsState = {
 const initialState: NotificationsState = { pushStatus: 'unknown', banners: [], recentIds: [] }
 
 export function isUrgentNotification({ event }: NotificationPayload): boolean {
-  return event === 'report_created'
+  return event === 'report_created' || event === 'injury_reported' || event === 'escalation'
 }
 
 export const notificationsSlice = createSlice({
@@ -39,6 +39,9 @@ export const notificationsSlice = createSlice({
       if (isUrgentNotification(payload)) state.banners.unshift(payload)
       else state.banners = [...state.banners.filter(isUrgentNotification), payload]
     },
+    allBannersDismissed(state) {
+      state.banners = []
+    },
     bannerDismissed(state, { payload: dismissedId }: PayloadAction<string>) {
       state.banners = state.banners.filter(({ id }) => id !== dismissedId)
     },
@@ -49,8 +52,9 @@ export const notificationsSlice = createSlice({
   selectors: {
     selectPushStatus: (state) => state.pushStatus,
     selectBanner: (state) => state.banners[0],
+    selectQueuedBannerCount: (state) => state.banners.length - 1,
   },
 })
 
-export const { pushStatusChanged, notificationReceived, bannerDismissed } = notificationsSlice.actions
-export const { selectPushStatus, selectBanner } = notificationsSlice.selectors
+export const { pushStatusChanged, notificationReceived, bannerDismissed, allBannersDismissed } = notificationsSlice.actions
+export const { selectPushStatus, selectBanner, selectQueuedBannerCount } = notificationsSlice.selectors

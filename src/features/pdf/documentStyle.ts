@@ -72,7 +72,7 @@ export const DOCUMENT_STYLE = html`<style>
     border-bottom: 1px solid ${colors.border};
   }
   th {
-    width: 120px;
+    width: 136px;
     font-weight: 400;
     color: ${colors.textMuted};
   }

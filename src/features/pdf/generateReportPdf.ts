@@ -1,3 +1,4 @@
+import { getTimeZone } from '@/utils/time'
 import { downloadAttachment } from '@/features/attachments/downloadAttachment'
 import { getImageFormat, PDF_MIME_TYPE } from '@/features/attachments/fileTypes'
 import type { Attachment, Report } from '@/services/api/types'
@@ -23,7 +24,7 @@ export function generateReportPdf(report: Report): AppThunk<Promise<ReportPdf>> 
     // One at a time, so that only one decoded photo is in memory.
     for (const image of images) photoSources.set(image.path, await dispatch(createPhotoSource(image)))
 
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions()
+    const timeZone = getTimeZone()
     const html = renderReportDocument(report, { photoSources, generatedAt: dispatch(getServerTime()), timeZone })
     const fileName = `${report.reference}.pdf`
     const { uri } = await services.downloadStore.importFile(

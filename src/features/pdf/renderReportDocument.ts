@@ -1,3 +1,4 @@
+import { listImpact, listImpactChanges } from '@/features/reports/impact'
 import { format } from 'date-fns/format'
 
 import { KIND_APPEARANCES } from '@/features/attachments/fileTypes'
@@ -36,7 +37,8 @@ export function renderReportDocument(report: Report, { photoSources, generatedAt
         </table>
         <h2>Description</h2>
         ${renderText(report.description)} ${renderAttachments(report.attachments, photoSources)}
-        <h2>Action log</h2>
+        <h2>Impact</h2><table>${listImpact(report).map(renderRow)}</table>
+<h2>Action log</h2>
         ${report.updates.map((update) => renderUpdate(update, photoSources))}
       </body>
     </html>`.markup
@@ -55,15 +57,14 @@ function renderHeaderRows(report: Report): Html[] {
     Location: report.location || 'Not given',
     Occurred: formatInstant(report.occurredAt),
     Filed: formatInstant(report.createdAt),
+    'Handled by': report.assigneeName,
     Closed: report.closedAt && formatInstant(report.closedAt),
   }
-  return Object.entries(valuesByLabel).map(
-    ([label, value]) =>
-      html`<tr>
-        <th scope="row">${label}</th>
-        <td>${value}</td>
-      </tr>`,
-  )
+  return Object.entries(valuesByLabel).map(([label, value]) => renderRow({ label, value }))
+}
+
+function renderRow({ label, value }: { label: string; value: string | null }): Html {
+  return html`<tr><th scope="row">${label}</th><td>${value}</td></tr>`
 }
 
 function renderText(text: string): Html {
@@ -80,7 +81,9 @@ function renderUpdate(update: ReportUpdate, photoSources: PhotoSources): Html {
       <p class="caption">${joinDetails(update.authorName, formatInstant(update.createdAt))}</p>
       ${update.toStatus && html`<p>Status: <b>${statusLabels.join(' → ')}</b></p>`}
     </hgroup>
-    ${update.note && renderText(update.note)} ${renderAttachments(update.attachments, photoSources)}
+    ${update.note && renderText(update.note)}
+${listImpactChanges(update).map(({ label, value }) => html`<p>${label}: <b>${value}</b></p>`)}
+ ${renderAttachments(update.attachments, photoSources)}
   </article>`
 }
 

@@ -1,3 +1,4 @@
+import { getChangedReportTags } from '@/services/api/reportTags'
 import { generatedApi, type ReportPage } from '@/services/api/generated'
 import { CURSOR_PAGINATION, PAGE_SIZE, type Cursor } from '@/services/api/pagination'
 import { runQueryThunk } from '@/services/api/runQueryThunk'
@@ -15,7 +16,7 @@ function fetchReportPage(filters: ReportFilters, cursor: Cursor): AppThunk<Promi
 
 export const reportsApi = generatedApi
   .enhanceEndpoints({
-    endpoints: { getReport: { providesTags: (_result, _error, { reportId }) => [{ type: 'Report', id: reportId }] } },
+    endpoints: { getReport: { providesTags: (_result, _error, { reportId }) => [{ type: 'Report', id: reportId }] }, acknowledgeReport: { invalidatesTags: getChangedReportTags } },
   })
   .injectEndpoints({
     endpoints: (build) => ({

@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 
-import { createBaseDraft } from '@/features/drafts/createBaseDraft'
+import { createBaseDraft } from '@/features/drafts/createDraft'
 import { selectReportDraft } from '@/features/drafts/draftsSlice'
 import { useDraftForm, type DraftForm } from '@/features/drafts/useDraftForm'
 import type { ReportDraft, ReportDraftValues } from '@/storage/draft'
@@ -13,7 +13,7 @@ import { createReportSchema } from './reportSchemas'
 function getReportDraft(location: string): AppThunk<ReportDraft> {
   return (dispatch, getState) => {
     const occurredAt = dispatch(getServerTime()).toISOString()
-    const values = { type: null, occurredAt, location, description: '' }
+    const values = { type: null, occurredAt, location, description: '', hasInjuries: null, productionStatus: null }
     return selectReportDraft(getState()) ?? { ...createBaseDraft(), kind: 'report', values }
   }
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 
-import { createBaseDraft } from '@/features/drafts/createBaseDraft'
+import { createBaseDraft } from '@/features/drafts/createDraft'
 import { selectUpdateDraft } from '@/features/drafts/draftsSlice'
 import { useDraftForm, type DraftForm } from '@/features/drafts/useDraftForm'
 import type { UpdateDraft, UpdateDraftValues } from '@/storage/draft'

@@ -2,6 +2,7 @@ export type {
   AttachmentKind,
   AttachmentResponse as Attachment,
   DashboardCountsResponse as DashboardCounts,
+  ProductionStatus,
   ReportResponse as Report,
   ReportStatus,
   ReportSummaryResponse as ReportSummary,

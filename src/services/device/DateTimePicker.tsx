@@ -9,18 +9,19 @@ import { Sheet } from '@/components/ui/Sheet'
 export type DateTimePickerProps = {
   title: string
   value: Date
-  uses24HourClock: boolean
+  isDateOnly?: boolean
+  uses24HourClock?: boolean
   onConfirm: (value: Date) => void
   onDismiss: () => void
 }
 
-function IosDateTimePicker({ title, value, onConfirm, onDismiss }: DateTimePickerProps): ReactNode {
+function IosDateTimePicker({ title, value, isDateOnly, onConfirm, onDismiss }: DateTimePickerProps): ReactNode {
   const [selectedValue, setSelectedValue] = useState(value)
   return (
     <Sheet title={title} onClose={onDismiss}>
       <SystemPicker
         testID="date-time-picker"
-        mode="datetime"
+        mode={isDateOnly ? 'date' : 'datetime'}
         display="spinner"
         value={selectedValue}
         onValueChange={(_event, date) => setSelectedValue(date)}
@@ -32,7 +33,7 @@ function IosDateTimePicker({ title, value, onConfirm, onDismiss }: DateTimePicke
 }
 
 /** Android has no combined mode, so the date dialog leads to the time dialog. */
-function AndroidDateTimePicker({ value, uses24HourClock, onConfirm, onDismiss }: DateTimePickerProps): ReactNode {
+function AndroidDateTimePicker({ value, isDateOnly, uses24HourClock, onConfirm, onDismiss }: DateTimePickerProps): ReactNode {
   function openTimeDialog(date: Date): void {
     DateTimePickerAndroid.open({
       mode: 'time',
@@ -47,7 +48,7 @@ function AndroidDateTimePicker({ value, uses24HourClock, onConfirm, onDismiss }:
     DateTimePickerAndroid.open({
       mode: 'date',
       value,
-      onValueChange: (_event, date) => openTimeDialog(date),
+      onValueChange: (_event, date) => (isDateOnly ? onConfirm(date) : openTimeDialog(date)),
       onDismiss,
     })
   })

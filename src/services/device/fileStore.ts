@@ -36,6 +36,7 @@ export function createDownloadError(status: number | null, message: string): App
   if (status === 401) return new AppError({ code: 'unauthorized', message })
   if (status === 403) return new AppError({ code: 'forbidden', message })
   if (status === 404) return new AppError({ code: 'not_found', message })
+  if (status === 422) return new AppError({ code: 'validation_error', message })
   return new AppError({ code: 'service_unavailable', message })
 }
 

@@ -28,7 +28,7 @@ export function CountTiles({ counts, onPress }: Props): ReactNode {
           key={countName}
           accessibilityLabel={`${label}: ${counts?.[countName] ?? 'unknown'}`}
           onPress={() => onPress(status)}
-          className="grow basis-[40%] flex-row items-center gap-2.5 py-3 pl-3 pr-0"
+          className="grow basis-[40%] flex-row items-center gap-2 py-3 pl-3 pr-1"
         >
           <IconBadge icon={icon} tone={tone} size={36} shape="circle" />
           <View className="flex-1">

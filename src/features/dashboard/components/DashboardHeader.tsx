@@ -1,3 +1,4 @@
+import { UnacknowledgedBanner } from './UnacknowledgedBanner'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -24,9 +25,9 @@ export function DashboardHeader({
   }
 
   return (
-    <View className="gap-2">
+    <View className="gap-3">{counts && <UnacknowledgedBanner counts={counts} onPress={() => openIncidents({ isUnacknowledged: true })} />}
       <CountTiles counts={counts} onPress={(status) => openIncidents({ status })} />
-      <View className="-mb-2 flex-row items-center">
+      <View className="-my-2 flex-row items-center">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
           <SectionTitle title="Latest incidents" />
           {isLive && <Pill label="Live" icon="radio-button-on" tone="success" />}

@@ -1,3 +1,5 @@
+import { IconButton } from '@/components/ui/IconButton'
+import type { TabScreenProps } from '@/navigation/types'
 import { format } from 'date-fns/format'
 import type { ReactNode } from 'react'
 
@@ -12,16 +14,17 @@ import { selectIsOnline } from '@/store/connectivitySlice'
 import { useAppSelector } from '@/store/hooks'
 
 import { DashboardHeader } from '../components/DashboardHeader'
-import { useGetDashboardQuery } from '../dashboardApi'
+import { dashboardApi } from '../dashboardApi'
 
-export function DashboardScreen(): ReactNode {
+export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): ReactNode {
   const now = useNow()
-  const query = useOfflineCache('dashboard', useGetDashboardQuery(undefined, POLLING_OPTIONS))
+  const query = useOfflineCache('dashboard', dashboardApi.useGetDashboardQuery(undefined, POLLING_OPTIONS))
   const isLive = useAppSelector(selectIsOnline) && query.isSuccess && query.error === undefined
+  const overviewButton = <IconButton icon="stats-chart" label="Overview" color="onBrand" onPress={() => navigation.navigate('Overview')} />
   return (
     <ReportSplitView>
       {(renderCard) => (
-        <HomeScreenLayout title="Dashboard" overline={format(now, 'EEEE d MMMM')}>
+        <HomeScreenLayout title="Dashboard" overline={format(now, 'EEEE d MMMM')} action={overviewButton}>
           <QueryList
             query={query}
             items={query.currentData?.latestReports}

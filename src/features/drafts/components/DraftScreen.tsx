@@ -1,3 +1,4 @@
+import { FormProvider } from 'react-hook-form'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 
@@ -20,6 +21,8 @@ type Props<Values extends Draft['values']> = {
   form: DraftForm<Values>
   /** Shown under the offline banner. */
   offlineActions?: ReactNode
+  /** Shown after the attachments. */
+  optionalFields?: ReactNode
   children: ReactNode
 }
 
@@ -29,6 +32,7 @@ export function DraftScreen<Values extends Draft['values']>({
   submitLabel,
   form,
   offlineActions,
+  optionalFields,
   children,
 }: Props<Values>): ReactNode {
   const navigation = useNavigation()
@@ -36,7 +40,7 @@ export function DraftScreen<Values extends Draft['values']>({
   const hasSaveFailed = useAppSelector(selectHasSaveFailed)
   const { draftId, attachmentPicker } = form
   return (
-    <>
+<FormProvider {...form}>
       <FormScreen
         title={title}
         onClose={() => navigation.goBack()}
@@ -61,13 +65,13 @@ export function DraftScreen<Values extends Draft['values']>({
         )}
         {!isOnline && offlineActions}
         {children}
-        <AttachmentsField draftId={draftId} picker={attachmentPicker} />
+        <AttachmentsField draftId={draftId} picker={attachmentPicker} />{optionalFields}
       </FormScreen>
       {form.error?.code === 'content_mismatch' ? (
         <AlreadySentSheet draftId={draftId} />
       ) : (
         <UploadSheet draftId={draftId} />
       )}
-    </>
+</FormProvider>
   )
 }

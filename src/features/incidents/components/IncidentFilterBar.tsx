@@ -1,3 +1,4 @@
+import { TriageChips } from './TriageChips'
 import { useState, type ReactNode } from 'react'
 
 import { FilterBar, type ActiveFilter } from '@/components/filters/FilterBar'
@@ -20,15 +21,13 @@ export function IncidentFilterBar({ filters, onChange }: FilterProps): ReactNode
             onSearch={(q) => onChange({ ...filters, q })}
           />
         }
-        quickFilter={
+        quickFilter={<>
           <FilterChips
             isSingleLine
             label="Status"
             options={STATUS_OPTIONS}
             value={filters.status}
-            onChange={(status) => onChange({ ...filters, status })}
-          />
-        }
+            onChange={(status) => onChange({ ...filters, status })} /><TriageChips filters={filters} onChange={onChange} /></>}
         activeFilters={listActiveFilters({ filters, onChange })}
         onOpenFilters={() => setIsSheetOpen(true)}
       />

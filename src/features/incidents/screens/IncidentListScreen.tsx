@@ -1,3 +1,4 @@
+import { ExportButton } from '../components/ExportButton'
 import type { ReactNode } from 'react'
 
 import { PagedList } from '@/components/feedback/PagedList'
@@ -20,7 +21,7 @@ export function IncidentListScreen({ navigation, route }: TabScreenProps<'Incide
   return (
     <ReportSplitView>
       {(renderCard) => (
-        <Screen title="Incidents">
+        <Screen title="Incidents" trailing={<ExportButton filters={filters} />}>
           <IncidentFilterBar filters={filters} onChange={setFilters} />
           <PagedList
             key={JSON.stringify(filters)}

@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconBadge } from '@/components/ui/IconBadge'
 import { IconButton } from '@/components/ui/IconButton'
 import type { NotificationPayload } from '@/services/api/generated'
-import { useAppDispatch } from '@/store/hooks'
+import { useAppDispatch, useAppSelector } from '@/store/hooks'
 import { SHADOWS } from '@/theme/tokens'
 
-import { bannerDismissed, isUrgentNotification } from '../notificationsSlice'
+import { allBannersDismissed, bannerDismissed, isUrgentNotification, selectQueuedBannerCount } from '../notificationsSlice'
 import { openNotification } from '../notificationThunks'
 
 const DISPLAY_DURATION_MS = 8000
@@ -17,6 +17,7 @@ const DISPLAY_DURATION_MS = 8000
 export function NotificationBanner({ payload }: { payload: NotificationPayload }): ReactNode {
   const dispatch = useAppDispatch()
   const insets = useSafeAreaInsets()
+  const queuedCount = useAppSelector(selectQueuedBannerCount)
   const isUrgent = isUrgentNotification(payload)
 
   useEffect(() => {
@@ -47,8 +48,8 @@ export function NotificationBanner({ payload }: { payload: NotificationPayload }
               {payload.body}
             </Text>
           </View>
-        </Pressable>
-        <IconButton icon="close" label="Dismiss notification" onPress={() => dispatch(bannerDismissed(payload.id))} />
+        {queuedCount > 0 && <Text className="text-caption font-bold text-brandText">+{queuedCount}</Text>}</Pressable>
+        <IconButton icon="close" label="Dismiss notification" onPress={() => dispatch(allBannersDismissed())} />
       </View>
     </View>
   )

@@ -2,30 +2,67 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { ErrorBanner } from '@/components/feedback/ErrorBanner'
 import { Button } from '@/components/ui/Button'
 import { ScreenFooter } from '@/components/ui/ScreenFooter'
 import { isStaff } from '@/features/auth/roles'
 import { useCurrentUser } from '@/features/auth/useCurrentUser'
+import { useAsyncAction } from '@/hooks/useAsyncAction'
 import type { Report } from '@/services/api/types'
 
+import { reportsApi } from '../reportsApi'
+
 export function ReportActions({ report }: { report: Report }): ReactNode {
-  const navigation = useNavigation()
-  const isClosed = report.status === 'closed'
-  if (!isStaff(useCurrentUser())) return null
+  const Actions = isStaff(useCurrentUser()) ? StaffActions : SupplierActions
   return (
     <ScreenFooter>
+      <Actions report={report} />
+    </ScreenFooter>
+  )
+}
+
+function SupplierActions({ report }: { report: Report }): ReactNode {
+  const navigation = useNavigation()
+  const isClosed = report.status === 'closed'
+  return (
+    <Button
+      label={isClosed ? 'Add files' : 'Reply'}
+      icon={isClosed ? 'attach' : 'chatbubble-outline'}
+      variant={isClosed ? 'secondary' : 'primary'}
+      onPress={() => navigation.navigate('Reply', { reportId: report.id })}
+    />
+  )
+}
+
+function StaffActions({ report }: { report: Report }): ReactNode {
+  const navigation = useNavigation()
+  const user = useCurrentUser()
+  const { id: reportId, assigneeId } = report
+  const [acknowledgeReport] = reportsApi.useAcknowledgeReportMutation()
+  const acknowledge = useAsyncAction(() => acknowledgeReport({ reportId, acknowledgeReportRequest: { expectedAssigneeId: assigneeId } }).unwrap())
+  const isClosed = report.status === 'closed'
+  const isAssigned = assigneeId !== null
+  return (
+    <>
+      <ErrorBanner error={acknowledge.error} />
       <View className="flex-row flex-wrap gap-2">
         <Button
           label="Post update"
-          icon={isClosed ? undefined : 'create-outline'}
-          variant={isClosed ? 'secondary' : 'primary'}
-          onPress={() => navigation.navigate('PostUpdate', { reportId: report.id })}
+          variant={isAssigned && !isClosed ? 'primary' : 'secondary'}
+          onPress={() => navigation.navigate('PostUpdate', { reportId })}
           className="grow"
         />
-        {isClosed && (
-          <Button label="Generate PDF" onPress={() => navigation.navigate('PdfPreview', { report })} className="grow" />
+        {!isClosed && assigneeId !== user.id && (
+          <Button
+            label={isAssigned ? 'Take over' : 'Acknowledge'}
+            variant={isAssigned ? 'secondary' : 'primary'}
+            isLoading={acknowledge.isRunning}
+            onPress={acknowledge.run}
+            className="grow"
+          />
         )}
+        {isClosed && <Button label="Generate PDF" onPress={() => navigation.navigate('PdfPreview', { report })} className="grow" />}
       </View>
-    </ScreenFooter>
+    </>
   )
 }

@@ -1,3 +1,4 @@
+import { ReportFlags } from './ReportFlags'
 import { memo, type ReactNode } from 'react'
 import { Text } from 'react-native'
 
@@ -23,7 +24,7 @@ export const ReportCard = memo(function ReportCard({ report, isSelected, onPress
         subtitle={isStaffView ? report.companyName : report.location}
         subtitleLineCount={1}
       />
-      {!isStaffView && (
+      {isStaffView ? <ReportFlags report={report} /> : (
         <Text numberOfLines={2} className="text-secondary text-textPrimary">
           {report.description}
         </Text>

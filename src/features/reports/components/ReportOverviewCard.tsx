@@ -1,3 +1,8 @@
+import { CallButton } from '@/components/feedback/CallButton'
+import { isStaff } from '@/features/auth/roles'
+import { useCurrentUser } from '@/features/auth/useCurrentUser'
+import { listImpact } from '../impact'
+import { ImpactList } from './ImpactList'
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 
@@ -11,6 +16,7 @@ import { ReportHeading } from './ReportHeading'
 
 export function ReportOverviewCard({ report }: { report: Report }): ReactNode {
   const { formatDateTime } = useDateTimeFormat()
+  const phoneNumber = isStaff(useCurrentUser()) ? report.supplierPhoneNumber : null
   return (
     <Card className="gap-3">
       <ReportHeading report={report} subtitle={report.companyName} />
@@ -23,6 +29,8 @@ export function ReportOverviewCard({ report }: { report: Report }): ReactNode {
         <IconText icon="person-outline" text={`Reported by ${report.supplierName}`} />
       </View>
       <AttachmentList attachments={report.attachments} />
+<ImpactList items={listImpact(report)} />
+{phoneNumber !== null && <CallButton label="Call the reporter" phoneNumber={phoneNumber} />}
     </Card>
   )
 }

@@ -1,10 +1,12 @@
+import { listImpactChanges } from '../impact'
+import { ImpactList } from './ImpactList'
 import { clsx } from 'clsx'
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 
 import { Icon } from '@/components/ui/Icon'
 import { IconBadge } from '@/components/ui/IconBadge'
-import { Pill } from '@/components/ui/Pill'
+import { Pill, type Appearance } from '@/components/ui/Pill'
 import { AttachmentList } from '@/features/attachments/components/AttachmentList'
 import { useDateTimeFormat } from '@/hooks/useDateTimeFormat'
 import type { ReportUpdate } from '@/services/api/types'
@@ -13,12 +15,18 @@ import { joinDetails } from '@/utils/text'
 import { STATUS_APPEARANCES } from '../appearances'
 import { getUpdateTitle } from '../updateTitle'
 
-const NOTE_MARKER = { icon: 'chatbubble-ellipses', tone: 'neutral' } as const
+const MARKERS_BY_KIND: Record<ReportUpdate['kind'], Omit<Appearance, 'label'>> = {
+  filing: STATUS_APPEARANCES.open,
+  staff_update: { icon: 'chatbubble-ellipses', tone: 'neutral' },
+  reply: { icon: 'arrow-undo', tone: 'safety' },
+  acknowledgement: { icon: 'person', tone: 'info' },
+  takeover: { icon: 'swap-horizontal', tone: 'info' },
+}
 
 export function TimelineEntry({ update, isLast }: { update: ReportUpdate; isLast: boolean }): ReactNode {
   const { formatDateTime } = useDateTimeFormat()
   const { fromStatus, toStatus } = update
-  const { icon, tone } = toStatus ? STATUS_APPEARANCES[toStatus] : NOTE_MARKER
+  const { icon, tone } = toStatus ? STATUS_APPEARANCES[toStatus] : MARKERS_BY_KIND[update.kind]
   return (
     <View role="listitem" className="flex-row gap-3">
       <View className="items-center">
@@ -44,7 +52,7 @@ export function TimelineEntry({ update, isLast }: { update: ReportUpdate; isLast
             {update.note}
           </Text>
         )}
-        <AttachmentList attachments={update.attachments} />
+        <ImpactList items={listImpactChanges(update)} /><AttachmentList attachments={update.attachments} />
       </View>
     </View>
   )

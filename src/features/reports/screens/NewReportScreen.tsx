@@ -1,3 +1,4 @@
+import { ImpactFields } from '../components/ImpactFields'
 import type { ReactNode } from 'react'
 
 import { ChoiceField } from '@/components/form/ChoiceField'
@@ -17,7 +18,7 @@ export function NewReportScreen({ navigation, route }: AppScreenProps<'NewReport
   )
   const { control, setFocus } = form
   return (
-    <DraftScreen title="New Report" submitLabel="Submit" form={form} offlineActions={<DutyPhoneButton />}>
+    <DraftScreen title="New Report" submitLabel="Submit" form={form} optionalFields={<ImpactFields />} offlineActions={<DutyPhoneButton />}>
       <ChoiceField control={control} name="type" label="What happened?" choices={TYPE_CHOICES} />
       <OccurredAtField control={control} />
       <TextInputField

@@ -1,0 +1,27 @@
+import { useState, type ReactNode } from 'react'
+
+import { ActionSheet } from '@/components/feedback/ActionSheet'
+import { IconButton } from '@/components/ui/IconButton'
+import type { ReportFilters } from '@/features/reports/reportFilters'
+import { useAppDispatch } from '@/store/hooks'
+
+import { exportIncidents } from '../exportIncidents'
+
+export function ExportButton({ filters }: { filters: ReportFilters }): ReactNode {
+  const dispatch = useAppDispatch()
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+  return (
+    <>
+      <IconButton icon="download-outline" label="Export" color="onBrand" onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && (
+        <ActionSheet
+          title="Export this list"
+          message="The workbook holds every incident that fits your search and filters."
+          confirmLabel="Export to Excel"
+          action={() => dispatch(exportIncidents(filters))}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  )
+}
