@@ -10,6 +10,7 @@ class ErrorCode(StrEnum):
     NOT_FOUND = auto()
     ATTACHMENT_NOT_FOUND = auto()
     METHOD_NOT_ALLOWED = auto()
+    ASSIGNEE_CHANGED = auto()
     CONFLICT = auto()
     CONTENT_MISMATCH = auto()
     EMAIL_TAKEN = auto()
@@ -17,11 +18,13 @@ class ErrorCode(StrEnum):
     INVALID_USER_STATUS = auto()
     LAST_ADMIN = auto()
     PUSH_UNAVAILABLE = auto()
+    REPORT_CLOSED = auto()
     ROUTE_EXISTS = auto()
     FILE_TOO_LARGE = auto()
     REQUEST_TOO_LARGE = auto()
     UNSUPPORTED_FILE_TYPE = auto()
     VALIDATION_ERROR = auto()
+    EXPORT_TOO_LARGE = auto()
     INVALID_ROUTE_TARGET = auto()
     INVALID_CODE = auto()
     WRONG_PASSWORD = auto()
@@ -39,6 +42,7 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.NOT_FOUND: 404,
     ErrorCode.ATTACHMENT_NOT_FOUND: 404,
     ErrorCode.METHOD_NOT_ALLOWED: 405,
+    ErrorCode.ASSIGNEE_CHANGED: 409,
     ErrorCode.CONFLICT: 409,
     ErrorCode.CONTENT_MISMATCH: 409,
     ErrorCode.EMAIL_TAKEN: 409,
@@ -46,11 +50,13 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.INVALID_USER_STATUS: 409,
     ErrorCode.LAST_ADMIN: 409,
     ErrorCode.PUSH_UNAVAILABLE: 409,
+    ErrorCode.REPORT_CLOSED: 409,
     ErrorCode.ROUTE_EXISTS: 409,
     ErrorCode.FILE_TOO_LARGE: 413,
     ErrorCode.REQUEST_TOO_LARGE: 413,
     ErrorCode.UNSUPPORTED_FILE_TYPE: 415,
     ErrorCode.VALIDATION_ERROR: 422,
+    ErrorCode.EXPORT_TOO_LARGE: 422,
     ErrorCode.INVALID_ROUTE_TARGET: 422,
     ErrorCode.INVALID_CODE: 422,
     ErrorCode.WRONG_PASSWORD: 422,

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from pathlib import Path
 from typing import Annotated
 
@@ -33,6 +34,7 @@ class Settings(BaseSettings):
     mail_password: SecretStr | None = None
     mail_default_sender: str = "flareline@localhost"
     duty_phone_number: PhoneNumber = None
+    escalation_delay_seconds: int = Field(default=300, ge=1, le=24 * 60 * 60)
     # A client can forge X-Forwarded-For, so only the values that this many proxies appended are trusted.
     trusted_proxy_count: int = Field(default=0, ge=0)
 
@@ -49,6 +51,10 @@ class Settings(BaseSettings):
     @classmethod
     def split_origins(cls, value: object) -> object:
         return value.replace(",", " ").split() if isinstance(value, str) else value
+
+    @property
+    def escalation_delay(self) -> timedelta:
+        return timedelta(seconds=self.escalation_delay_seconds)
 
     @property
     def sqlalchemy_url(self) -> URL:

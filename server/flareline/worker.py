@@ -9,12 +9,13 @@ from celery import Celery
 from flareline import create_app
 from flareline.email_codes import service as email_code_service
 from flareline.files import service as file_service
-from flareline.notifications import delivery
+from flareline.notifications import delivery, escalation
 from flareline.notifications.channels.sockets import emit_report_changed
 from flareline.notifications.models import Channel
 from flareline.notifications.service import DISPATCH_TASK_NAME
 
 OUTBOX_POLL_INTERVAL_SECONDS = 2
+ESCALATION_POLL_INTERVAL_SECONDS = 2
 MAX_TASKS_PER_CHANNEL = 5
 # More threads than the channels can occupy, so that an unresponsive channel cannot starve other tasks.
 THREAD_COUNT = MAX_TASKS_PER_CHANNEL * len(Channel) + 3
@@ -64,6 +65,12 @@ def deliver_notifications(channel_name: str) -> None:
 
 
 @app.task
+def escalate_overdue_reports() -> None:
+    with flask_app.app_context():
+        escalation.escalate_overdue_reports()
+
+
+@app.task
 def delete_expired_uploads() -> None:
     with flask_app.app_context():
         file_service.delete_expired_uploads()
@@ -76,5 +83,6 @@ def delete_expired_codes() -> None:
 
 
 app.add_periodic_task(OUTBOX_POLL_INTERVAL_SECONDS, dispatch_notifications.s())
+app.add_periodic_task(ESCALATION_POLL_INTERVAL_SECONDS, escalate_overdue_reports.s())
 app.add_periodic_task(timedelta(hours=1).total_seconds(), delete_expired_uploads.s())
 app.add_periodic_task(timedelta(hours=1).total_seconds(), delete_expired_codes.s())

@@ -4,12 +4,13 @@ from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from enum import StrEnum, auto
 from typing import Annotated, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, select, tuple_
+from sqlalchemy import ColumnElement, Select, select, tuple_
 
 from flareline.api.schemas import ResponseSchema, Schema, Timestamp, TrimmedOrNone
 from flareline.database import Record, db
@@ -22,13 +23,22 @@ RecordT = TypeVar("RecordT", bound=Record)
 RECORD_SORT_KEY: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[Timestamp, UUID])
 
 
+class SortOrder(StrEnum):
+    NEWEST = auto()
+    OLDEST = auto()
+
+
 class CursorQuery(Schema):
     cursor: Annotated[str | None, Field(max_length=2000), TrimmedOrNone] = None
     limit: Annotated[int, Field(ge=1, le=100)] = 20
 
 
-class PageQuery(CursorQuery):
+class SearchQuery(Schema):
     q: Annotated[str | None, Field(max_length=100), TrimmedOrNone] = None
+
+
+class PageQuery(SearchQuery, CursorQuery):
+    pass
 
 
 class PageResponse(ResponseSchema, Generic[ItemT]):
@@ -56,11 +66,23 @@ def build_page(rows: Sequence[ItemT], *, limit: int, get_sort_key: Callable[[Ite
     return Page(items=items, next_cursor=next_cursor)
 
 
-def paginate_newest_first(
-    model: type[RecordT], *, conditions: Sequence[ColumnElement[bool]], query: CursorQuery
+def select_records(model: type[RecordT], *, order: SortOrder) -> Select[RecordT]:
+    if order == SortOrder.OLDEST:
+        return select(model).order_by(model.created_at, model.id)
+    return select(model).order_by(model.created_at.desc(), model.id.desc())
+
+
+def paginate_records(
+    model: type[RecordT],
+    *,
+    conditions: Sequence[ColumnElement[bool]],
+    query: CursorQuery,
+    order: SortOrder = SortOrder.NEWEST,
 ) -> Page[RecordT]:
-    statement = select(model).where(*conditions).order_by(model.created_at.desc(), model.id.desc())
+    statement = select_records(model, order=order).where(*conditions)
     if query.cursor:
-        statement = statement.where(tuple_(model.created_at, model.id) < decode_cursor(query.cursor, RECORD_SORT_KEY))
+        sort_key = tuple_(model.created_at, model.id)
+        previous_key = decode_cursor(query.cursor, RECORD_SORT_KEY)
+        statement = statement.where(sort_key > previous_key if order == SortOrder.OLDEST else sort_key < previous_key)
     rows = db.session.scalars(statement.limit(query.limit + 1)).all()
     return build_page(rows, limit=query.limit, get_sort_key=lambda row: (row.created_at, row.id))

@@ -1,8 +1,9 @@
 """Base classes and field types shared by every feature's schemas."""
 
 import re
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from typing import Annotated, Any, TypeVar
+from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field, Strict
 from pydantic.alias_generators import to_camel
@@ -17,6 +18,7 @@ JAVASCRIPT_WHITESPACE = (
 UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 MIN_YEAR = 1970
 MAX_YEAR = 2999
+TIME_ZONE_NAMES = available_timezones()
 
 
 def validate_characters(value: object) -> object:
@@ -40,10 +42,25 @@ def parse_iso_time(value: object) -> object:
     return datetime.fromisoformat(value) if isinstance(value, str) else value
 
 
-def convert_to_utc(value: datetime) -> datetime:
+def parse_iso_date(value: object) -> object:
+    return date.fromisoformat(value) if isinstance(value, str) else value
+
+
+def validate_year(value: date) -> date:
     if not MIN_YEAR <= value.year <= MAX_YEAR:
         raise ValueError(f"year={value.year} is outside {MIN_YEAR}..{MAX_YEAR}")
+    return value
+
+
+def convert_to_utc(value: datetime) -> datetime:
+    validate_year(value)
     return value.astimezone(UTC)
+
+
+def validate_time_zone_name(value: str) -> str:
+    if value not in TIME_ZONE_NAMES:
+        raise ValueError("expected an IANA time zone name, such as Asia/Bangkok")
+    return value
 
 
 def reject_null(value: object) -> object:
@@ -64,6 +81,8 @@ Trimmed = BeforeValidator(trim_text)
 TrimmedOrNone = BeforeValidator(trim_optional_text)
 
 Timestamp = Annotated[AwareDatetime, Strict(), BeforeValidator(parse_iso_time), AfterValidator(convert_to_utc)]
+CalendarDate = Annotated[date, Strict(), BeforeValidator(parse_iso_date), AfterValidator(validate_year)]
+TimeZoneName = Annotated[str, AfterValidator(validate_time_zone_name)]
 
 ValueT = TypeVar("ValueT")
 # A field that may be absent from the JSON object (None in Python) but is never null.

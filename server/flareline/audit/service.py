@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from flareline.api.pagination import CursorQuery, Page, paginate_newest_first
+from flareline.api.pagination import CursorQuery, Page, paginate_records
 from flareline.audit.models import AuditAction, AuditEntry
 from flareline.database import db
 from flareline.users.models import User
@@ -22,4 +22,4 @@ def add_audit_entry(
 
 
 def list_audit_entries(*, user: User, query: CursorQuery) -> Page[AuditEntry]:
-    return paginate_newest_first(AuditEntry, conditions=[AuditEntry.user_id == user.id], query=query)
+    return paginate_records(AuditEntry, conditions=[AuditEntry.user_id == user.id], query=query)

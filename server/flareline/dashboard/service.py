@@ -4,6 +4,7 @@ from datetime import datetime
 from sqlalchemy import ColumnElement, ScalarSelect, func, select
 
 from flareline.database import db, get_current_time
+from flareline.reports.filters import IS_UNACKNOWLEDGED, build_overdue_condition
 from flareline.reports.models import Report, ReportStatus
 
 
@@ -12,6 +13,9 @@ class ReportCounts:
     open: int
     in_progress: int
     closed_today: int
+    unacknowledged: int
+    overdue: int
+    oldest_unacknowledged_at: datetime | None
 
     @property
     def total_active(self) -> int:
@@ -25,6 +29,9 @@ def count_reports(*, day_start: datetime | None) -> ReportCounts:
         _select_count(Report.status == ReportStatus.OPEN),
         _select_count(Report.status == ReportStatus.IN_PROGRESS),
         _select_count(Report.closed_at >= day_start),
+        _select_count(IS_UNACKNOWLEDGED),
+        _select_count(build_overdue_condition(func.now())),
+        select(func.min(Report.created_at)).where(IS_UNACKNOWLEDGED).scalar_subquery(),
     )
     return ReportCounts(*db.session.execute(statement).one())
 

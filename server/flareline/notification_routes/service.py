@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
-from flareline.api.pagination import Page, PageQuery, paginate_newest_first
+from flareline.api.pagination import Page, PageQuery, paginate_records
 from flareline.audit.models import AuditAction
 from flareline.audit.service import add_audit_entry
 from flareline.database import db
@@ -25,7 +25,7 @@ def list_routes(*, query: PageQuery) -> Page[NotificationRoute]:
     conditions = []
     if query.q:
         conditions.append(NotificationRoute.target_user.has(match_substring(fold_case(User.full_name), query.q)))
-    return paginate_newest_first(NotificationRoute, conditions=conditions, query=query)
+    return paginate_records(NotificationRoute, conditions=conditions, query=query)
 
 
 def create_route(*, content: CreateNotificationRouteRequest, actor: User) -> NotificationRoute:

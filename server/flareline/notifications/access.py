@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, true
 
 from flareline.notifications.models import NotificationEvent
 from flareline.reports.access import build_reader_condition
-from flareline.users.models import Role, User, UserStatus
+from flareline.users.models import STAFF_ROLES, Role, User, UserStatus
 
 
 def build_recipient_condition(
@@ -14,6 +14,7 @@ def build_recipient_condition(
     may_read_subject = case(
         (event == NotificationEvent.TEST, true()),
         (event == NotificationEvent.REGISTRATION, User.role == Role.ADMIN),
+        (event == NotificationEvent.ESCALATION, User.role.in_(STAFF_ROLES)),
         else_=build_reader_condition(report_id),
     )
     return case(

@@ -18,9 +18,11 @@ from flareline.notifications.channels.outcome import Outcome
 from flareline.notifications.channels.push import send_pushes
 from flareline.notifications.channels.relay import MAX_MESSAGES_PER_REQUEST
 from flareline.notifications.channels.sockets import emit_notifications
-from flareline.notifications.models import Channel, Notification
+from flareline.notifications.models import Channel, Notification, NotificationEvent
 from flareline.notifications.payloads import restore_payload
 from flareline.notifications.service import queue_email, request_delivery
+from flareline.reports.filters import build_overdue_condition
+from flareline.reports.models import Report
 
 MAX_RETRY_DELAY_SECONDS = 60
 EMAIL_FALLBACK_FAILURE_COUNT = 3
@@ -80,7 +82,15 @@ def deliver_batch(*, channel: Channel, batch: Sequence[Notification]) -> None:
 
 
 def _delete_undeliverable(batch: Sequence[Notification]) -> list[Notification]:
-    """Delete the rows that have expired or whose user has lost access, and return the others."""
+    """Delete the rows that are expired or obsolete or whose user has lost access, and return the others."""
+    # ORDER BY makes the planner use the index of unacknowledged reports. With EXISTS it can scan the table.
+    overdue_report_id = (
+        select(Report.id)
+        .where(build_overdue_condition(Notification.created_at))
+        .order_by(Report.created_at)
+        .limit(1)
+        .scalar_subquery()
+    )
     statement = (
         select(Notification.id)
         .join(Notification.user)
@@ -88,6 +98,7 @@ def _delete_undeliverable(batch: Sequence[Notification]) -> list[Notification]:
             Notification.id.in_([notification.id for notification in batch]),
             build_recipient_condition(Notification.event, Notification.report_id),
             or_(Notification.expires_at.is_(None), Notification.expires_at > func.now()),
+            or_(Notification.event != NotificationEvent.ESCALATION, overdue_report_id.is_not(None)),
         )
     )
     deliverable_ids = set(db.session.scalars(statement))

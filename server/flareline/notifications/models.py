@@ -1,17 +1,23 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, Uuid, false, func
+from sqlalchemy import ARRAY, BigInteger, CheckConstraint, ForeignKey, Identity, Index, Uuid, false, func
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from flareline.database import Base
 from flareline.users.models import User
 
+LAST_ESCALATION_ID = 1
+
 
 class NotificationEvent(StrEnum):
     REPORT_CREATED = auto()
     UPDATE_POSTED = auto()
+    REPORT_ACKNOWLEDGED = auto()
+    REPLY_POSTED = auto()
+    INJURY_REPORTED = auto()
+    ESCALATION = auto()
     REGISTRATION = auto()
     TEST = auto()
     # About the recipient's own account. It is sent by email only.
@@ -49,3 +55,14 @@ class Notification(Base):
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
     user: Mapped[User] = relationship()
+
+
+class LastEscalation(Base):
+    """The most recent reminder. All overdue reports share one schedule, so the table has at most one row."""
+
+    __tablename__ = "last_escalation"
+    __table_args__ = (CheckConstraint(f"id = {LAST_ESCALATION_ID}", name="single_row"),)
+
+    id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    queued_at: Mapped[datetime]
+    repeat_interval: Mapped[timedelta]

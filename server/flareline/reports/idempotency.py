@@ -6,7 +6,7 @@ from uuid import UUID
 from flareline.database import Record, acquire_transaction_lock, db
 from flareline.errors import ApiError, ErrorCode
 from flareline.reports.models import Report, ReportUpdate
-from flareline.reports.schemas import CreateReportRequest, CreateUpdateRequest
+from flareline.reports.schemas import CreateReportRequest, Impact
 from flareline.users.models import User
 
 RecordT = TypeVar("RecordT", bound=Record)
@@ -21,25 +21,30 @@ def find_repeated_report(*, supplier: User, content: CreateReportRequest) -> Rep
         and report.occurred_at == content.occurred_at
         and report.location == content.location
         and report.description == content.description
+        # A reply can revise the report's impact, so the filing entry has the values to compare.
+        and report.updates[0].has_injuries == content.has_injuries
+        and report.updates[0].production_status == content.production_status
         and _get_attachment_paths(report) == content.attachment_paths
     )
     _validate_repeat(report, is_same_author=report.supplier_id == supplier.id, is_same_content=is_same_content)
     return report
 
 
-def find_repeated_update(*, report_id: UUID, author: User, content: CreateUpdateRequest) -> ReportUpdate | None:
-    update = _lock_record(ReportUpdate, content.id)
+def find_repeated_update(*, new_update: ReportUpdate, attachment_paths: list[str]) -> ReportUpdate | None:
+    update = _lock_record(ReportUpdate, new_update.id)
     if update is None:
         return None
     # from_status is a precondition, not content: the stored value is the status that the report really had.
     is_same_content = (
-        update.report_id == report_id
-        and update.to_status == content.to_status
-        and update.action == content.action
-        and update.note == content.note
-        and _get_attachment_paths(update) == content.attachment_paths
+        update.report_id == new_update.report_id
+        and update.kind == new_update.kind
+        and update.to_status == new_update.to_status
+        and update.action == new_update.action
+        and update.note == new_update.note
+        and Impact.model_validate(update) == Impact.model_validate(new_update)
+        and _get_attachment_paths(update) == attachment_paths
     )
-    _validate_repeat(update, is_same_author=update.author_id == author.id, is_same_content=is_same_content)
+    _validate_repeat(update, is_same_author=update.author_id == new_update.author_id, is_same_content=is_same_content)
     return update
 
 

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -19,6 +19,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from flareline.database import Record
 from flareline.files.models import Attachment
 from flareline.search import UNICODE_COLLATION, fold_case
+from flareline.users.models import User
 
 REFERENCE_PREFIX = "INC-"
 MIN_DESCRIPTION_LENGTH = 10
@@ -40,12 +41,36 @@ class ReportStatus(StrEnum):
     CLOSED = auto()
 
 
+class ProductionStatus(StrEnum):
+    RUNNING = auto()
+    REDUCED = auto()
+    STOPPED = auto()
+
+
+class UpdateKind(StrEnum):
+    FILING = auto()
+    STAFF_UPDATE = auto()
+    REPLY = auto()
+    ACKNOWLEDGEMENT = auto()
+    TAKEOVER = auto()
+
+
+class ImpactColumns:
+    """NULL means unknown on a report, and unchanged on an update."""
+
+    has_injuries: Mapped[bool | None]
+    production_status: Mapped[ProductionStatus | None]
+    expected_recovery_date: Mapped[date | None]
+    affected_parts: Mapped[str | None]
+    stock_cover_days: Mapped[int | None]
+
+
 def _define_case_folded_column(source_sql: str) -> Mapped[str]:
     expression = fold_case(literal_column(source_sql))
     return mapped_column(Text(collation=UNICODE_COLLATION), Computed(expression, persisted=True), deferred=True)
 
 
-class ReportUpdate(Record):
+class ReportUpdate(ImpactColumns, Record):
     """One entry of a report's timeline. It is never edited or deleted."""
 
     __tablename__ = "report_updates"
@@ -61,6 +86,7 @@ class ReportUpdate(Record):
     # Orders the timeline, because the clocks of two servers can differ.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     report_id: Mapped[UUID] = mapped_column(ForeignKey("reports.id"))
+    kind: Mapped[UpdateKind]
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     author_name: Mapped[str]
     from_status: Mapped[ReportStatus | None]
@@ -71,7 +97,7 @@ class ReportUpdate(Record):
     attachments: Mapped[list[Attachment]] = relationship(order_by=Attachment.sort_index, viewonly=True, lazy="joined")
 
 
-class Report(Record):
+class Report(ImpactColumns, Record):
     """An emergency. supplier_name and company_name keep the values that they had when it was filed."""
 
     __tablename__ = "reports"
@@ -81,11 +107,19 @@ class Report(Record):
             f"char_length(description) BETWEEN {MIN_DESCRIPTION_LENGTH} AND {MAX_DESCRIPTION_LENGTH}",
             name="description_length",
         ),
+        CheckConstraint(
+            "num_nulls(acknowledged_at, assigned_at, assignee_id, assignee_name) IN (0, 4)", name="complete_assignment"
+        ),
         Index(None, "created_at", "id"),
         Index(None, "supplier_id", "created_at", "id"),
         Index(None, "status", "created_at", "id"),
         Index(None, "type", "created_at", "id"),
         Index(None, "company_key", "created_at", "id"),
+        Index(None, "assignee_id", "created_at", "id"),
+        Index(None, "has_injuries", "created_at", "id"),
+        Index(None, "production_status", "created_at", "id"),
+        Index("ix_reports_unacknowledged", "created_at", "id", postgresql_where=text("acknowledged_at IS NULL")),
+        Index("ix_reports_overview", "created_at", postgresql_include=["type", "acknowledged_at", "closed_at"]),
         Index("ix_reports_active", "created_at", "id", postgresql_where=text("status <> 'closed'")),
         Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
     )
@@ -101,9 +135,15 @@ class Report(Record):
     status: Mapped[ReportStatus]
     updated_at: Mapped[datetime]
     closed_at: Mapped[datetime | None] = mapped_column(index=True)
+    # The first acknowledgement. A takeover changes only the three columns below it.
+    acknowledged_at: Mapped[datetime | None]
+    assigned_at: Mapped[datetime | None]
+    assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    assignee_name: Mapped[str | None]
     company_key: Mapped[str] = _define_case_folded_column("company_name")
     search_text: Mapped[str] = _define_case_folded_column(SEARCHABLE_TEXT_SQL)
 
+    supplier: Mapped[User] = relationship(foreign_keys=supplier_id, viewonly=True)
     updates: Mapped[list[ReportUpdate]] = relationship(order_by=ReportUpdate.sequence_number)
     attachments: Mapped[list[Attachment]] = relationship(
         primaryjoin=lambda: and_(Attachment.report_id == Report.id, Attachment.update_id.is_(None)),
@@ -114,3 +154,7 @@ class Report(Record):
     @property
     def reference(self) -> str:
         return f"{REFERENCE_PREFIX}{self.number}"
+
+    @property
+    def supplier_phone_number(self) -> str | None:
+        return self.supplier.phone_number

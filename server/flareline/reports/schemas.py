@@ -1,14 +1,24 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import Field
+from pydantic import Field, StrictBool
 
-from flareline.api.pagination import PageQuery, PageResponse
-from flareline.api.schemas import ResponseSchema, Schema, Timestamp, Trimmed, TrimmedOrNone
+from flareline.api.pagination import CursorQuery, PageResponse, SearchQuery, SortOrder
+from flareline.api.schemas import CalendarDate, ResponseSchema, Schema, Timestamp, TimeZoneName, Trimmed, TrimmedOrNone
 from flareline.files.schemas import AttachmentPaths, AttachmentResponse
-from flareline.reports.models import MAX_DESCRIPTION_LENGTH, MIN_DESCRIPTION_LENGTH, ReportStatus, ReportType
+from flareline.reports.models import (
+    MAX_DESCRIPTION_LENGTH,
+    MIN_DESCRIPTION_LENGTH,
+    ProductionStatus,
+    ReportStatus,
+    ReportType,
+    UpdateKind,
+)
 from flareline.users.schemas import MAX_COMPANY_NAME_LENGTH
+
+Note = Annotated[str | None, Field(max_length=2000), TrimmedOrNone]
+StockCoverDays = Annotated[int, Field(strict=True, ge=0, le=999)]
 
 
 class CreateReportRequest(Schema):
@@ -17,6 +27,8 @@ class CreateReportRequest(Schema):
     occurred_at: Timestamp
     location: Annotated[str, Field(max_length=200), Trimmed]
     description: Annotated[str, Field(min_length=MIN_DESCRIPTION_LENGTH, max_length=MAX_DESCRIPTION_LENGTH), Trimmed]
+    has_injuries: StrictBool | None = None
+    production_status: ProductionStatus | None = None
     attachment_paths: AttachmentPaths = Field(default_factory=list)
 
 
@@ -27,20 +39,65 @@ class CreateUpdateRequest(Schema):
     from_status: ReportStatus | None = None
     to_status: ReportStatus | None = None
     action: Annotated[str | None, Field(max_length=200), TrimmedOrNone] = None
-    note: Annotated[str | None, Field(max_length=2000), TrimmedOrNone] = None
+    note: Note = None
     attachment_paths: AttachmentPaths = Field(default_factory=list)
 
 
-class ReportListQuery(PageQuery):
+class CreateReplyRequest(Schema):
+    """Needs a note, a file or an impact field. A null or blank impact field keeps the report's value."""
+
+    id: UUID = Field(default_factory=uuid4)
+    note: Note = None
+    attachment_paths: AttachmentPaths = Field(default_factory=list)
+    has_injuries: Annotated[StrictBool | None, TrimmedOrNone] = None
+    production_status: Annotated[ProductionStatus | None, TrimmedOrNone] = None
+    expected_recovery_date: Annotated[CalendarDate | None, TrimmedOrNone] = None
+    affected_parts: Annotated[str | None, Field(max_length=500), TrimmedOrNone] = None
+    stock_cover_days: Annotated[StockCoverDays | None, TrimmedOrNone] = None
+
+
+class AcknowledgeReportRequest(Schema):
+    """expectedAssigneeId is the assignee that the caller last saw, or null for an unacknowledged report."""
+
+    expected_assignee_id: UUID | None
+
+
+class ReportSelection(SearchQuery):
+    """The filters and the order that the list and the export share."""
+
     status: ReportStatus | None = None
     type: ReportType | None = None
     supplier: Annotated[str | None, Field(max_length=MAX_COMPANY_NAME_LENGTH), TrimmedOrNone] = None
     is_active: bool | None = None
     closed_since: Timestamp | None = None
+    is_unacknowledged: bool | None = None
+    is_assigned_to_me: bool | None = None
+    has_injuries: bool | None = None
+    production_status: ProductionStatus | None = None
+    order: SortOrder = SortOrder.NEWEST
 
 
-class UpdateResponse(ResponseSchema):
+class ReportListQuery(ReportSelection, CursorQuery):
+    pass
+
+
+class ReportExportQuery(ReportSelection):
+    time_zone: TimeZoneName = "UTC"
+
+
+class Impact(ResponseSchema):
+    has_injuries: bool | None
+    production_status: ProductionStatus | None
+    expected_recovery_date: date | None
+    affected_parts: str | None
+    stock_cover_days: int | None
+
+
+class UpdateResponse(Impact):
+    """A timeline entry. An impact field is null unless this entry set it."""
+
     id: UUID
+    kind: UpdateKind
     report_id: UUID
     author_id: UUID
     author_name: str
@@ -65,12 +122,19 @@ class ReportSummaryResponse(ResponseSchema):
     created_at: datetime
     updated_at: datetime
     closed_at: datetime | None
+    acknowledged_at: datetime | None
+    assignee_id: UUID | None
+    assignee_name: str | None
+    has_injuries: bool | None
+    production_status: ProductionStatus | None
 
 
-class ReportDetail(ReportSummaryResponse):
+class ReportDetail(Impact, ReportSummaryResponse):
     """The fields of a report that are the same for every reader."""
 
     supplier_name: str
+    supplier_phone_number: str | None
+    assigned_at: datetime | None
     attachments: list[AttachmentResponse]
     updates: list[UpdateResponse]
 

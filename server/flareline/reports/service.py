@@ -4,18 +4,30 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from flareline.api.pagination import Page, paginate_newest_first
+from flareline.api.pagination import Page, paginate_records
 from flareline.database import db, get_current_time
 from flareline.errors import ApiError, ErrorCode, InvalidFieldsError
 from flareline.files.service import attach_uploads
-from flareline.notifications.routing import notify_report_created, notify_update_posted
+from flareline.notifications.routing import (
+    notify_injury_reported,
+    notify_reply_posted,
+    notify_report_acknowledged,
+    notify_report_created,
+    notify_update_posted,
+)
 from flareline.notifications.service import request_delivery
 from flareline.reports.access import build_read_condition
+from flareline.reports.filters import build_filter_conditions
 from flareline.reports.idempotency import find_repeated_report, find_repeated_update
-from flareline.reports.models import Report, ReportStatus, ReportUpdate
-from flareline.reports.schemas import CreateReportRequest, CreateUpdateRequest, ReportListQuery
+from flareline.reports.models import Report, ReportStatus, ReportUpdate, UpdateKind
+from flareline.reports.schemas import (
+    CreateReplyRequest,
+    CreateReportRequest,
+    CreateUpdateRequest,
+    Impact,
+    ReportListQuery,
+)
 from flareline.reports.transitions import validate_transition
-from flareline.search import fold_case, match_substring
 from flareline.users.models import User
 
 INITIAL_ACTION = "Report filed"
@@ -30,10 +42,13 @@ def create_report(*, supplier: User, content: CreateReportRequest) -> tuple[Repo
     now = get_current_time()
     _validate_occurred_at(content.occurred_at, latest_time=now + FUTURE_TOLERANCE)
     initial_update = ReportUpdate(
+        kind=UpdateKind.FILING,
         author_id=supplier.id,
         author_name=supplier.full_name,
         to_status=ReportStatus.OPEN,
         action=INITIAL_ACTION,
+        has_injuries=content.has_injuries,
+        production_status=content.production_status,
         created_at=now,
     )
     report = Report(
@@ -45,6 +60,8 @@ def create_report(*, supplier: User, content: CreateReportRequest) -> tuple[Repo
         occurred_at=content.occurred_at,
         location=content.location,
         description=content.description,
+        has_injuries=content.has_injuries,
+        production_status=content.production_status,
         status=ReportStatus.OPEN,
         created_at=now,
         updated_at=now,
@@ -63,36 +80,81 @@ def create_update(*, report_id: UUID, author: User, content: CreateUpdateRequest
     """Return the update, and whether this call created it."""
     if content.to_status is None and content.note is None:
         raise InvalidFieldsError({"note": "note is required when toStatus is absent"})
-    if stored_update := find_repeated_update(report_id=report_id, author=author, content=content):
-        return stored_update, False
-
-    report = get_report(report_id=report_id, reader=author, for_update=True)
-    now = get_current_time()
-    update = ReportUpdate(
+    update = _build_update(
+        UpdateKind.STAFF_UPDATE,
+        report_id=report_id,
+        author=author,
         id=content.id,
-        report_id=report.id,
-        author_id=author.id,
-        author_name=author.full_name,
-        from_status=report.status if content.to_status else None,
         to_status=content.to_status,
         action=content.action,
         note=content.note,
-        created_at=now,
     )
+    if stored_update := find_repeated_update(new_update=update, attachment_paths=content.attachment_paths):
+        return stored_update, False
+
+    report = get_report(report_id=report_id, reader=author, for_update=True)
     if content.to_status:
         validate_transition(
             current_status=report.status, from_status=content.from_status, to_status=content.to_status, role=author.role
         )
-        report.status = content.to_status
-        report.closed_at = now if content.to_status == ReportStatus.CLOSED else None
-    report.updated_at = now
-    db.session.add(update)
-    db.session.flush()
+    _append_update(report, update)
+    if report.assignee_id is None:
+        _assign_to_author(report, update)
     attach_uploads(paths=content.attachment_paths, uploader=author, report_id=report.id, update_id=update.id)
     notify_update_posted(report=report, author=author)
     db.session.commit()
     request_delivery(changed_report_id=report.id)
     return update, True
+
+
+def create_reply(*, report_id: UUID, supplier: User, content: CreateReplyRequest) -> tuple[ReportUpdate, bool]:
+    """Return the reply, and whether this call created it."""
+    impact_changes = Impact.model_validate(content).model_dump(by_alias=False, exclude_none=True)
+    has_information = bool(content.note or impact_changes)
+    if not has_information and not content.attachment_paths:
+        raise InvalidFieldsError({"note": "note is required when attachmentPaths and every impact field are absent"})
+    reply = _build_update(
+        UpdateKind.REPLY, report_id=report_id, author=supplier, id=content.id, note=content.note, **impact_changes
+    )
+    if stored_reply := find_repeated_update(new_update=reply, attachment_paths=content.attachment_paths):
+        return stored_reply, False
+
+    report = get_report(report_id=report_id, reader=supplier, for_update=True)
+    if has_information:
+        _validate_not_closed(report)
+    is_new_injury = content.has_injuries and not report.has_injuries
+    for field_name, value in impact_changes.items():
+        setattr(report, field_name, value)
+    _append_update(report, reply)
+    attach_uploads(paths=content.attachment_paths, uploader=supplier, report_id=report.id, update_id=reply.id)
+    if is_new_injury:
+        notify_injury_reported(report=report)
+    else:
+        notify_reply_posted(report=report)
+    db.session.commit()
+    request_delivery(changed_report_id=report.id)
+    return reply, True
+
+
+def acknowledge_report(*, report_id: UUID, assignee: User, expected_assignee_id: UUID | None) -> Report:
+    report = get_report(report_id=report_id, reader=assignee, for_update=True)
+    if report.assignee_id == assignee.id:
+        return report
+    _validate_not_closed(report)
+    if report.assignee_id != expected_assignee_id:
+        raise ApiError(
+            ErrorCode.ASSIGNEE_CHANGED,
+            f"report_id={report.id} has assignee_id={report.assignee_id}, expected {expected_assignee_id}",
+        )
+
+    kind = UpdateKind.TAKEOVER if report.assignee_id else UpdateKind.ACKNOWLEDGEMENT
+    update = _build_update(kind, report_id=report.id, author=assignee)
+    _append_update(report, update)
+    _assign_to_author(report, update)
+    notify_report_acknowledged(report=report, assignee=assignee)
+    db.session.commit()
+    request_delivery(changed_report_id=report.id)
+    return report
 
 
 def get_report(*, report_id: UUID, reader: User, for_update: bool = False) -> Report:
@@ -101,7 +163,7 @@ def get_report(*, report_id: UUID, reader: User, for_update: bool = False) -> Re
     if for_update:
         statement = statement.with_for_update().execution_options(populate_existing=True)
     else:
-        statement = statement.options(joinedload(Report.attachments))
+        statement = statement.options(joinedload(Report.attachments), joinedload(Report.supplier))
     report = db.session.scalars(statement).unique().one_or_none()
     if report is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"report_id={report_id} does not exist")
@@ -109,21 +171,35 @@ def get_report(*, report_id: UUID, reader: User, for_update: bool = False) -> Re
 
 
 def list_reports(*, reader: User, query: ReportListQuery) -> Page[Report]:
-    conditions = [build_read_condition(reader)]
-    if query.status:
-        conditions.append(Report.status == query.status)
-    if query.is_active is not None:
-        is_closed = Report.status == ReportStatus.CLOSED
-        conditions.append(~is_closed if query.is_active else is_closed)
-    if query.closed_since:
-        conditions.append(Report.closed_at >= query.closed_since)
-    if query.type:
-        conditions.append(Report.type == query.type)
-    if query.supplier:
-        conditions.append(Report.company_key == fold_case(query.supplier))
-    if query.q:
-        conditions.append(match_substring(Report.search_text, query.q))
-    return paginate_newest_first(Report, conditions=conditions, query=query)
+    conditions = build_filter_conditions(reader=reader, query=query)
+    return paginate_records(Report, conditions=conditions, query=query, order=query.order)
+
+
+def _build_update(kind: UpdateKind, *, report_id: UUID, author: User, **columns: object) -> ReportUpdate:
+    return ReportUpdate(kind=kind, report_id=report_id, author_id=author.id, author_name=author.full_name, **columns)
+
+
+def _append_update(report: Report, update: ReportUpdate) -> None:
+    """The caller must hold the report's lock, so that the times follow the order of the timeline."""
+    update.created_at = report.updated_at = get_current_time()
+    if update.to_status:
+        update.from_status = report.status
+        report.status = update.to_status
+        report.closed_at = update.created_at if update.to_status == ReportStatus.CLOSED else None
+    db.session.add(update)
+    db.session.flush()
+
+
+def _assign_to_author(report: Report, update: ReportUpdate) -> None:
+    report.acknowledged_at = report.acknowledged_at or update.created_at
+    report.assigned_at = update.created_at
+    report.assignee_id = update.author_id
+    report.assignee_name = update.author_name
+
+
+def _validate_not_closed(report: Report) -> None:
+    if report.status == ReportStatus.CLOSED:
+        raise ApiError(ErrorCode.REPORT_CLOSED, f"report_id={report.id} is closed")
 
 
 def _validate_occurred_at(occurred_at: datetime, *, latest_time: datetime) -> None:

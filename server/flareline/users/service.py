@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from flareline.api.pagination import Page, paginate_newest_first
+from flareline.api.pagination import Page, paginate_records
 from flareline.audit.models import AuditAction
 from flareline.audit.service import add_audit_entry
 from flareline.auth.passwords import hash_password
@@ -63,7 +63,7 @@ def list_users(*, query: UserListQuery) -> Page[User]:
     if query.q:
         search_text = func.concat_ws("\n", User.full_name, User.email, User.company_name, User.supplier_code)
         conditions.append(match_substring(fold_case(search_text), query.q))
-    return paginate_newest_first(User, conditions=conditions, query=query)
+    return paginate_records(User, conditions=conditions, query=query)
 
 
 def count_pending_users() -> int:

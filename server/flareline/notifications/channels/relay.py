@@ -17,6 +17,7 @@ from flareline.settings import get_settings
 RELAY_TIMEOUT_SECONDS = 10
 MAX_MESSAGES_PER_REQUEST = 100
 PLATFORM_CODES = {DevicePlatform.IOS: 1, DevicePlatform.ANDROID: 2}
+EMERGENCY_EVENTS = (NotificationEvent.REPORT_CREATED, NotificationEvent.INJURY_REPORTED, NotificationEvent.ESCALATION)
 # Gorush passes on the reason from APNs or the error message from FCM.
 INVALID_TOKEN_ERROR = re.compile(
     "BadDeviceToken|ExpiredToken|Unregistered|NotRegistered"
@@ -47,7 +48,7 @@ class RelayResult:
 
 
 def build_message(payload: NotificationPayload, *, platform: DevicePlatform, tokens: list[str]) -> RelayMessage:
-    is_emergency = payload.event == NotificationEvent.REPORT_CREATED
+    is_emergency = payload.event in EMERGENCY_EVENTS
     message: RelayMessage = {"tokens": tokens, "platform": PLATFORM_CODES[platform], "priority": "high"}
     if platform == DevicePlatform.ANDROID:
         # With a top-level title or message, FCM would display the push itself and bypass expo-notifications.

@@ -1,0 +1,45 @@
+from datetime import datetime
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_
+
+from flareline.reports.access import build_read_condition
+from flareline.reports.models import Report, ReportStatus
+from flareline.reports.schemas import ReportSelection
+from flareline.search import fold_case, match_substring
+from flareline.settings import get_settings
+from flareline.users.models import User
+
+IS_UNACKNOWLEDGED = Report.acknowledged_at.is_(None)
+
+
+def build_overdue_condition(time: SQLColumnExpression[datetime]) -> ColumnElement[bool]:
+    """Match the unacknowledged reports whose escalation delay had elapsed at time."""
+    return and_(IS_UNACKNOWLEDGED, Report.created_at <= time - get_settings().escalation_delay)
+
+
+def build_filter_conditions(*, reader: User, query: ReportSelection) -> list[ColumnElement[bool]]:
+    """Match the reports that reader may read and that pass every filter of query."""
+    conditions = [build_read_condition(reader)]
+    if query.status:
+        conditions.append(Report.status == query.status)
+    if query.is_active is not None:
+        is_closed = Report.status == ReportStatus.CLOSED
+        conditions.append(~is_closed if query.is_active else is_closed)
+    if query.closed_since:
+        conditions.append(Report.closed_at >= query.closed_since)
+    if query.type:
+        conditions.append(Report.type == query.type)
+    if query.supplier:
+        conditions.append(Report.company_key == fold_case(query.supplier))
+    if query.q:
+        conditions.append(match_substring(Report.search_text, query.q))
+    if query.is_unacknowledged is not None:
+        conditions.append(IS_UNACKNOWLEDGED if query.is_unacknowledged else ~IS_UNACKNOWLEDGED)
+    if query.is_assigned_to_me is not None:
+        is_assigned = Report.assignee_id == reader.id
+        conditions.append(is_assigned if query.is_assigned_to_me else is_assigned.is_not(True))
+    if query.has_injuries is not None:
+        conditions.append(Report.has_injuries == query.has_injuries)
+    if query.production_status:
+        conditions.append(Report.production_status == query.production_status)
+    return conditions
