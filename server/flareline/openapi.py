@@ -17,8 +17,9 @@ def render_document() -> str:
     with app.app_context():
         document = api_specification.spec
     # SpecTree describes JSON responses only.
-    download_response = document["paths"]["/files/{path}"]["get"]["responses"]["200"]
-    download_response["content"] = {"*/*": {"schema": {"type": "string", "format": "binary"}}}
+    for path in ("/files/{path}", "/reports/export"):
+        download_response = document["paths"][path]["get"]["responses"]["200"]
+        download_response["content"] = {"*/*": {"schema": {"type": "string", "format": "binary"}}}
     return json.dumps(document, indent=2) + "\n"
 
 
