@@ -7,13 +7,21 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from dev.database.sample_files import build_sample_files
-from dev.database.schemas import SampleReport, SampleUpdate, SampleUser, read_accounts, read_reports
+from dev.database.schemas import (
+    SampleEntry,
+    SampleReply,
+    SampleReport,
+    SampleUpdate,
+    SampleUser,
+    read_accounts,
+    read_reports,
+)
 from flareline.database import db, get_current_time
 from flareline.files.service import upload_file
 from flareline.notifications.models import Notification
-from flareline.reports.models import Report, ReportStatus
-from flareline.reports.schemas import CreateReportRequest, CreateUpdateRequest
-from flareline.reports.service import create_report, create_update
+from flareline.reports.models import Report
+from flareline.reports.schemas import CreateReplyRequest, CreateReportRequest, CreateUpdateRequest
+from flareline.reports.service import acknowledge_report, create_reply, create_report, create_update
 from flareline.users.models import Role, User, UserStatus
 from flareline.users.schemas import RegisterRequest, UpdateUserRequest
 from flareline.users.service import approve_user, create_admin, register_user, reject_user, update_user
@@ -83,12 +91,24 @@ def _create_report(sample: SampleReport, users_by_email: dict[str, User]) -> Non
         occurred_at=created_at - REPORTING_DELAY,
         location=sample.location,
         description=sample.description,
+        has_injuries=sample.has_injuries,
+        production_status=sample.production_status,
         attachment_paths=_upload_files(sample.files, uploader=supplier),
     )
     report, _ = create_report(supplier=supplier, content=content)
     report.created_at = report.updated_at = report.updates[0].created_at = created_at
-    for update in sample.updates:
-        _create_update(update, report=report, author=users_by_email[update.author])
+    for entry in sample.updates:
+        _create_entry(entry, report=report, author=users_by_email[entry.author])
+        _backdate_last_entry(report, delay=entry.delay)
+
+
+def _create_entry(sample: SampleEntry, *, report: Report, author: User) -> None:
+    if isinstance(sample, SampleUpdate):
+        _create_update(sample, report=report, author=author)
+    elif isinstance(sample, SampleReply):
+        _create_reply(sample, report=report, author=author)
+    else:
+        acknowledge_report(report_id=report.id, assignee=author, expected_assignee_id=report.assignee_id)
 
 
 def _create_update(sample: SampleUpdate, *, report: Report, author: User) -> None:
@@ -99,10 +119,31 @@ def _create_update(sample: SampleUpdate, *, report: Report, author: User) -> Non
         note=sample.note,
         attachment_paths=_upload_files(sample.files, uploader=author),
     )
-    update, _ = create_update(report_id=report.id, author=author, content=content)
-    update.created_at = report.updated_at = report.created_at + sample.delay
-    if sample.to_status == ReportStatus.CLOSED:
-        report.closed_at = update.created_at
+    create_update(report_id=report.id, author=author, content=content)
+
+
+def _create_reply(sample: SampleReply, *, report: Report, author: User) -> None:
+    content = CreateReplyRequest(
+        note=sample.note,
+        attachment_paths=_upload_files(sample.files, uploader=author),
+        has_injuries=sample.has_injuries,
+        production_status=sample.production_status,
+        expected_recovery_date=(report.created_at + sample.recovery_delay).date() if sample.recovery_delay else None,
+        affected_parts=sample.affected_parts,
+        stock_cover_days=sample.stock_cover_days,
+    )
+    create_reply(report_id=report.id, supplier=author, content=content)
+
+
+def _backdate_last_entry(report: Report, *, delay: timedelta) -> None:
+    """Move the entry, and each time of the report that it set, to delay after filing."""
+    db.session.expire(report, ["updates"])
+    entry = report.updates[-1]
+    created_at = report.created_at + delay
+    for field_name in ("updated_at", "acknowledged_at", "assigned_at", "closed_at"):
+        if getattr(report, field_name) == entry.created_at:
+            setattr(report, field_name, created_at)
+    entry.created_at = created_at
 
 
 def _upload_files(file_names: tuple[str, ...], *, uploader: User) -> list[str]:

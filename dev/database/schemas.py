@@ -3,11 +3,12 @@
 import tomllib
 from datetime import timedelta
 from pathlib import Path
+from typing import Literal
 
 from pydantic import TypeAdapter
 
 from flareline.api.schemas import Schema
-from flareline.reports.models import ReportStatus, ReportType
+from flareline.reports.models import ProductionStatus, ReportStatus, ReportType
 from flareline.users.models import Role, UserStatus
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
@@ -38,9 +39,27 @@ class SampleAccounts(SampleSchema):
     other_users: list[SampleUser]
 
 
-class SampleUpdate(SampleSchema):
+class SampleEntry(SampleSchema):
     author: str
     delay: timedelta
+
+
+class SampleAcknowledgement(SampleEntry):
+    kind: Literal["acknowledgement", "takeover"]
+
+
+class SampleReply(SampleEntry):
+    kind: Literal["reply"]
+    note: str | None = None
+    files: tuple[str, ...] = ()
+    has_injuries: bool | None = None
+    production_status: ProductionStatus | None = None
+    recovery_delay: timedelta | None = None
+    affected_parts: str | None = None
+    stock_cover_days: int | None = None
+
+
+class SampleUpdate(SampleEntry):
     to_status: ReportStatus | None = None
     action: str | None = None
     note: str | None = None
@@ -53,8 +72,10 @@ class SampleReport(SampleSchema):
     type: ReportType
     location: str
     description: str
+    has_injuries: bool | None = None
+    production_status: ProductionStatus | None = None
     files: tuple[str, ...] = ()
-    updates: tuple[SampleUpdate, ...] = ()
+    updates: tuple[SampleUpdate | SampleReply | SampleAcknowledgement, ...] = ()
 
 
 def read_accounts() -> SampleAccounts:
