@@ -1,5 +1,5 @@
-import { parseISO } from 'date-fns/parseISO'
 import { format } from 'date-fns/format'
+import { parseISO } from 'date-fns/parseISO'
 import { useState, type ReactNode } from 'react'
 
 import { Button } from '@/components/ui/Button'
@@ -7,7 +7,13 @@ import { Sheet } from '@/components/ui/Sheet'
 import type { DateTimePickerProps } from '@/services/device/DateTimePicker'
 import { useColors } from '@/theme/useColors'
 
-export function BrowserDateTimePicker({ title, value, isDateOnly, onConfirm, onDismiss }: DateTimePickerProps): ReactNode {
+export function BrowserDateTimePicker({
+  title,
+  value,
+  isDateOnly,
+  onConfirm,
+  onDismiss,
+}: DateTimePickerProps): ReactNode {
   const colors = useColors()
   const [inputValue, setInputValue] = useState(format(value, isDateOnly ? 'yyyy-MM-dd' : "yyyy-MM-dd'T'HH:mm"))
   return (

@@ -1,8 +1,8 @@
-import { ReplyScreen } from '@/features/reports/screens/ReplyScreen'
 import type { ReactNode } from 'react'
 
 import { MyReportsScreen } from '@/features/reports/screens/MyReportsScreen'
 import { NewReportScreen } from '@/features/reports/screens/NewReportScreen'
+import { ReplyScreen } from '@/features/reports/screens/ReplyScreen'
 
 import { RoleStack, RoleTabs, Stack, Tab } from './navigators'
 
@@ -18,7 +18,7 @@ export function SupplierNavigator(): ReactNode {
   return (
     <RoleStack tabs={SupplierTabs}>
       <Stack.Screen name="NewReport" component={NewReportScreen} />
-    <Stack.Screen name="Reply" component={ReplyScreen} />
-</RoleStack>
+      <Stack.Screen name="Reply" component={ReplyScreen} />
+    </RoleStack>
   )
 }

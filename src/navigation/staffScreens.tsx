@@ -1,5 +1,5 @@
-import { OverviewScreen } from '@/features/dashboard/screens/OverviewScreen'
 import { DashboardScreen } from '@/features/dashboard/screens/DashboardScreen'
+import { OverviewScreen } from '@/features/dashboard/screens/OverviewScreen'
 import { IncidentListScreen } from '@/features/incidents/screens/IncidentListScreen'
 import { PdfPreviewScreen } from '@/features/pdf/screens/PdfPreviewScreen'
 import { PostUpdateScreen } from '@/features/reports/screens/PostUpdateScreen'
@@ -17,6 +17,6 @@ export const staffStackScreens = (
   <Stack.Group>
     <Stack.Screen name="PostUpdate" component={PostUpdateScreen} />
     <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
-<Stack.Screen name="Overview" component={OverviewScreen} />
-</Stack.Group>
+    <Stack.Screen name="Overview" component={OverviewScreen} />
+  </Stack.Group>
 )

@@ -1,7 +1,7 @@
-import { isStaff } from '@/features/auth/roles'
 import { useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
 
+import { isStaff } from '@/features/auth/roles'
 import { useCurrentUser } from '@/features/auth/useCurrentUser'
 import { destinationOpened, selectPendingDestination } from '@/store/destinationSlice'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
@@ -19,6 +19,11 @@ export function usePendingDestination(): void {
     if (destination.screen === 'report') navigation.navigate('ReportDetail', { reportId: destination.reportId })
     if (destination.screen === 'requests' && role === 'admin')
       navigation.navigate('Tabs', { screen: 'Requests' }, { pop: true })
-    if (destination.screen === 'unacknowledged' && isStaff({ role })) navigation.navigate('Tabs', { screen: 'Incidents', params: { filters: { isUnacknowledged: true } } }, { pop: true })
+    if (destination.screen === 'unacknowledged' && isStaff({ role }))
+      navigation.navigate(
+        'Tabs',
+        { screen: 'Incidents', params: { filters: { isUnacknowledged: true } } },
+        { pop: true },
+      )
   }, [destination, dispatch, navigation, role])
 }

@@ -23,7 +23,12 @@ export type BaseDraft = {
 /** Null means unanswered. */
 export type ImpactAnswers = { hasInjuries: boolean | null; productionStatus: ProductionStatus | null }
 
-export type ReportDraftValues = ImpactAnswers & { type: ReportType | null; occurredAt: string; location: string; description: string }
+export type ReportDraftValues = ImpactAnswers & {
+  type: ReportType | null
+  occurredAt: string
+  location: string
+  description: string
+}
 export type ReportDraft = BaseDraft & { kind: 'report'; values: ReportDraftValues }
 
 /** `fromStatus` is the status that the author saw when choosing `toStatus`. */
@@ -31,7 +36,12 @@ export type StatusChange = { fromStatus: ReportStatus; toStatus: ReportStatus }
 export type UpdateDraftValues = { statusChange: StatusChange | null; action: string; note: string }
 export type UpdateDraft = BaseDraft & { kind: 'update'; reportId: string; values: UpdateDraftValues }
 
-export type ReplyDraftValues = ImpactAnswers & { note: string; expectedRecoveryDate: string | null; affectedParts: string; stockCoverDays: string }
+export type ReplyDraftValues = ImpactAnswers & {
+  note: string
+  expectedRecoveryDate: string | null
+  affectedParts: string
+  stockCoverDays: string
+}
 export type ReplyDraft = BaseDraft & { kind: 'reply'; reportId: string; values: ReplyDraftValues }
 
 export type Draft = ReportDraft | UpdateDraft | ReplyDraft

@@ -40,7 +40,7 @@ export function FilterBar({ searchField, quickFilter, activeFilters, onOpenFilte
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="px-4"
         >
-        <View className={clsx('gap-x-2', isCompact && 'flex-row')}>{quickFilter}</View>
+          <View className={clsx('gap-x-2', isCompact && 'flex-row')}>{quickFilter}</View>
         </ScrollView>
       </View>
       <View className="flex-row flex-wrap gap-x-2 px-4">

@@ -25,8 +25,18 @@ export function ChoiceField<Values extends FieldValues, Name extends Path<Values
       control={control}
       name={name}
       render={({ field, fieldState }) => (
-        <PickerField ref={field.ref} label={label} hint={isOptional ? 'Optional' : undefined} error={fieldState.error?.message}>
-          <ChoiceTiles label={label} choices={choices} value={field.value} onChange={(value) => field.onChange(isOptional && value === field.value ? null : value)} />
+        <PickerField
+          ref={field.ref}
+          label={label}
+          hint={isOptional ? 'Optional' : undefined}
+          error={fieldState.error?.message}
+        >
+          <ChoiceTiles
+            label={label}
+            choices={choices}
+            value={field.value}
+            onChange={(value) => field.onChange(isOptional && value === field.value ? null : value)}
+          />
         </PickerField>
       )}
     />

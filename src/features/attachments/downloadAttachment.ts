@@ -1,7 +1,7 @@
-import { downloadFile } from './downloadFile'
 import type { Attachment } from '@/services/api/types'
 import type { ServiceThunk } from '@/store/createStore'
 
+import { downloadFile } from './downloadFile'
 import { getLocalFileName } from './localFileName'
 
 export type AttachmentVariant = { attachment: Attachment; size?: 'thumbnail' }
@@ -16,6 +16,13 @@ export function downloadAttachment(
     const existingUri = await services.downloadStore.findUri(localPath)
     if (existingUri !== null) return existingUri
 
-    return dispatch(downloadFile({ url: `/files/${attachment.path}`, params: { size }, localPath, onProgress: (bytesWritten) => onProgress?.(bytesWritten / attachment.sizeBytes) }))
+    return dispatch(
+      downloadFile({
+        url: `/files/${attachment.path}`,
+        params: { size },
+        localPath,
+        onProgress: (bytesWritten) => onProgress?.(bytesWritten / attachment.sizeBytes),
+      }),
+    )
   }
 }

@@ -6,7 +6,14 @@ export function createBaseDraft(): BaseDraft {
   return { id: randomUUID(), recordId: randomUUID(), attachments: [], isEdited: false }
 }
 
-export const EMPTY_REPLY_VALUES: ReplyDraftValues = { note: '', hasInjuries: null, productionStatus: null, expectedRecoveryDate: null, affectedParts: '', stockCoverDays: '' }
+export const EMPTY_REPLY_VALUES: ReplyDraftValues = {
+  note: '',
+  hasInjuries: null,
+  productionStatus: null,
+  expectedRecoveryDate: null,
+  affectedParts: '',
+  stockCoverDays: '',
+}
 
 export function createReplyDraft(reportId: string): ReplyDraft {
   return { ...createBaseDraft(), kind: 'reply', reportId, values: EMPTY_REPLY_VALUES }

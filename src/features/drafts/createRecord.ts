@@ -1,9 +1,9 @@
-import { parseWholeNumber } from '@/utils/text'
-import { getChangedReportTags } from '@/services/api/reportTags'
 import { generatedApi } from '@/services/api/generated'
 import { assertResponseField } from '@/services/api/httpClient'
+import { getChangedReportTags } from '@/services/api/reportTags'
 import type { Draft, ReplyDraft, ReportDraft, UpdateDraft } from '@/storage/draft'
 import type { AppThunk } from '@/store/createStore'
+import { parseWholeNumber } from '@/utils/text'
 
 const recordsApi = generatedApi.enhanceEndpoints({
   endpoints: {
@@ -52,7 +52,12 @@ function createUpdate({ recordId, reportId, values }: UpdateDraft, attachmentPat
 
 function createReply({ recordId, reportId, values }: ReplyDraft, attachmentPaths: string[]): AppThunk {
   return async (dispatch) => {
-    const createReplyRequest = { ...values, stockCoverDays: parseWholeNumber(values.stockCoverDays), id: recordId, attachmentPaths }
+    const createReplyRequest = {
+      ...values,
+      stockCoverDays: parseWholeNumber(values.stockCoverDays),
+      id: recordId,
+      attachmentPaths,
+    }
     const reply = await dispatch(recordsApi.endpoints.createReply.initiate({ reportId, createReplyRequest })).unwrap()
     assertResponseField(reply, 'reportId')
   }

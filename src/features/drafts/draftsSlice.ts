@@ -77,7 +77,9 @@ export const draftsSlice = createSlice({
         .filter((draft) => draft.kind === 'update')
         .find((draft) => draft.isEdited && draft.reportId === reportId),
     selectReplyDraft: (state, reportId: string) =>
-      state.items.filter((draft) => draft.kind === 'reply').find((draft) => draft.isEdited && draft.reportId === reportId),
+      state.items
+        .filter((draft) => draft.kind === 'reply')
+        .find((draft) => draft.isEdited && draft.reportId === reportId),
     selectHasSaveFailed: (state) => state.hasSaveFailed,
   },
 })

@@ -14,7 +14,9 @@ export function exportIncidents(filters: ReportFilters): AppThunk {
   return async (dispatch, _getState, { services }) => {
     const params: ExportReportsApiArg = { ...toListParams(filters, dispatch(getDayStart())), timeZone: getTimeZone() }
     const fileName = `Incidents ${format(dispatch(getServerTime()), 'yyyy-MM-dd')}.xlsx`
-    const uri = await dispatch(downloadFile({ url: '/reports/export', params, localPath: `exports/${fileName}` })).catch((error: unknown) => {
+    const uri = await dispatch(
+      downloadFile({ url: '/reports/export', params, localPath: `exports/${fileName}` }),
+    ).catch((error: unknown) => {
       // A download reports only its status. The filters are valid, so a 422 is the row limit.
       if (getErrorCode(error) !== 'validation_error') throw error
       throw new AppError({ code: 'export_too_large', message: String(error) })

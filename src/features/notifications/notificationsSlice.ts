@@ -56,5 +56,6 @@ export const notificationsSlice = createSlice({
   },
 })
 
-export const { pushStatusChanged, notificationReceived, bannerDismissed, allBannersDismissed } = notificationsSlice.actions
+export const { pushStatusChanged, notificationReceived, bannerDismissed, allBannersDismissed } =
+  notificationsSlice.actions
 export const { selectPushStatus, selectBanner, selectQueuedBannerCount } = notificationsSlice.selectors

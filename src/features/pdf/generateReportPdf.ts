@@ -1,4 +1,3 @@
-import { getTimeZone } from '@/utils/time'
 import { downloadAttachment } from '@/features/attachments/downloadAttachment'
 import { getImageFormat, PDF_MIME_TYPE } from '@/features/attachments/fileTypes'
 import type { Attachment, Report } from '@/services/api/types'
@@ -6,6 +5,7 @@ import { AppError } from '@/services/AppError'
 import type { LocalFile } from '@/services/device/fileViewer'
 import { getServerTime } from '@/store/connectivitySlice'
 import type { AppThunk } from '@/store/createStore'
+import { getTimeZone } from '@/utils/time'
 
 import { PHOTO_MAX_EDGE } from './documentStyle'
 import { renderReportDocument, type PhotoSources } from './renderReportDocument'

@@ -1,8 +1,8 @@
-import { listImpact, listImpactChanges } from '@/features/reports/impact'
 import { format } from 'date-fns/format'
 
 import { KIND_APPEARANCES } from '@/features/attachments/fileTypes'
 import { STATUS_APPEARANCES, TYPE_APPEARANCES } from '@/features/reports/appearances'
+import { listImpact, listImpactChanges } from '@/features/reports/impact'
 import { getUpdateTitle } from '@/features/reports/updateTitle'
 import type { Attachment, Report, ReportUpdate } from '@/services/api/types'
 import { formatFileSize, joinDetails } from '@/utils/text'
@@ -37,8 +37,11 @@ export function renderReportDocument(report: Report, { photoSources, generatedAt
         </table>
         <h2>Description</h2>
         ${renderText(report.description)} ${renderAttachments(report.attachments, photoSources)}
-        <h2>Impact</h2><table>${listImpact(report).map(renderRow)}</table>
-<h2>Action log</h2>
+        <h2>Impact</h2>
+        <table>
+          ${listImpact(report).map(renderRow)}
+        </table>
+        <h2>Action log</h2>
         ${report.updates.map((update) => renderUpdate(update, photoSources))}
       </body>
     </html>`.markup
@@ -64,7 +67,10 @@ function renderHeaderRows(report: Report): Html[] {
 }
 
 function renderRow({ label, value }: { label: string; value: string | null }): Html {
-  return html`<tr><th scope="row">${label}</th><td>${value}</td></tr>`
+  return html`<tr>
+    <th scope="row">${label}</th>
+    <td>${value}</td>
+  </tr>`
 }
 
 function renderText(text: string): Html {
@@ -82,8 +88,8 @@ function renderUpdate(update: ReportUpdate, photoSources: PhotoSources): Html {
       ${update.toStatus && html`<p>Status: <b>${statusLabels.join(' → ')}</b></p>`}
     </hgroup>
     ${update.note && renderText(update.note)}
-${listImpactChanges(update).map(({ label, value }) => html`<p>${label}: <b>${value}</b></p>`)}
- ${renderAttachments(update.attachments, photoSources)}
+    ${listImpactChanges(update).map(({ label, value }) => html`<p>${label}: <b>${value}</b></p>`)}
+    ${renderAttachments(update.attachments, photoSources)}
   </article>`
 }
 

@@ -13,7 +13,10 @@ export const PRODUCTION_APPEARANCES: Record<ProductionStatus, Appearance> = {
   stopped: { label: 'Stopped', icon: 'stop-circle', tone: 'stoppage' },
 }
 
-type Impact = Pick<Report, 'hasInjuries' | 'productionStatus' | 'expectedRecoveryDate' | 'affectedParts' | 'stockCoverDays'>
+type Impact = Pick<
+  Report,
+  'hasInjuries' | 'productionStatus' | 'expectedRecoveryDate' | 'affectedParts' | 'stockCoverDays'
+>
 
 export type ImpactItem = { label: string; value: string }
 

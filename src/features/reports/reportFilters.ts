@@ -14,7 +14,10 @@ export type ReportFilters = {
   isProductionStopped?: true
 }
 
-export function toListParams({ status, isProductionStopped, ...filters }: ReportFilters, dayStart: string): ListReportsApiArg {
+export function toListParams(
+  { status, isProductionStopped, ...filters }: ReportFilters,
+  dayStart: string,
+): ListReportsApiArg {
   const params: ListReportsApiArg = {
     ...filters,
     productionStatus: isProductionStopped && 'stopped',

@@ -1,4 +1,3 @@
-import { PRODUCTION_STATUSES } from './impact'
 import { addMinutes } from 'date-fns/addMinutes'
 import * as z from 'zod'
 
@@ -8,8 +7,12 @@ import { countCodePoints, parseWholeNumber } from '@/utils/text'
 import { createTextSchema } from '@/utils/textSchema'
 
 import { REPORT_STATUSES, REPORT_TYPES } from './appearances'
+import { PRODUCTION_STATUSES } from './impact'
 
-const impactSchema = z.object({ hasInjuries: z.boolean().nullable(), productionStatus: z.enum(PRODUCTION_STATUSES).nullable() })
+const impactSchema = z.object({
+  hasInjuries: z.boolean().nullable(),
+  productionStatus: z.enum(PRODUCTION_STATUSES).nullable(),
+})
 
 export function createReportSchema(getCurrentTime: () => Date): z.ZodType<ReportDraftValues, ReportDraftValues> {
   return impactSchema.extend({
@@ -49,7 +52,16 @@ export function createReplySchema(hasAttachments: () => boolean): z.ZodType<Repl
       note: createTextSchema(LIMITS.noteMaxLength),
       expectedRecoveryDate: z.string().nullable(),
       affectedParts: createTextSchema(LIMITS.affectedPartsMaxLength),
-      stockCoverDays: z.string().trim().refine((text) => text === '' || (parseWholeNumber(text) ?? Infinity) <= LIMITS.stockCoverMaxDays, `Enter a whole number of days, up to ${LIMITS.stockCoverMaxDays}.`),
+      stockCoverDays: z
+        .string()
+        .trim()
+        .refine(
+          (text) => text === '' || (parseWholeNumber(text) ?? Infinity) <= LIMITS.stockCoverMaxDays,
+          `Enter a whole number of days, up to ${LIMITS.stockCoverMaxDays}.`,
+        ),
     })
-    .refine((values) => hasReplyDetails(values) || hasAttachments(), { path: ['note'], error: 'Write a message, answer a question or add a file.' })
+    .refine((values) => hasReplyDetails(values) || hasAttachments(), {
+      path: ['note'],
+      error: 'Write a message, answer a question or add a file.',
+    })
 }

@@ -1,6 +1,6 @@
-import { getChangedReportTags } from '@/services/api/reportTags'
 import { generatedApi, type ReportPage } from '@/services/api/generated'
 import { CURSOR_PAGINATION, PAGE_SIZE, type Cursor } from '@/services/api/pagination'
+import { getChangedReportTags } from '@/services/api/reportTags'
 import { runQueryThunk } from '@/services/api/runQueryThunk'
 import { getDayStart } from '@/store/connectivitySlice'
 import type { AppThunk } from '@/store/createStore'
@@ -16,7 +16,10 @@ function fetchReportPage(filters: ReportFilters, cursor: Cursor): AppThunk<Promi
 
 export const reportsApi = generatedApi
   .enhanceEndpoints({
-    endpoints: { getReport: { providesTags: (_result, _error, { reportId }) => [{ type: 'Report', id: reportId }] }, acknowledgeReport: { invalidatesTags: getChangedReportTags } },
+    endpoints: {
+      getReport: { providesTags: (_result, _error, { reportId }) => [{ type: 'Report', id: reportId }] },
+      acknowledgeReport: { invalidatesTags: getChangedReportTags },
+    },
   })
   .injectEndpoints({
     endpoints: (build) => ({

@@ -81,11 +81,35 @@ const injectedRtkApi = api.injectEndpoints({
           supplier: queryArg.supplier,
           isActive: queryArg.isActive,
           closedSince: queryArg.closedSince,
+          isUnacknowledged: queryArg.isUnacknowledged,
+          isAssignedToMe: queryArg.isAssignedToMe,
+          hasInjuries: queryArg.hasInjuries,
+          productionStatus: queryArg.productionStatus,
+          order: queryArg.order,
         },
       }),
     }),
     createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
       query: (queryArg) => ({ url: `/reports`, method: 'POST', body: queryArg.createReportRequest }),
+    }),
+    exportReports: build.query<ExportReportsApiResponse, ExportReportsApiArg>({
+      query: (queryArg) => ({
+        url: `/reports/export`,
+        params: {
+          q: queryArg.q,
+          status: queryArg.status,
+          type: queryArg['type'],
+          supplier: queryArg.supplier,
+          isActive: queryArg.isActive,
+          closedSince: queryArg.closedSince,
+          isUnacknowledged: queryArg.isUnacknowledged,
+          isAssignedToMe: queryArg.isAssignedToMe,
+          hasInjuries: queryArg.hasInjuries,
+          productionStatus: queryArg.productionStatus,
+          order: queryArg.order,
+          timeZone: queryArg.timeZone,
+        },
+      }),
     }),
     getReport: build.query<GetReportApiResponse, GetReportApiArg>({
       query: (queryArg) => ({ url: `/reports/${encodeURIComponent(String(queryArg.reportId))}` }),
@@ -95,6 +119,20 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/reports/${encodeURIComponent(String(queryArg.reportId))}/updates`,
         method: 'POST',
         body: queryArg.createUpdateRequest,
+      }),
+    }),
+    createReply: build.mutation<CreateReplyApiResponse, CreateReplyApiArg>({
+      query: (queryArg) => ({
+        url: `/reports/${encodeURIComponent(String(queryArg.reportId))}/replies`,
+        method: 'POST',
+        body: queryArg.createReplyRequest,
+      }),
+    }),
+    acknowledgeReport: build.mutation<AcknowledgeReportApiResponse, AcknowledgeReportApiArg>({
+      query: (queryArg) => ({
+        url: `/reports/${encodeURIComponent(String(queryArg.reportId))}/acknowledge`,
+        method: 'POST',
+        body: queryArg.acknowledgeReportRequest,
       }),
     }),
     listCompanies: build.query<ListCompaniesApiResponse, ListCompaniesApiArg>({
@@ -112,6 +150,14 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/dashboard/counts`,
         params: {
           dayStart: queryArg.dayStart,
+        },
+      }),
+    }),
+    getOverview: build.query<GetOverviewApiResponse, GetOverviewApiArg>({
+      query: (queryArg) => ({
+        url: `/dashboard/overview`,
+        params: {
+          timeZone: queryArg.timeZone,
         },
       }),
     }),
@@ -258,10 +304,30 @@ export type ListReportsApiArg = {
   supplier?: string | null
   isActive?: boolean | null
   closedSince?: string | null
+  isUnacknowledged?: boolean | null
+  isAssignedToMe?: boolean | null
+  hasInjuries?: boolean | null
+  productionStatus?: ProductionStatus | null
+  order?: SortOrder
 }
 export type CreateReportApiResponse = /** status 200 OK */ ReportResponse | /** status 201 Created */ ReportResponse
 export type CreateReportApiArg = {
   createReportRequest: CreateReportRequest
+}
+export type ExportReportsApiResponse = /** status 200 OK */ Blob
+export type ExportReportsApiArg = {
+  q?: string | null
+  status?: ReportStatus | null
+  type?: ReportType | null
+  supplier?: string | null
+  isActive?: boolean | null
+  closedSince?: string | null
+  isUnacknowledged?: boolean | null
+  isAssignedToMe?: boolean | null
+  hasInjuries?: boolean | null
+  productionStatus?: ProductionStatus | null
+  order?: SortOrder
+  timeZone?: string
 }
 export type GetReportApiResponse = /** status 200 OK */ ReportResponse
 export type GetReportApiArg = {
@@ -272,6 +338,16 @@ export type CreateUpdateApiArg = {
   reportId: string
   createUpdateRequest: CreateUpdateRequest
 }
+export type CreateReplyApiResponse = /** status 200 OK */ UpdateResponse | /** status 201 Created */ UpdateResponse
+export type CreateReplyApiArg = {
+  reportId: string
+  createReplyRequest: CreateReplyRequest
+}
+export type AcknowledgeReportApiResponse = /** status 200 OK */ ReportResponse
+export type AcknowledgeReportApiArg = {
+  reportId: string
+  acknowledgeReportRequest: AcknowledgeReportRequest
+}
 export type ListCompaniesApiResponse = /** status 200 OK */ CompanyPage
 export type ListCompaniesApiArg = {
   cursor?: string | null
@@ -281,6 +357,10 @@ export type ListCompaniesApiArg = {
 export type GetDashboardCountsApiResponse = /** status 200 OK */ DashboardCountsResponse
 export type GetDashboardCountsApiArg = {
   dayStart?: string | null
+}
+export type GetOverviewApiResponse = /** status 200 OK */ OverviewResponse
+export type GetOverviewApiArg = {
+  timeZone?: string
 }
 export type RegisterDeviceApiResponse = unknown
 export type RegisterDeviceApiArg = {
@@ -364,6 +444,7 @@ export type ErrorCode =
   | 'not_found'
   | 'attachment_not_found'
   | 'method_not_allowed'
+  | 'assignee_changed'
   | 'conflict'
   | 'content_mismatch'
   | 'email_taken'
@@ -371,11 +452,13 @@ export type ErrorCode =
   | 'invalid_user_status'
   | 'last_admin'
   | 'push_unavailable'
+  | 'report_closed'
   | 'route_exists'
   | 'file_too_large'
   | 'request_too_large'
   | 'unsupported_file_type'
   | 'validation_error'
+  | 'export_too_large'
   | 'invalid_route_target'
   | 'invalid_code'
   | 'wrong_password'
@@ -447,6 +530,7 @@ export type UploadFileRequest = {
 }
 export type ReportType = 'fire' | 'flood' | 'stoppage' | 'safety' | 'other'
 export type ReportStatus = 'open' | 'in_progress' | 'closed'
+export type ProductionStatus = 'running' | 'reduced' | 'stopped'
 export type ReportSummaryResponse = {
   id: string
   reference: string
@@ -460,13 +544,26 @@ export type ReportSummaryResponse = {
   createdAt: string
   updatedAt: string
   closedAt: string | null
+  acknowledgedAt: string | null
+  assigneeId: string | null
+  assigneeName: string | null
+  hasInjuries: boolean | null
+  productionStatus: ProductionStatus | null
 }
 export type ReportPage = {
   items: ReportSummaryResponse[]
   nextCursor: string | null
 }
+export type SortOrder = 'newest' | 'oldest'
+export type UpdateKind = 'filing' | 'staff_update' | 'reply' | 'acknowledgement' | 'takeover'
 export type UpdateResponse = {
+  hasInjuries: boolean | null
+  productionStatus: ProductionStatus | null
+  expectedRecoveryDate: string | null
+  affectedParts: string | null
+  stockCoverDays: number | null
   id: string
+  kind: UpdateKind
   reportId: string
   authorId: string
   authorName: string
@@ -490,7 +587,17 @@ export type ReportResponse = {
   createdAt: string
   updatedAt: string
   closedAt: string | null
+  acknowledgedAt: string | null
+  assigneeId: string | null
+  assigneeName: string | null
+  hasInjuries: boolean | null
+  productionStatus: ProductionStatus | null
+  expectedRecoveryDate: string | null
+  affectedParts: string | null
+  stockCoverDays: number | null
   supplierName: string
+  supplierPhoneNumber: string | null
+  assignedAt: string | null
   attachments: AttachmentResponse[]
   updates: UpdateResponse[]
   allowedStatuses: ReportStatus[]
@@ -501,6 +608,8 @@ export type CreateReportRequest = {
   occurredAt: string
   location: string
   description: string
+  hasInjuries?: boolean | null
+  productionStatus?: ProductionStatus | null
   attachmentPaths?: string[]
 }
 export type CreateUpdateRequest = {
@@ -510,6 +619,19 @@ export type CreateUpdateRequest = {
   action?: string | null
   note?: string | null
   attachmentPaths?: string[]
+}
+export type CreateReplyRequest = {
+  id?: string
+  note?: string | null
+  attachmentPaths?: string[]
+  hasInjuries?: boolean | null
+  productionStatus?: ProductionStatus | null
+  expectedRecoveryDate?: string | null
+  affectedParts?: string | null
+  stockCoverDays?: number | null
+}
+export type AcknowledgeReportRequest = {
+  expectedAssigneeId: string | null
 }
 export type CompanyResponse = {
   name: string
@@ -523,19 +645,45 @@ export type DashboardCountsResponse = {
   inProgress: number
   closedToday: number
   totalActive: number
+  unacknowledged: number
+  overdue: number
+  oldestUnacknowledgedAt: string | null
+}
+export type OverviewWeek = {
+  weekStart: string
+  fire: number
+  flood: number
+  stoppage: number
+  safety: number
+  other: number
+}
+export type OverviewResponse = {
+  weeks: OverviewWeek[]
+  medianSecondsToAcknowledge: number | null
+  medianSecondsToClose: number | null
 }
 export type DevicePlatform = 'ios' | 'android'
 export type RegisterDeviceRequest = {
   token: string
   platform: DevicePlatform
 }
-export type NotificationEvent = 'report_created' | 'update_posted' | 'registration' | 'test' | 'account'
+export type NotificationEvent =
+  | 'report_created'
+  | 'update_posted'
+  | 'report_acknowledged'
+  | 'reply_posted'
+  | 'injury_reported'
+  | 'escalation'
+  | 'registration'
+  | 'test'
+  | 'account'
 export type NotificationPayload = {
   id: string
   event: NotificationEvent
   title: string
   body: string
   reportId: string | null
+  recipientId: string
 }
 export type RouteEvent = 'report_created' | 'update_posted' | 'registration'
 export type NotificationRouteResponse = {

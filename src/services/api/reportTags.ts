@@ -6,6 +6,10 @@ export function getReportTags(reportId: string): ReportTags {
 }
 
 /** An `invalidatesTags` callback. It also applies after an error, because a conflict means that the report changed. */
-export function getChangedReportTags(_result: unknown, _error: unknown, { reportId }: { reportId: string }): ReportTags {
+export function getChangedReportTags(
+  _result: unknown,
+  _error: unknown,
+  { reportId }: { reportId: string },
+): ReportTags {
   return getReportTags(reportId)
 }

@@ -33,7 +33,13 @@ function IosDateTimePicker({ title, value, isDateOnly, onConfirm, onDismiss }: D
 }
 
 /** Android has no combined mode, so the date dialog leads to the time dialog. */
-function AndroidDateTimePicker({ value, isDateOnly, uses24HourClock, onConfirm, onDismiss }: DateTimePickerProps): ReactNode {
+function AndroidDateTimePicker({
+  value,
+  isDateOnly,
+  uses24HourClock,
+  onConfirm,
+  onDismiss,
+}: DateTimePickerProps): ReactNode {
   function openTimeDialog(date: Date): void {
     DateTimePickerAndroid.open({
       mode: 'time',

@@ -1,5 +1,5 @@
-import { View } from 'react-native'
 import type { ReactNode } from 'react'
+import { View } from 'react-native'
 
 import { Avatar } from '@/components/ui/Avatar'
 import { Screen } from '@/components/ui/Screen'
@@ -13,6 +13,15 @@ type Props = { title: string; overline: string; action?: ReactNode; children: Re
 export function HomeScreenLayout({ action, ...props }: Props): ReactNode {
   const { fullName, role } = useCurrentUser()
   return (
-    <Screen {...props} leading={<Avatar fullName={fullName} variant="header" />} trailing={<View className="flex-row items-center gap-1">{action}<RolePill role={role} /></View>} />
+    <Screen
+      {...props}
+      leading={<Avatar fullName={fullName} variant="header" />}
+      trailing={
+        <View className="flex-row items-center gap-1">
+          {action}
+          <RolePill role={role} />
+        </View>
+      }
+    />
   )
 }

@@ -1,4 +1,3 @@
-import { UnacknowledgedBanner } from './UnacknowledgedBanner'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -10,6 +9,7 @@ import type { ReportFilters } from '@/features/reports/reportFilters'
 import type { DashboardCounts } from '@/services/api/types'
 
 import { CountTiles } from './CountTiles'
+import { UnacknowledgedBanner } from './UnacknowledgedBanner'
 
 export function DashboardHeader({
   counts,
@@ -25,7 +25,8 @@ export function DashboardHeader({
   }
 
   return (
-    <View className="gap-3">{counts && <UnacknowledgedBanner counts={counts} onPress={() => openIncidents({ isUnacknowledged: true })} />}
+    <View className="gap-3">
+      {counts && <UnacknowledgedBanner counts={counts} onPress={() => openIncidents({ isUnacknowledged: true })} />}
       <CountTiles counts={counts} onPress={(status) => openIncidents({ status })} />
       <View className="-my-2 flex-row items-center">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">

@@ -34,7 +34,10 @@ export function WeeklyChart({ weeks, selectedWeekStart, onSelect }: Props): Reac
             aria-checked={isSelected}
             aria-label={`Week of ${formatWeekStart(week.weekStart)}: ${formatCount(countIncidents(week), 'incident')}`}
             onPress={() => onSelect(isSelected ? null : week.weekStart)}
-            className={clsx('min-h-11 flex-row items-center gap-2 rounded-xl px-2 active:opacity-75', isSelected ? 'bg-brandTint' : 'bg-surface')}
+            className={clsx(
+              'min-h-11 flex-row items-center gap-2 rounded-xl px-2 active:opacity-75',
+              isSelected ? 'bg-brandTint' : 'bg-surface',
+            )}
           >
             <Text className="min-w-12 text-caption text-textSecondary">{formatWeekStart(week.weekStart)}</Text>
             <View className="h-6 flex-1 flex-row overflow-hidden rounded-md bg-neutralFill">
@@ -42,7 +45,10 @@ export function WeeklyChart({ weeks, selectedWeekStart, onSelect }: Props): Reac
                 <View
                   key={type}
                   className="border-r border-surface"
-                  style={{ width: `${(100 * week[type]) / maxCount}%`, backgroundColor: colors[`${TYPE_APPEARANCES[type].tone}Text`] }}
+                  style={{
+                    width: `${(100 * week[type]) / maxCount}%`,
+                    backgroundColor: colors[`${TYPE_APPEARANCES[type].tone}Text`],
+                  }}
                 />
               ))}
             </View>

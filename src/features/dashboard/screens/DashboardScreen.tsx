@@ -1,14 +1,14 @@
-import { IconButton } from '@/components/ui/IconButton'
-import type { TabScreenProps } from '@/navigation/types'
 import { format } from 'date-fns/format'
 import type { ReactNode } from 'react'
 
 import { QueryList } from '@/components/feedback/QueryList'
+import { IconButton } from '@/components/ui/IconButton'
 import { HomeScreenLayout } from '@/features/auth/components/HomeScreenLayout'
 import { INCIDENT_LOAD_ERROR, NO_INCIDENTS_STATE } from '@/features/incidents/incidentListStates'
 import { useOfflineCache } from '@/features/offline/useOfflineCache'
 import { ReportSplitView } from '@/features/reports/components/ReportSplitView'
 import { useNow } from '@/hooks/useNow'
+import type { TabScreenProps } from '@/navigation/types'
 import { POLLING_OPTIONS } from '@/services/api/polling'
 import { selectIsOnline } from '@/store/connectivitySlice'
 import { useAppSelector } from '@/store/hooks'
@@ -20,7 +20,9 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
   const now = useNow()
   const query = useOfflineCache('dashboard', dashboardApi.useGetDashboardQuery(undefined, POLLING_OPTIONS))
   const isLive = useAppSelector(selectIsOnline) && query.isSuccess && query.error === undefined
-  const overviewButton = <IconButton icon="stats-chart" label="Overview" color="onBrand" onPress={() => navigation.navigate('Overview')} />
+  const overviewButton = (
+    <IconButton icon="stats-chart" label="Overview" color="onBrand" onPress={() => navigation.navigate('Overview')} />
+  )
   return (
     <ReportSplitView>
       {(renderCard) => (

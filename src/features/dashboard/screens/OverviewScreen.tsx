@@ -40,7 +40,9 @@ function MedianCard({ label, seconds }: { label: string; seconds: number | null 
   return (
     <Card className="flex-1">
       <View accessible>
-        <Text className="text-count font-bold text-textPrimary">{seconds === null ? '–' : formatDuration(seconds)}</Text>
+        <Text className="text-count font-bold text-textPrimary">
+          {seconds === null ? '–' : formatDuration(seconds)}
+        </Text>
         <Text className="text-caption font-medium text-textMuted">{label}</Text>
       </View>
     </Card>

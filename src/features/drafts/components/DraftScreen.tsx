@@ -1,6 +1,6 @@
-import { FormProvider } from 'react-hook-form'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
+import { FormProvider } from 'react-hook-form'
 
 import { FormScreen } from '@/components/form/FormScreen'
 import { SubmitButton } from '@/components/form/SubmitButton'
@@ -40,7 +40,7 @@ export function DraftScreen<Values extends Draft['values']>({
   const hasSaveFailed = useAppSelector(selectHasSaveFailed)
   const { draftId, attachmentPicker } = form
   return (
-<FormProvider {...form}>
+    <FormProvider {...form}>
       <FormScreen
         title={title}
         onClose={() => navigation.goBack()}
@@ -65,13 +65,14 @@ export function DraftScreen<Values extends Draft['values']>({
         )}
         {!isOnline && offlineActions}
         {children}
-        <AttachmentsField draftId={draftId} picker={attachmentPicker} />{optionalFields}
+        <AttachmentsField draftId={draftId} picker={attachmentPicker} />
+        {optionalFields}
       </FormScreen>
       {form.error?.code === 'content_mismatch' ? (
         <AlreadySentSheet draftId={draftId} />
       ) : (
         <UploadSheet draftId={draftId} />
       )}
-</FormProvider>
+    </FormProvider>
   )
 }

@@ -10,7 +10,11 @@ import { selectSubmission } from '../submissionsSlice'
 import { cancelSubmission } from '../submitDraft'
 import { UploadRow } from './UploadRow'
 
-const PENDING_MESSAGES = { report: 'The team has not been alerted yet.', update: 'The update has not been saved yet.' }
+const PENDING_MESSAGES = {
+  report: 'The team has not been alerted yet.',
+  update: 'The update has not been saved yet.',
+  reply: 'The team has not received it yet.',
+}
 
 export function UploadSheet({ draftId }: { draftId: string }): ReactNode {
   const dispatch = useAppDispatch()

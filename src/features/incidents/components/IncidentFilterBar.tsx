@@ -1,4 +1,3 @@
-import { TriageChips } from './TriageChips'
 import { useState, type ReactNode } from 'react'
 
 import { FilterBar, type ActiveFilter } from '@/components/filters/FilterBar'
@@ -6,6 +5,7 @@ import { FilterChips } from '@/components/filters/FilterChips'
 import { SearchField } from '@/components/filters/SearchField'
 import { TYPE_APPEARANCES } from '@/features/reports/appearances'
 
+import { TriageChips } from './TriageChips'
 import { DERIVED_STATUS_OPTIONS, STATUS_OPTIONS, type FilterProps } from '../filterOptions'
 import { IncidentFilterSheet } from './IncidentFilterSheet'
 
@@ -21,13 +21,18 @@ export function IncidentFilterBar({ filters, onChange }: FilterProps): ReactNode
             onSearch={(q) => onChange({ ...filters, q })}
           />
         }
-        quickFilter={<>
-          <FilterChips
-            isSingleLine
-            label="Status"
-            options={STATUS_OPTIONS}
-            value={filters.status}
-            onChange={(status) => onChange({ ...filters, status })} /><TriageChips filters={filters} onChange={onChange} /></>}
+        quickFilter={
+          <>
+            <FilterChips
+              isSingleLine
+              label="Status"
+              options={STATUS_OPTIONS}
+              value={filters.status}
+              onChange={(status) => onChange({ ...filters, status })}
+            />
+            <TriageChips filters={filters} onChange={onChange} />
+          </>
+        }
         activeFilters={listActiveFilters({ filters, onChange })}
         onOpenFilters={() => setIsSheetOpen(true)}
       />

@@ -1,4 +1,3 @@
-import { ExportButton } from '../components/ExportButton'
 import type { ReactNode } from 'react'
 
 import { PagedList } from '@/components/feedback/PagedList'
@@ -9,6 +8,7 @@ import type { ReportFilters } from '@/features/reports/reportFilters'
 import { useReportList } from '@/features/reports/useReportQueries'
 import type { TabScreenProps } from '@/navigation/types'
 
+import { ExportButton } from '../components/ExportButton'
 import { IncidentFilterBar } from '../components/IncidentFilterBar'
 import { INCIDENT_LOAD_ERROR, NO_INCIDENTS_STATE } from '../incidentListStates'
 

@@ -8,7 +8,12 @@ import type { NotificationPayload } from '@/services/api/generated'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
 import { SHADOWS } from '@/theme/tokens'
 
-import { allBannersDismissed, bannerDismissed, isUrgentNotification, selectQueuedBannerCount } from '../notificationsSlice'
+import {
+  allBannersDismissed,
+  bannerDismissed,
+  isUrgentNotification,
+  selectQueuedBannerCount,
+} from '../notificationsSlice'
 import { openNotification } from '../notificationThunks'
 
 const DISPLAY_DURATION_MS = 8000
@@ -48,7 +53,8 @@ export function NotificationBanner({ payload }: { payload: NotificationPayload }
               {payload.body}
             </Text>
           </View>
-        {queuedCount > 0 && <Text className="text-caption font-bold text-brandText">+{queuedCount}</Text>}</Pressable>
+          {queuedCount > 0 && <Text className="text-caption font-bold text-brandText">+{queuedCount}</Text>}
+        </Pressable>
         <IconButton icon="close" label="Dismiss notification" onPress={() => dispatch(allBannersDismissed())} />
       </View>
     </View>

@@ -13,8 +13,18 @@ export function AssignmentBanner({ report }: { report: Report }): ReactNode {
   if (report.assignedAt !== null) {
     const assignee = report.assigneeId === user.id ? 'you' : report.assigneeName
     const tone = report.status === 'closed' ? 'neutral' : 'info'
-    return <Banner tone={tone} icon="person-circle" title={`Assigned to ${assignee}`} message={formatDateTime(report.assignedAt)} />
+    return (
+      <Banner
+        tone={tone}
+        icon="person-circle"
+        title={`Assigned to ${assignee}`}
+        message={formatDateTime(report.assignedAt)}
+      />
+    )
   }
-  if (isStaff(user)) return <Banner tone="error" icon="notifications" title="Not acknowledged" message="Nobody has this yet." />
-  return <Banner tone="success" icon="checkmark-circle" title="Sent" message="Waiting for the team to acknowledge it." />
+  if (isStaff(user))
+    return <Banner tone="error" icon="notifications" title="Not acknowledged" message="Nobody has this yet." />
+  return (
+    <Banner tone="success" icon="checkmark-circle" title="Sent" message="Waiting for the team to acknowledge it." />
+  )
 }

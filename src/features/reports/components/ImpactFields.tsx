@@ -18,7 +18,13 @@ export function ImpactFields(): ReactNode {
   return (
     <>
       <ChoiceField control={control} name="hasInjuries" label="Is anyone hurt?" choices={INJURY_CHOICES} isOptional />
-      <ChoiceField control={control} name="productionStatus" label="Is production running?" choices={PRODUCTION_CHOICES} isOptional />
+      <ChoiceField
+        control={control}
+        name="productionStatus"
+        label="Is production running?"
+        choices={PRODUCTION_CHOICES}
+        isOptional
+      />
     </>
   )
 }

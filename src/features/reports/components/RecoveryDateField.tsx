@@ -30,12 +30,23 @@ export function RecoveryDateField({ control }: { control: Control<ReplyDraftValu
     <Field label={LABEL} hint="Optional">
       <View className="flex-row items-center">
         <View className="flex-1">
-          <SelectButton label={LABEL} icon="calendar-outline" value={value ? formatRecoveryDate(value) : 'Not set'} onPress={() => setIsPickerOpen(true)} />
+          <SelectButton
+            label={LABEL}
+            icon="calendar-outline"
+            value={value ? formatRecoveryDate(value) : 'Not set'}
+            onPress={() => setIsPickerOpen(true)}
+          />
         </View>
         {value !== null && <IconButton icon="close-circle" label="Clear the date" onPress={() => onChange(null)} />}
       </View>
       {isPickerOpen && (
-        <DateTimePicker title={LABEL} isDateOnly value={value ? parseISO(value) : new Date(now)} onConfirm={handleConfirm} onDismiss={() => setIsPickerOpen(false)} />
+        <DateTimePicker
+          title={LABEL}
+          isDateOnly
+          value={value ? parseISO(value) : new Date(now)}
+          onConfirm={handleConfirm}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
       )}
     </Field>
   )

@@ -39,29 +39,30 @@ function StaffActions({ report }: { report: Report }): ReactNode {
   const user = useCurrentUser()
   const { id: reportId, assigneeId } = report
   const [acknowledgeReport] = reportsApi.useAcknowledgeReportMutation()
-  const acknowledge = useAsyncAction(() => acknowledgeReport({ reportId, acknowledgeReportRequest: { expectedAssigneeId: assigneeId } }).unwrap())
+  const acknowledge = useAsyncAction(() =>
+    acknowledgeReport({ reportId, acknowledgeReportRequest: { expectedAssigneeId: assigneeId } }).unwrap(),
+  )
   const isClosed = report.status === 'closed'
   const isAssigned = assigneeId !== null
+  const acknowledgeProps = { isLoading: acknowledge.isRunning, onPress: acknowledge.run, className: 'grow' }
   return (
     <>
       <ErrorBanner error={acknowledge.error} />
       <View className="flex-row flex-wrap gap-2">
+        {/* Not where Acknowledge was, so that a tap just after a colleague's does not take the report from them. */}
+        {!isClosed && isAssigned && assigneeId !== user.id && (
+          <Button label="Take over" variant="secondary" {...acknowledgeProps} />
+        )}
         <Button
           label="Post update"
           variant={isAssigned && !isClosed ? 'primary' : 'secondary'}
           onPress={() => navigation.navigate('PostUpdate', { reportId })}
           className="grow"
         />
-        {!isClosed && assigneeId !== user.id && (
-          <Button
-            label={isAssigned ? 'Take over' : 'Acknowledge'}
-            variant={isAssigned ? 'secondary' : 'primary'}
-            isLoading={acknowledge.isRunning}
-            onPress={acknowledge.run}
-            className="grow"
-          />
+        {!isClosed && !isAssigned && <Button label="Acknowledge" {...acknowledgeProps} />}
+        {isClosed && (
+          <Button label="Generate PDF" onPress={() => navigation.navigate('PdfPreview', { report })} className="grow" />
         )}
-        {isClosed && <Button label="Generate PDF" onPress={() => navigation.navigate('PdfPreview', { report })} className="grow" />}
       </View>
     </>
   )

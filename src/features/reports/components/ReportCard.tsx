@@ -1,4 +1,3 @@
-import { ReportFlags } from './ReportFlags'
 import { memo, type ReactNode } from 'react'
 import { Text } from 'react-native'
 
@@ -10,6 +9,7 @@ import { useCurrentUser } from '@/features/auth/useCurrentUser'
 import type { ReportSummary } from '@/services/api/types'
 import { joinDetails } from '@/utils/text'
 
+import { ReportFlags } from './ReportFlags'
 import { ReportHeading } from './ReportHeading'
 
 type Props = { report: ReportSummary; isSelected?: boolean; onPress: (reportId: string) => void }
@@ -24,7 +24,9 @@ export const ReportCard = memo(function ReportCard({ report, isSelected, onPress
         subtitle={isStaffView ? report.companyName : report.location}
         subtitleLineCount={1}
       />
-      {isStaffView ? <ReportFlags report={report} /> : (
+      {isStaffView ? (
+        <ReportFlags report={report} />
+      ) : (
         <Text numberOfLines={2} className="text-secondary text-textPrimary">
           {report.description}
         </Text>

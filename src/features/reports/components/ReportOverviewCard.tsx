@@ -1,17 +1,17 @@
-import { CallButton } from '@/components/feedback/CallButton'
-import { isStaff } from '@/features/auth/roles'
-import { useCurrentUser } from '@/features/auth/useCurrentUser'
-import { listImpact } from '../impact'
-import { ImpactList } from './ImpactList'
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 
+import { CallButton } from '@/components/feedback/CallButton'
 import { Card } from '@/components/ui/Card'
 import { IconText } from '@/components/ui/IconText'
 import { AttachmentList } from '@/features/attachments/components/AttachmentList'
+import { isStaff } from '@/features/auth/roles'
+import { useCurrentUser } from '@/features/auth/useCurrentUser'
 import { useDateTimeFormat } from '@/hooks/useDateTimeFormat'
 import type { Report } from '@/services/api/types'
 
+import { ImpactList } from './ImpactList'
+import { listImpact } from '../impact'
 import { ReportHeading } from './ReportHeading'
 
 export function ReportOverviewCard({ report }: { report: Report }): ReactNode {
@@ -29,8 +29,8 @@ export function ReportOverviewCard({ report }: { report: Report }): ReactNode {
         <IconText icon="person-outline" text={`Reported by ${report.supplierName}`} />
       </View>
       <AttachmentList attachments={report.attachments} />
-<ImpactList items={listImpact(report)} />
-{phoneNumber !== null && <CallButton label="Call the reporter" phoneNumber={phoneNumber} />}
+      <ImpactList items={listImpact(report)} />
+      {phoneNumber !== null && <CallButton label="Call the reporter" phoneNumber={phoneNumber} />}
     </Card>
   )
 }

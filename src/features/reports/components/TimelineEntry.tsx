@@ -1,5 +1,3 @@
-import { listImpactChanges } from '../impact'
-import { ImpactList } from './ImpactList'
 import { clsx } from 'clsx'
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
@@ -12,7 +10,9 @@ import { useDateTimeFormat } from '@/hooks/useDateTimeFormat'
 import type { ReportUpdate } from '@/services/api/types'
 import { joinDetails } from '@/utils/text'
 
+import { ImpactList } from './ImpactList'
 import { STATUS_APPEARANCES } from '../appearances'
+import { listImpactChanges } from '../impact'
 import { getUpdateTitle } from '../updateTitle'
 
 const MARKERS_BY_KIND: Record<ReportUpdate['kind'], Omit<Appearance, 'label'>> = {
@@ -52,7 +52,8 @@ export function TimelineEntry({ update, isLast }: { update: ReportUpdate; isLast
             {update.note}
           </Text>
         )}
-        <ImpactList items={listImpactChanges(update)} /><AttachmentList attachments={update.attachments} />
+        <ImpactList items={listImpactChanges(update)} />
+        <AttachmentList attachments={update.attachments} />
       </View>
     </View>
   )

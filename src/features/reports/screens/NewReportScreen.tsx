@@ -1,4 +1,3 @@
-import { ImpactFields } from '../components/ImpactFields'
 import type { ReactNode } from 'react'
 
 import { ChoiceField } from '@/components/form/ChoiceField'
@@ -9,6 +8,7 @@ import { DutyPhoneButton } from '@/features/dutyPhone/DutyPhoneButton'
 import type { AppScreenProps } from '@/navigation/types'
 
 import { TYPE_CHOICES } from '../appearances'
+import { ImpactFields } from '../components/ImpactFields'
 import { OccurredAtField } from '../components/OccurredAtField'
 import { useReportForm } from '../useReportForm'
 
@@ -18,7 +18,13 @@ export function NewReportScreen({ navigation, route }: AppScreenProps<'NewReport
   )
   const { control, setFocus } = form
   return (
-    <DraftScreen title="New Report" submitLabel="Submit" form={form} optionalFields={<ImpactFields />} offlineActions={<DutyPhoneButton />}>
+    <DraftScreen
+      title="New Report"
+      submitLabel="Submit"
+      form={form}
+      optionalFields={<ImpactFields />}
+      offlineActions={<DutyPhoneButton />}
+    >
       <ChoiceField control={control} name="type" label="What happened?" choices={TYPE_CHOICES} />
       <OccurredAtField control={control} />
       <TextInputField

@@ -1,10 +1,10 @@
-import { FieldError } from '@/components/ui/Field'
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 
 import { TextInputField } from '@/components/form/TextInputField'
 import { Banner } from '@/components/ui/Banner'
 import { Card } from '@/components/ui/Card'
+import { FieldError } from '@/components/ui/Field'
 import { DraftScreen } from '@/features/drafts/components/DraftScreen'
 import { EMPTY_REPLY_VALUES } from '@/features/drafts/createDraft'
 import type { AppScreenProps } from '@/navigation/types'
@@ -68,7 +68,15 @@ export function ReplyScreen({ navigation, route }: AppScreenProps<'Reply'>): Rea
         />
       )}
       {!showsDetails && form.formState.errors.note && <FieldError message="Add a file to send." />}
-{showsDetails && <TextInputField control={control} name="note" label="Message" placeholder="An answer, or what has changed" multiline />}
+      {showsDetails && (
+        <TextInputField
+          control={control}
+          name="note"
+          label="Message"
+          placeholder="An answer, or what has changed"
+          multiline
+        />
+      )}
     </DraftScreen>
   )
 }
