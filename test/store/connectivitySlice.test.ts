@@ -48,6 +48,7 @@ describe('with a device clock that is 20 minutes fast', () => {
   ])('%s', async (_name, interceptor, expectedTime) => {
     fixture.api.interceptNext('GET /me', interceptor)
     fixture.api.interceptNext('PUT /me/device', interceptor)
+    fixture.api.interceptNext('GET /config', interceptor)
 
     expect((await startStore(fixture)).dispatch(getServerTime())).toEqual(new Date(expectedTime))
   })

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import type { NotificationPayload } from '@/services/api/generated'
+import type { AuditEntryResponse, NotificationPayload } from '@/services/api/generated'
 import type { Attachment, Report, ReportUpdate, User } from '@/services/api/types'
 import type { PickedFile } from '@/services/device/filePicker'
 import type { ReportDraft } from '@/storage/draft'
@@ -8,6 +8,7 @@ import type { ReportDraft } from '@/storage/draft'
 /** The time at which every test starts. */
 export const NOW = '2027-01-08T10:00:00.000Z'
 export const PASSWORD = 'correct horse battery'
+export const EMAIL_CODE = '48151623'
 export const PUSH_TOKEN = 'push-token'
 export const DESCRIPTION = 'Smoke in the paint shop'
 
@@ -24,6 +25,21 @@ export function buildUser(overrides: Partial<User> = {}): User {
     rejectReason: null,
     createdAt: NOW,
     approvedBy: null,
+    phoneNumber: null,
+    isEmailConfirmed: false,
+    lastActiveAt: null,
+    ...overrides,
+  }
+}
+
+export function buildAuditEntry(overrides: Partial<AuditEntryResponse> = {}): AuditEntryResponse {
+  return {
+    id: randomUUID(),
+    action: 'approved',
+    actorName: 'Maren Lindqvist',
+    oldValue: null,
+    newValue: 'supplier',
+    createdAt: NOW,
     ...overrides,
   }
 }

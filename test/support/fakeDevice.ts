@@ -106,7 +106,7 @@ export function createFakeDevice() {
     liveUpdates: createLiveUpdates(),
     pushGateway: createFakePush(PUSH_TOKEN),
     backButton: createBackButton(),
-    links: createEmitter<string>(),
+    links: { ...createEmitter<string>(), openUrl: jest.fn(async (_url: string) => {}) },
     cacheDatabase: createKeyValueStore(),
     printer: {
       createPdf: jest.fn(async (_html: string) => 'file:///cache/print.pdf'),

@@ -33,7 +33,7 @@ export async function restartApp(fixture: Fixture) {
   await renderApp(fixture)
 }
 
-export async function pressControl(role: 'button' | 'radio' | 'tab', name: string | RegExp) {
+export async function pressControl(role: 'button' | 'checkbox' | 'radio' | 'tab', name: string | RegExp) {
   await userEvent.press(screen.getByRole(role, { name }))
   await advanceTime(RENDER_DELAY_MS)
 }
@@ -69,6 +69,11 @@ export async function openFirstReport(fixture: Fixture) {
 export async function openProfile(fixture: Fixture) {
   await renderApp(fixture)
   await pressControl('tab', 'Profile')
+}
+
+export async function confirmStaffAccess() {
+  await pressControl('checkbox', 'This person is on our staff')
+  await pressButton('Yes, give access')
 }
 
 export const WINDOW_SIZES = {

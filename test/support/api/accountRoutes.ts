@@ -15,6 +15,10 @@ export function issueTokens(database: Database, user: User): TokenPair {
   return tokens
 }
 
+export function getPassword({ passwordsByUserId }: Database, user: User) {
+  return passwordsByUserId.get(user.id) ?? PASSWORD
+}
+
 function findUsers({ users }: Database, status: string | undefined) {
   return users.filter((user) => status === undefined || user.status === status)
 }
@@ -33,7 +37,8 @@ export const accountRoutes = {
   },
   'POST /auth/login': ({ database, body }: ApiRequest<Api.LoginRequest>) => {
     const user = database.users.find(({ email }) => email === body.email)
-    if (user === undefined || body.password !== PASSWORD) return createErrorResponse(401, 'invalid_credentials')
+    if (user === undefined || body.password !== getPassword(database, user))
+      return createErrorResponse(401, 'invalid_credentials')
     if (user.status === 'pending') return createErrorResponse(403, 'awaiting_approval')
     if (user.status !== 'active') return createErrorResponse(403, 'access_denied')
     return createJsonResponse<Api.LoginResponse>({ ...issueTokens(database, user), user })
@@ -60,4 +65,8 @@ export const accountRoutes = {
   'POST /users/:id/reject': requireUser<Api.RejectUserRequest>((request) =>
     updateUser(request, { status: 'rejected', rejectReason: request.body.reason || null }),
   ),
+  'GET /users/:id/audit-entries': requireUser(({ database, id = '', params }) =>
+    createPageResponse(database.auditEntriesByUserId.get(id) ?? [], params),
+  ),
+  'GET /config': ({ database: { dutyPhoneNumber } }) => createJsonResponse<Api.ConfigResponse>({ dutyPhoneNumber }),
 } satisfies Routes

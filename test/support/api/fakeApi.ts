@@ -1,15 +1,28 @@
 import { AxiosError, CanceledError, type AxiosRequestConfig, type InternalAxiosRequestConfig } from 'axios'
 
 import { accountRoutes } from './accountRoutes'
+import { emailCodeRoutes } from './emailCodeRoutes'
 import type { Interceptor } from './interceptors'
 import { notificationRoutes } from './notificationRoutes'
+import { profileRoutes } from './profileRoutes'
 import { reportRoutes } from './reportRoutes'
 import type { Database, Routes } from './route'
 
-const ROUTES: Routes = { ...accountRoutes, ...notificationRoutes, ...reportRoutes }
+const ROUTES: Routes = {
+  ...accountRoutes,
+  ...emailCodeRoutes,
+  ...notificationRoutes,
+  ...profileRoutes,
+  ...reportRoutes,
+}
 const UUID_PATTERN = /[0-9a-f-]{36}/
 
-export type RouteName = keyof typeof accountRoutes | keyof typeof notificationRoutes | keyof typeof reportRoutes
+export type RouteName =
+  | keyof typeof accountRoutes
+  | keyof typeof emailCodeRoutes
+  | keyof typeof notificationRoutes
+  | keyof typeof profileRoutes
+  | keyof typeof reportRoutes
 
 /** Rejects as axios's XHR adapter does when the request is aborted or exceeds its `timeout`. */
 function waitForAbort({ signal, timeout }: AxiosRequestConfig) {
@@ -29,6 +42,9 @@ export class FakeApi {
     usersByRefreshToken: new Map(),
     usersByPushToken: new Map(),
     notificationRoutes: [],
+    passwordsByUserId: new Map(),
+    auditEntriesByUserId: new Map(),
+    dutyPhoneNumber: null,
   }
   /** Server time minus device time. */
   clockOffsetMs = 0

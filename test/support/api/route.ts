@@ -1,4 +1,4 @@
-import type { ErrorCode, ErrorResponse, NotificationRouteResponse } from '@/services/api/generated'
+import type { AuditEntryResponse, ErrorCode, ErrorResponse, NotificationRouteResponse } from '@/services/api/generated'
 import type { Attachment, Page, Report, User } from '@/services/api/types'
 
 export type Database = {
@@ -11,6 +11,11 @@ export type Database = {
   usersByRefreshToken: Map<string, User>
   usersByPushToken: Map<string, User>
   notificationRoutes: NotificationRouteResponse[]
+  /** A user without an entry has the factories' `PASSWORD`. */
+  passwordsByUserId: Map<string, string>
+  /** Newest first. */
+  auditEntriesByUserId: Map<string, AuditEntryResponse[]>
+  dutyPhoneNumber: string | null
 }
 
 export type ApiResponse = { status: number; text: string; contentType: string }
