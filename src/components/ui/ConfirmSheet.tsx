@@ -10,6 +10,7 @@ type Props = {
   confirmLabel: string
   cancelLabel?: string
   isLoading?: boolean
+  isConfirmDisabled?: boolean
   isDismissible?: boolean
   onConfirm: () => void
   onClose: () => void
@@ -20,6 +21,7 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel = 'Cancel',
   isLoading,
+  isConfirmDisabled,
   onConfirm,
   children,
   ...sheetProps
@@ -28,7 +30,7 @@ export function ConfirmSheet({
     <Sheet {...sheetProps}>
       {children}
       <View className="gap-1">
-        <Button label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
+        <Button label={confirmLabel} isLoading={isLoading} isDisabled={isConfirmDisabled} onPress={onConfirm} />
         <Button label={cancelLabel} variant="plain" onPress={sheetProps.onClose} />
       </View>
     </Sheet>

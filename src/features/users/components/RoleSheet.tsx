@@ -3,6 +3,7 @@ import { Text } from 'react-native'
 
 import { ErrorBanner } from '@/components/feedback/ErrorBanner'
 import { Banner } from '@/components/ui/Banner'
+import { Checkbox } from '@/components/ui/Checkbox'
 import { ChoiceTiles } from '@/components/ui/ChoiceTiles'
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet'
 import { Field } from '@/components/ui/Field'
@@ -29,6 +30,7 @@ type Props = {
 export function RoleSheet({ user, title, saveLabel, saveRole, onClose }: Props): ReactNode {
   const [role, setRole] = useState(user.role ?? 'supplier')
   const [isConfirming, setIsConfirming] = useState(false)
+  const [isAcknowledged, setIsAcknowledged] = useState(false)
   const save = useAsyncAction(() => saveRole(role).then(onClose))
   const needsConfirmation = isStaff({ role }) && role !== user.role && !isConfirming
   return (
@@ -37,6 +39,8 @@ export function RoleSheet({ user, title, saveLabel, saveRole, onClose }: Props):
       message={joinDetails(user.companyName, user.email)}
       confirmLabel={isConfirming ? 'Yes, give access' : saveLabel}
       isLoading={save.isRunning}
+      // Both steps have their button at the same position, so a double tap would otherwise confirm.
+      isConfirmDisabled={isConfirming && !isAcknowledged}
       onConfirm={needsConfirmation ? () => setIsConfirming(true) : save.run}
       onClose={onClose}
     >
@@ -55,6 +59,9 @@ export function RoleSheet({ user, title, saveLabel, saveRole, onClose }: Props):
           title="Email not confirmed"
           message="Anyone could have typed this address. Check with the person first."
         />
+      )}
+      {isConfirming && (
+        <Checkbox label="This person is on our staff" isChecked={isAcknowledged} onChange={setIsAcknowledged} />
       )}
       <ErrorBanner error={save.error} />
     </ConfirmSheet>

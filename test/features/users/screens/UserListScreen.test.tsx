@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { failWithError } from '../../../support/api/interceptors'
 import { addUser, createSignedInFixture, type Fixture } from '../../../support/fixture'
 import {
+  confirmStaffAccess,
   enterSearchTerm,
   fillFields,
   pressButton,
@@ -26,6 +27,7 @@ async function changeRoleToMonitor(userName: RegExp) {
   await pressButton(/Role/)
   await pressControl('radio', 'Monitor')
   await pressButton('Save role')
+  await confirmStaffAccess()
 }
 
 it('combines the search, role and status filters', async () => {
