@@ -6,6 +6,7 @@ import { SubmitButton } from '@/components/form/SubmitButton'
 import type { AuthScreenProps } from '@/navigation/types'
 
 import { EmailCodeField } from '../components/EmailCodeField'
+import { returnToSignIn } from '../returnToSignIn'
 import { useConfirmEmailForm, useRequestConfirmationCode } from '../useEmailConfirmation'
 
 const CONFIRMED_NOTICE = 'Your address is confirmed. We’ll email you the administrator’s decision.'
@@ -13,7 +14,7 @@ const CONFIRMED_NOTICE = 'Your address is confirmed. We’ll email you the admin
 export function ConfirmEmailScreen({ navigation, route }: AuthScreenProps<'ConfirmEmail'>): ReactNode {
   const { email } = route.params
   const requestCode = useRequestConfirmationCode(email)
-  const form = useConfirmEmailForm(email, () => navigation.popTo('SignIn', { notice: CONFIRMED_NOTICE }))
+  const form = useConfirmEmailForm(email, () => returnToSignIn(navigation, CONFIRMED_NOTICE))
   return (
     <FormScreen
       title="Confirm Email"

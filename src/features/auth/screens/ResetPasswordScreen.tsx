@@ -8,13 +8,12 @@ import { UnsavedChangesGuard } from '@/components/form/UnsavedChangesGuard'
 import type { AuthScreenProps } from '@/navigation/types'
 
 import { EmailCodeField } from '../components/EmailCodeField'
+import { returnToSignIn } from '../returnToSignIn'
 import { useResetPasswordForm } from '../usePasswordResetForms'
 
 export function ResetPasswordScreen({ navigation, route }: AuthScreenProps<'ResetPassword'>): ReactNode {
   const { email } = route.params
-  const form = useResetPasswordForm(email, () =>
-    navigation.popTo('SignIn', { notice: 'Your password has been changed.' }),
-  )
+  const form = useResetPasswordForm(email, () => returnToSignIn(navigation, 'Your password has been changed.'))
   return (
     <FormScreen
       title="Forgot Password"

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { failConnection, stallRequest } from '../../../support/api/interceptors'
+import { failConnection, failWithError, stallRequest } from '../../../support/api/interceptors'
 import { PASSWORD } from '../../../support/factories'
 import { createFixture, createSignedInFixture, type Fixture } from '../../../support/fixture'
 import { fillFields, pressButton, renderApp, restartApp } from '../../../support/renderApp'
@@ -47,6 +47,15 @@ it('says when the server is unreachable', async () => {
   await submitSignIn(fixture)
 
   expect(screen.getByText(/Can’t reach the server/)).toBeOnTheScreen()
+})
+
+it('asks the user to wait after a rate limit', async () => {
+  const fixture = createFixture()
+  fixture.api.interceptNext('POST /auth/login', failWithError(429, 'rate_limited'))
+
+  await submitSignIn(fixture)
+
+  expect(screen.getByText(/Too many attempts. Wait a few minutes/)).toBeOnTheScreen()
 })
 
 it('marks the button busy while the request runs', async () => {
