@@ -1,5 +1,6 @@
+import { clsx } from 'clsx'
 import type { ReactNode } from 'react'
-import { Text } from 'react-native'
+import { Text, View } from 'react-native'
 
 import { ErrorBanner } from '@/components/feedback/ErrorBanner'
 import { Button } from '@/components/ui/Button'
@@ -9,21 +10,23 @@ import { ScrollContent } from '@/components/ui/ScrollContent'
 import { StateMessage } from '@/components/ui/StateMessage'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import type { AuthScreenProps } from '@/navigation/types'
+import { useWindowLayout } from '@/theme/useWindowLayout'
 
 import { useRequestConfirmationCode } from '../useEmailConfirmation'
 
 export function RegistrationSentScreen({ navigation, route }: AuthScreenProps<'RegistrationSent'>): ReactNode {
   const { email } = route.params
+  const { isCompact } = useWindowLayout()
   const requestCode = useRequestConfirmationCode(email)
   const sendCode = useAsyncAction(() => requestCode().then(() => navigation.navigate('ConfirmEmail', { email })))
   const footer = (
     <ScreenFooter>
-      <Text className="text-center text-caption text-textMuted">
-        Confirming shows the administrator that the address is yours.
-      </Text>
+      <Text className="text-center text-caption text-textMuted">Show the administrator that the address is yours.</Text>
       <ErrorBanner error={sendCode.error} />
-      <Button label="Confirm my email" isLoading={sendCode.isRunning} onPress={sendCode.run} />
-      <Button label="Back to sign-in" variant="plain" onPress={() => navigation.popToTop()} />
+      <View className={clsx('gap-2', isCompact && 'flex-row-reverse')}>
+        <Button label="Confirm my email" isLoading={sendCode.isRunning} onPress={sendCode.run} className="grow" />
+        <Button label="Back to sign-in" variant="plain" onPress={() => navigation.popToTop()} className="grow" />
+      </View>
     </ScreenFooter>
   )
   return (
