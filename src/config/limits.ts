@@ -2,6 +2,7 @@
 export const LIMITS = {
   fullNameMaxLength: 100,
   emailMaxLength: 254,
+  emailCodeMaxLength: 100,
   phoneNumberMaxLength: 30,
   passwordMinLength: 8,
   passwordMaxLength: 128,

@@ -2,13 +2,16 @@ import { LIMITS } from '@/config/limits'
 
 import openApi from '../../server/openapi.json'
 
-const { RegisterRequest, RejectUserRequest, CreateReportRequest, CreateUpdateRequest } = openApi.components.schemas
+const { RegisterRequest, ConfirmEmailRequest, RejectUserRequest, CreateReportRequest, CreateUpdateRequest } =
+  openApi.components.schemas
 const { searchTermMaxLength, ...bodyLimits } = LIMITS
 
 it("equals the limits in the server's OpenAPI file", () => {
   expect(bodyLimits).toEqual({
     fullNameMaxLength: RegisterRequest.properties.fullName.maxLength,
     emailMaxLength: RegisterRequest.properties.email.maxLength,
+    emailCodeMaxLength: ConfirmEmailRequest.properties.code.maxLength,
+    phoneNumberMaxLength: RegisterRequest.properties.phoneNumber.anyOf[0]?.maxLength,
     passwordMinLength: RegisterRequest.properties.password.minLength,
     passwordMaxLength: RegisterRequest.properties.password.maxLength,
     companyNameMaxLength: RegisterRequest.properties.companyName.maxLength,

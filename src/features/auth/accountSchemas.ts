@@ -25,7 +25,9 @@ const currentPasswordSchema = z.string().min(1, 'Enter your password.')
 
 export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema })
 export const forgotPasswordSchema = z.object({ email: emailSchema })
-export const emailCodeSchema = z.object({ code: z.string().trim().min(1, 'Enter the code from the email.') })
+export const emailCodeSchema = z.object({
+  code: createTextSchema(LIMITS.emailCodeMaxLength).min(1, 'Enter the code from the email.'),
+})
 export const resetPasswordSchema = emailCodeSchema.extend({ newPassword: newPasswordSchema })
 export const changePasswordSchema = z.object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema })
 export const deleteAccountSchema = z.object({ password: currentPasswordSchema })
