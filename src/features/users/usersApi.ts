@@ -19,7 +19,7 @@ export const usersApi = generatedApi
           url: `/users/${queryArg}/audit-entries`,
           params: { cursor: pageParam },
         }),
-        providesTags: ['User'],
+        providesTags: ['User', 'NotificationRoute'],
       }),
       listUserPages: build.infiniteQuery<UserPage, ListUsersApiArg, Cursor>({
         infiniteQueryOptions: CURSOR_PAGINATION,
