@@ -23,3 +23,9 @@ it('reports a link that arrives after a plain launch', async () => {
 
   expect(listener.mock.calls).toEqual([[LINK]])
 })
+
+it('hands a URL to the system', async () => {
+  await nativeLinks.openUrl('tel:+442079460000')
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+442079460000')
+})
