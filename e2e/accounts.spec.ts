@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures'
+import { waitForEmailCode } from './support/mail'
 
 const APPLICANT = { email: 'somchai@example.com', password: 'correct horse' }
 
@@ -67,4 +68,20 @@ test('a disabled user is signed out at the next launch with "Access denied"', as
 
   await expect(phone.getText('Access denied')).toBeVisible()
   await expect(phone.getButton('Sign in')).toBeVisible()
+})
+
+test('a forgotten password is reset with an emailed code', async ({ api, phone, openDevice }) => {
+  const { email } = await api.createUser('supplier', { email: 'password-reset@example.com' })
+  const password = 'a new passphrase'
+  await phone.fillFields({ Email: email })
+  await phone.tapButton('Forgot password?')
+  await phone.tapButton('Email me a code')
+
+  await phone.fillFields({ Code: await waitForEmailCode(email), 'New password': password })
+  await phone.tapButton('Set new password')
+
+  await expect(phone.getHeading('My Reports')).toBeVisible()
+  const secondPhone = await openDevice()
+  await secondPhone.submitCredentials({ email, password })
+  await expect(secondPhone.getHeading('My Reports')).toBeVisible()
 })
