@@ -44,7 +44,7 @@ export const ERROR_MESSAGES: Record<AppErrorCode, string> = {
   not_found: 'This doesn’t exist, or you don’t have access to it.',
   photo_unavailable: 'A photo couldn’t be loaded, so the document would be incomplete. Check your connection.',
   push_unavailable: 'The server can’t send notifications to this device, so alerts reach you by email.',
-  rate_limited: 'Too many attempts. Wait a few minutes, then try again.',
+  rate_limited: 'Too many attempts. Try again later.',
   report_closed: 'This report has been closed in the meantime.',
   request_too_large: 'This is too long to send. Shorten it and try again.',
   route_exists: 'This route already exists.',
