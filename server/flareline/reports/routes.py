@@ -1,7 +1,6 @@
-from io import BytesIO
 from uuid import UUID
 
-from flask import Blueprint, Response, send_file
+from flask import Blueprint, Response
 
 from flareline.api.operations import define_operation
 from flareline.api.pagination import PageQuery
@@ -42,7 +41,9 @@ def list_reports(query: ReportListQuery) -> ReportPage:
 def export_reports(query: ReportExportQuery) -> Response:
     """Download the reports that match the filters as an XLSX workbook."""
     content = export.export_reports(reader=get_current_user(), query=query)
-    return send_file(BytesIO(content), mimetype=XLSX_MIME_TYPE, as_attachment=True, download_name="incidents.xlsx")
+    return Response(
+        content, mimetype=XLSX_MIME_TYPE, headers={"Content-Disposition": "attachment; filename=incidents.xlsx"}
+    )
 
 
 @blueprint.post("/reports")
