@@ -10,7 +10,7 @@ from flareline.auth.tokens import create_token_pair
 from flareline.database import Base, db
 from flareline.rate_limits import limiter
 from flareline.users.models import Role
-from tests.factories import UserFactory, UserSessionFactory, factory_session
+from tests.factories import ReportFactory, UserFactory, UserSessionFactory, factory_session
 from tests.helpers import build_settings, create_client
 from tests.processes import find_free_port, run_redis
 
@@ -107,6 +107,11 @@ def monitor():
 @pytest.fixture
 def admin():
     return UserFactory(role=Role.ADMIN)
+
+
+@pytest.fixture
+def report(supplier):
+    return ReportFactory(supplier=supplier)
 
 
 @pytest.fixture

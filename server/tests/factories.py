@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from factory import LazyAttribute, LazyFunction, SelfAttribute, Sequence, SubFactory
 from factory.alchemy import SQLAlchemyModelFactory
 from sqlalchemy.orm import scoped_session, sessionmaker
@@ -60,6 +62,20 @@ class ReportFactory(BaseFactory):
     occurred_at = SelfAttribute("created_at")
     updated_at = SelfAttribute("created_at")
     closed_at = LazyAttribute(lambda report: report.created_at if report.status == ReportStatus.CLOSED else None)
+
+
+class AcknowledgedReportFactory(ReportFactory):
+    class Params:
+        assignee = SubFactory(UserFactory, role=Role.MONITOR)
+
+    assignee_id = SelfAttribute("assignee.id")
+    assignee_name = SelfAttribute("assignee.full_name")
+    acknowledged_at = SelfAttribute("created_at")
+    assigned_at = SelfAttribute("acknowledged_at")
+
+
+class OverdueReportFactory(ReportFactory):
+    created_at = LazyFunction(lambda: get_current_time() - timedelta(seconds=301))
 
 
 class NotificationRouteFactory(BaseFactory):

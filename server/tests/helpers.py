@@ -74,6 +74,18 @@ def post_update(client, report, **body):
     return client.post(f"/reports/{report.id}/updates", json=body)
 
 
+def post_reply(client, report, **body):
+    return client.post(f"/reports/{report.id}/replies", json=body)
+
+
+def post_acknowledgement(client, report, expected_assignee_id=None):
+    return client.post(f"/reports/{report.id}/acknowledge", json={"expectedAssigneeId": expected_assignee_id})
+
+
+def fetch_report(client, report):
+    return client.get(f"/reports/{report.id}").json
+
+
 def get_error(response):
     return response.status_code, response.json.get("code")
 

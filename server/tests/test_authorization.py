@@ -31,8 +31,12 @@ EXPECTED_STATUSES = {
     "POST /reports":                               (401, 403, 201, 201, 403, 403),
     "GET /reports/<uuid:report_id>":               (401, 403, 200, 404, 200, 200),
     "POST /reports/<uuid:report_id>/updates":      (401, 403, 403, 403, 201, 201),
+    "POST /reports/<uuid:report_id>/replies":      (401, 403, 201, 404, 403, 403),
+    "POST /reports/<uuid:report_id>/acknowledge":  (401, 403, 403, 403, 200, 200),
+    "GET /reports/export":                         (401, 403, 403, 403, 200, 200),
     "GET /companies":                              (401, 403, 403, 403, 200, 200),
     "GET /dashboard/counts":                       (401, 403, 403, 403, 200, 200),
+    "GET /dashboard/overview":                     (401, 403, 403, 403, 200, 200),
     "PUT /me/device":                              (401, 403, 204, 204, 204, 204),
     "DELETE /me/device":                           (401, 403, 204, 204, 204, 204),
     "POST /me/test-notification":                  (401, 403, 409, 409, 409, 409),
@@ -100,6 +104,8 @@ def send_valid_request(supplier, supplier_client):
         "POST /files": {"data": {"file": (BytesIO(PDF_CONTENT), "document.pdf")}},
         "POST /reports": {"json": build_report()},
         "POST /reports/<uuid:report_id>/updates": {"json": {"note": "Called the site"}},
+        "POST /reports/<uuid:report_id>/replies": {"json": {"note": "The fire is out"}},
+        "POST /reports/<uuid:report_id>/acknowledge": {"json": {"expectedAssigneeId": None}},
     }
 
     def send_valid_request(client, route):

@@ -5,6 +5,7 @@ from sqlalchemy.exc import IntegrityError
 
 from flareline.database import db
 from tests.factories import ReportFactory, UserFactory
+from tests.helpers import file_report
 
 
 @pytest.mark.parametrize(
@@ -27,3 +28,16 @@ def test_migrations_are_reversible(app):
         upgrade()
 
     assert table_names == ["alembic_version"]
+
+
+def test_migration_derives_kinds_and_assignee_from_existing_updates(app, supplier_client, monitor_client, admin_client):
+    path = f"/reports/{file_report(supplier_client)['id']}"
+    for client in (monitor_client, admin_client):
+        client.post(f"{path}/updates", json={"note": "Called the site"})
+    expected_report = supplier_client.get(path).json
+
+    with app.app_context():
+        downgrade(revision="3d91c6a0be52")
+        upgrade()
+
+    assert supplier_client.get(path).json == expected_report

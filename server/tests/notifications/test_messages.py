@@ -4,7 +4,7 @@ from unittest.mock import ANY
 import pytest
 
 from tests.factories import ReportFactory, UserFactory
-from tests.helpers import file_report, post_update
+from tests.helpers import file_report, post_reply, post_update
 
 
 @pytest.fixture
@@ -15,7 +15,7 @@ def register_both_platforms(register_device, monitor, supplier):
 
 
 @pytest.mark.usefixtures("register_both_platforms")
-def test_both_platforms_carry_the_payload_in_body(supplier_client, deliver_outbox, relay):
+def test_both_platforms_carry_the_payload_in_body(supplier_client, monitor, deliver_outbox, relay):
     report = file_report(supplier_client)
 
     deliver_outbox()
@@ -28,6 +28,7 @@ def test_both_platforms_carry_the_payload_in_body(supplier_client, deliver_outbo
         "title": f"New emergency {report['reference']}",
         "body": "Fire at Acme Castings",
         "reportId": report["id"],
+        "recipientId": str(monitor.id),
     }
 
 
@@ -39,6 +40,15 @@ def test_new_report_is_urgent(supplier_client, deliver_outbox, relay):
 
     ios, android = relay.sort_messages_by_platform()
     assert (ios["interruption_level"], android["data"]["channelId"]) == ("time-sensitive", "emergencies")
+
+
+def test_injury_is_urgent(supplier_client, report, monitor, register_device, deliver_outbox, relay):
+    register_device(monitor)
+    post_reply(supplier_client, report, hasInjuries=True)
+
+    deliver_outbox()
+
+    assert [message["interruption_level"] for message in relay.messages] == ["time-sensitive"]
 
 
 @pytest.mark.usefixtures("register_both_platforms")

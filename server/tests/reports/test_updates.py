@@ -3,7 +3,7 @@ from functools import partial
 import pytest
 
 from flareline.reports.models import ReportStatus, ReportUpdate
-from tests.factories import ReportFactory, UserFactory
+from tests.factories import AcknowledgedReportFactory, ReportFactory, UserFactory
 from tests.helpers import count_rows, get_error, get_invalid_fields, get_sorted_statuses, post_update, run_concurrently
 
 
@@ -110,7 +110,7 @@ def test_reopening_clears_closed_at(admin_client):
 
 @pytest.mark.parametrize("status", ReportStatus)
 def test_note_changes_only_the_timeline_and_updated_at(monitor_client, status):
-    report = ReportFactory(status=status)
+    report = AcknowledgedReportFactory(status=status)
     original_body = fetch_report(monitor_client, report)
 
     update = post_update(monitor_client, report, note="Called the site").json
