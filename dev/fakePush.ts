@@ -7,6 +7,7 @@ export type FakePush = PushGateway & {
   permissionAnswer: PushPermission
   /** The pushes in the notification tray, oldest first. */
   sentPayloads: NotificationPayload[]
+  reminderTitle: string | null
   triggerReceive: PushHandler
   triggerOpen: PushHandler
 }
@@ -20,6 +21,7 @@ export function createFakePush(token: string): FakePush {
     permission: 'granted',
     permissionAnswer: 'granted',
     sentPayloads: [],
+    reminderTitle: null,
 
     triggerReceive(payload) {
       fakePush.sentPayloads.push(payload)
@@ -43,6 +45,12 @@ export function createFakePush(token: string): FakePush {
       openHandlers.add(handler)
       launchPayloads.splice(0).forEach((payload) => handler(payload))
       return () => openHandlers.delete(handler)
+    },
+    async showReminder({ title }) {
+      fakePush.reminderTitle = title
+    },
+    async dismissReminder() {
+      fakePush.reminderTitle = null
     },
     async dismissAllNotifications() {
       fakePush.sentPayloads = []

@@ -30,9 +30,9 @@ export type AppStackParamList = {
   PdfPreview: { report: Report }
   NotificationRoutes: undefined
   Overview: undefined
-  Reply: { reportId: string }
+  Reply: { reportId: string; draftId?: string }
   UserEdit: { userId: string }
-  NewReport: { lastLocation?: string } | undefined
+  NewReport: { draftId: string } | { lastLocation?: string }
   PostUpdate: { reportId: string }
 }
 

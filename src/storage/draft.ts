@@ -1,4 +1,5 @@
 import type { AttachmentKind, ProductionStatus, ReportStatus, ReportType } from '@/services/api/types'
+import type { AppErrorData } from '@/services/AppError'
 
 export type DraftAttachment = {
   /** The file's path in the draft file store. It also identifies the attachment. */
@@ -18,6 +19,12 @@ export type BaseDraft = {
   attachments: DraftAttachment[]
   /** False until the user changes something. An unedited draft is dropped when its form closes. */
   isEdited: boolean
+  /** Set while the draft is in the outbox, which retries without the user. */
+  queuedAt: string | null
+  /** Files of a queued report that follow it as a reply. */
+  deferredAttachments: DraftAttachment[]
+  /** Why the outbox returned the draft to the user. */
+  refusal: AppErrorData | null
 }
 
 /** Null means unanswered. */

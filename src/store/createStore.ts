@@ -7,6 +7,7 @@ import { sessionSlice } from '@/features/auth/sessionSlice'
 import { handleSessionError } from '@/features/auth/sessionThunks'
 import { addDraftListeners } from '@/features/drafts/draftListeners'
 import { draftsSlice } from '@/features/drafts/draftsSlice'
+import { addOutboxListeners } from '@/features/drafts/outboxListeners'
 import { submissionsSlice } from '@/features/drafts/submissionsSlice'
 import { addDutyPhoneListeners, dutyPhoneSlice } from '@/features/dutyPhone/dutyPhoneSlice'
 import { addNotificationListeners } from '@/features/notifications/notificationListeners'
@@ -62,6 +63,7 @@ export function createStore(services: AppServices): AppStore {
   addDutyPhoneListeners(listeners.startListening)
   addCacheListeners(listeners.startListening)
   addDraftListeners(listeners.startListening)
+  addOutboxListeners(listeners.startListening)
 
   const store: AppStore = configureStore({
     reducer: rootReducer,

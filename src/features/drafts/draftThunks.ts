@@ -1,4 +1,5 @@
 import { selectUser } from '@/features/auth/sessionSlice'
+import type { Draft } from '@/storage/draft'
 import type { AppThunk } from '@/store/createStore'
 
 import { draftActions, selectAttachments, selectDrafts } from './draftsSlice'
@@ -16,11 +17,12 @@ export function saveDrafts(): AppThunk {
   }
 }
 
-export function removeDraft(draftId: string): AppThunk {
+/** `followUp` replaces the draft in the same write, so that a crash cannot lose it. */
+export function removeDraft(draftId: string, followUp?: Draft): AppThunk {
   return async (dispatch, getState, { services, uploadControllers }) => {
     const attachments = selectAttachments(getState(), draftId)
     uploadControllers.get(draftId)?.abort()
-    dispatch(draftActions.draftRemoved({ draftId }))
+    dispatch(draftActions.draftRemoved({ draftId, followUp }))
     for (const { localPath } of attachments) await services.draftFileStore.deleteFile(localPath)
   }
 }

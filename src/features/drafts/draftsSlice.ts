@@ -19,6 +19,11 @@ function findDraft(state: DraftsState, draftId: string): Draft | undefined {
   return state.items.find(({ id }) => id === draftId)
 }
 
+/** Whether a form that is opened without a draft id continues this draft. */
+function isResumable({ isEdited, queuedAt }: Draft): boolean {
+  return isEdited && queuedAt === null
+}
+
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
@@ -29,8 +34,28 @@ export const draftsSlice = createSlice({
     draftClosed(state, { payload }: DraftAction) {
       state.items = state.items.filter(({ id, isEdited }) => id !== payload.draftId || isEdited)
     },
-    draftRemoved(state, { payload }: DraftAction) {
+    draftRemoved(state, { payload }: DraftAction<{ followUp?: Draft }>) {
       state.items = state.items.filter(({ id }) => id !== payload.draftId)
+      if (payload.followUp) state.items.push(payload.followUp)
+    },
+    draftQueued(state, { payload }: DraftAction<{ queuedAt: string }>) {
+      const draft = findDraft(state, payload.draftId)
+      if (!draft) return
+      draft.queuedAt = payload.queuedAt
+      draft.refusal = null
+    },
+    draftDequeued(state, { payload }: DraftAction<{ refusal: Draft['refusal'] }>) {
+      const draft = findDraft(state, payload.draftId)
+      if (!draft) return
+      draft.queuedAt = null
+      draft.refusal = payload.refusal
+      draft.attachments.push(...draft.deferredAttachments.splice(0))
+    },
+    attachmentsDeferred(state, { payload }: DraftAction) {
+      const draft = findDraft(state, payload.draftId)
+      if (!draft) return
+      draft.deferredAttachments.push(...draft.attachments.filter(({ uploadedPath }) => uploadedPath === null))
+      draft.attachments = draft.attachments.filter(({ uploadedPath }) => uploadedPath !== null)
     },
     valuesChanged(state, { payload }: DraftAction<{ values: Draft['values'] }>) {
       const draft = findDraft(state, payload.draftId)
@@ -54,7 +79,10 @@ export const draftsSlice = createSlice({
     },
     uploadedPathChanged(state, { payload }: DraftAction<{ localPath: string; uploadedPath: string | null }>) {
       const draft = findDraft(state, payload.draftId)
-      const attachment = draft?.attachments.find(({ localPath }) => localPath === payload.localPath)
+      // A confirmation can arrive just after its file was deferred.
+      const attachment = draft?.attachments
+        .concat(draft.deferredAttachments)
+        .find(({ localPath }) => localPath === payload.localPath)
       if (attachment) attachment.uploadedPath = payload.uploadedPath
     },
     saveFinished(state, { payload }: PayloadAction<{ hasFailed: boolean }>) {
@@ -70,16 +98,20 @@ export const draftsSlice = createSlice({
     selectDrafts: (state) => state.items,
     selectDraft: findDraft,
     selectAttachments: (state, draftId: string) => findDraft(state, draftId)?.attachments ?? NO_ATTACHMENTS,
-    selectReportDraft: (state) =>
-      state.items.filter((draft) => draft.kind === 'report').find(({ isEdited }) => isEdited),
+    selectReportDraft: (state) => state.items.filter((draft) => draft.kind === 'report').find(isResumable),
     selectUpdateDraft: (state, reportId: string) =>
       state.items
         .filter((draft) => draft.kind === 'update')
-        .find((draft) => draft.isEdited && draft.reportId === reportId),
+        .find((draft) => isResumable(draft) && draft.reportId === reportId),
     selectReplyDraft: (state, reportId: string) =>
       state.items
         .filter((draft) => draft.kind === 'reply')
-        .find((draft) => draft.isEdited && draft.reportId === reportId),
+        .find((draft) => isResumable(draft) && draft.reportId === reportId),
+    /** All unsent drafts, or those that belong to one report. Compare results with shallowEqual. */
+    selectUnsentDraftIds: (state, reportId?: string) =>
+      state.items
+        .filter((draft) => draft.isEdited && (!reportId || (draft.kind !== 'report' && draft.reportId === reportId)))
+        .map(({ id }) => id),
     selectHasSaveFailed: (state) => state.hasSaveFailed,
   },
 })
@@ -92,5 +124,6 @@ export const {
   selectReportDraft,
   selectUpdateDraft,
   selectReplyDraft,
+  selectUnsentDraftIds,
   selectHasSaveFailed,
 } = draftsSlice.selectors

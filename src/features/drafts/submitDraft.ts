@@ -1,12 +1,13 @@
 import { randomUUID } from 'expo-crypto'
 
-import { toErrorData, type AppErrorData } from '@/services/AppError'
+import { isRetryableError, toErrorData, type AppErrorData } from '@/services/AppError'
 import type { Draft } from '@/storage/draft'
 import type { AppThunk } from '@/store/createStore'
 
+import { createFollowUpDraft } from './createDraft'
 import { createRecord } from './createRecord'
 import { draftActions, selectDraft } from './draftsSlice'
-import { removeAttachment, removeDraft } from './draftThunks'
+import { removeAttachment, removeDraft, saveDrafts } from './draftThunks'
 import { IDLE_SUBMISSION, isRunningPhase, selectSubmission, submissionChanged, uploadChanged } from './submissionsSlice'
 import { uploadWaitingAttachments } from './uploadAttachments'
 
@@ -52,6 +53,16 @@ export function cancelSubmission(draftId: string): AppThunk<void> {
   }
 }
 
+/** Takes a draft out of the outbox for editing. Returns undefined if it is too late for that. */
+export function withdrawDraft(draftId: string): AppThunk<Draft | undefined> {
+  return (dispatch, getState) => {
+    if (selectSubmission(getState(), draftId).phase === 'creating') return undefined
+    dispatch(cancelSubmission(draftId))
+    dispatch(draftActions.draftDequeued({ draftId, refusal: null }))
+    return selectDraft(getState(), draftId)
+  }
+}
+
 function resumeSubmission(draftId: string): AppThunk {
   return async (dispatch, getState) => {
     // A submission that is still uploading continues by itself.
@@ -70,22 +81,36 @@ function runSubmission(draftId: string, { canUploadAgain = true } = {}): AppThun
     if (draft === undefined || controller.signal.aborted) return
     if (draft.attachments.some(({ uploadedPath }) => uploadedPath === null)) {
       dispatch(submissionChanged({ draftId, phase: 'uploadFailed' }))
+      dispatch(dequeueIfRefused(draft))
       return
     }
 
     dispatch(submissionChanged({ draftId, phase: 'creating' }))
+    // After a crash, the retry must repeat exactly this request.
+    await dispatch(saveDrafts())
+    if (controller.signal.aborted) return
     const error = await dispatch(createRecord(draft)).then(() => null, toErrorData)
     if (controller.signal.aborted) return
 
     if (error === null) {
       dispatch(submissionChanged({ draftId, phase: 'sent', recordId: draft.recordId }))
-      await dispatch(removeDraft(draftId))
+      await dispatch(removeDraft(draftId, createFollowUpDraft(selectDraft(getState(), draftId) ?? draft)))
     } else if (error.code === 'attachment_not_found' && canUploadAgain) {
       dispatch(resetExpiredUploads(draft, error))
       await dispatch(runSubmission(draftId, { canUploadAgain: false }))
     } else {
       dispatch(submissionChanged({ draftId, phase: 'idle', error }))
+      dispatch(dequeueIfRefused(draft))
     }
+  }
+}
+
+function dequeueIfRefused({ id: draftId, queuedAt }: Draft): AppThunk<void> {
+  return (dispatch, getState) => {
+    const { uploads, error } = selectSubmission(getState(), draftId)
+    const uploadErrors = Object.values(uploads).map((upload) => (upload?.status === 'failed' ? upload.error : null))
+    const refusal = [error, ...uploadErrors].find((candidate) => candidate !== null && !isRetryableError(candidate))
+    if (queuedAt !== null && refusal) dispatch(draftActions.draftDequeued({ draftId, refusal }))
   }
 }
 

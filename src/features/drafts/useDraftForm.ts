@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useState } from 'react'
 import type { DefaultValues } from 'react-hook-form'
 import type * as z from 'zod'
@@ -8,7 +9,8 @@ import type { Draft } from '@/storage/draft'
 import type { AppThunk } from '@/store/createStore'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
 
-import { draftActions } from './draftsSlice'
+import { draftActions, selectDraft } from './draftsSlice'
+import { queueDraft } from './outbox'
 import { isRunningPhase, selectSubmission } from './submissionsSlice'
 import { submitDraft } from './submitDraft'
 import { useAttachmentPicker, type AttachmentPicker } from './useAttachmentPicker'
@@ -23,6 +25,8 @@ type Options<Values> = {
 export type DraftForm<Values extends Draft['values']> = SubmitForm<Values> & {
   draftId: string
   attachmentPicker: AttachmentPicker
+  /** Validates the form, then leaves the draft to the outbox. */
+  queue: () => Promise<void>
 }
 
 /** A form whose values are saved to a draft as they are typed, and whose submission outlives the screen. */
@@ -32,6 +36,7 @@ export function useDraftForm<Values extends Draft['values']>({
   onSent,
 }: Options<Values>): DraftForm<Values> {
   const dispatch = useAppDispatch()
+  const navigation = useNavigation()
   const { haptics } = useServices()
   const [initialDraft] = useState(() => dispatch(getDraft))
   const draftId = initialDraft.id
@@ -39,6 +44,8 @@ export function useDraftForm<Values extends Draft['values']>({
   const phase = useAppSelector((state) => selectSubmission(state, draftId).phase)
   const error = useAppSelector((state) => selectSubmission(state, draftId).error)
   const recordId = useAppSelector((state) => selectSubmission(state, draftId).recordId)
+  const isQueued = useAppSelector((state) => Boolean(selectDraft(state, draftId)?.queuedAt))
+  const isSubmitting = isRunningPhase(phase) || phase === 'sent'
 
   const form = useSubmitForm<Values>({
     schema,
@@ -73,5 +80,12 @@ export function useDraftForm<Values extends Draft['values']>({
     if (error !== null || phase === 'uploadFailed') haptics.signalError()
   }, [error, haptics, phase])
 
-  return { ...form, draftId, attachmentPicker, error, isSubmitting: isRunningPhase(phase) || phase === 'sent' }
+  useEffect(() => {
+    // A draft that waits in the outbox is shown by the list, and must not be edited.
+    if (isQueued && !isSubmitting) navigation.goBack()
+  }, [isQueued, isSubmitting, navigation])
+
+  const queue = (): Promise<void> => form.handleSubmit(() => dispatch(queueDraft(draftId)), haptics.signalError)()
+
+  return { ...form, draftId, attachmentPicker, queue, error, isSubmitting }
 }

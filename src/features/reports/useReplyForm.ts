@@ -1,5 +1,5 @@
 import { createReplyDraft } from '@/features/drafts/createDraft'
-import { selectReplyDraft } from '@/features/drafts/draftsSlice'
+import { selectDraft, selectReplyDraft } from '@/features/drafts/draftsSlice'
 import { useDraftForm, type DraftForm } from '@/features/drafts/useDraftForm'
 import type { ReplyDraft, ReplyDraftValues } from '@/storage/draft'
 import type { AppThunk } from '@/store/createStore'
@@ -7,13 +7,19 @@ import { useAppDispatch } from '@/store/hooks'
 
 import { createReplySchema } from './reportSchemas'
 
-function getReplyDraft(reportId: string): AppThunk<ReplyDraft> {
-  return (_dispatch, getState) => selectReplyDraft(getState(), reportId) ?? createReplyDraft(reportId)
+type DraftSource = { reportId: string; draftId?: string }
+
+function getReplyDraft({ reportId, draftId = '' }: DraftSource): AppThunk<ReplyDraft> {
+  return (_dispatch, getState) => {
+    const requestedDraft = selectDraft(getState(), draftId)
+    if (requestedDraft?.kind === 'reply') return requestedDraft
+    return selectReplyDraft(getState(), reportId) ?? createReplyDraft(reportId)
+  }
 }
 
-export function useReplyForm(reportId: string, onSent: () => void): DraftForm<ReplyDraftValues> {
+export function useReplyForm(source: DraftSource, onSent: () => void): DraftForm<ReplyDraftValues> {
   const dispatch = useAppDispatch()
-  const getDraft = getReplyDraft(reportId)
+  const getDraft = getReplyDraft(source)
   const schema = createReplySchema(() => dispatch(getDraft).attachments.length > 0)
   return useDraftForm({ getDraft, schema, onSent })
 }

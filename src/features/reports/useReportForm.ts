@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 
 import { createBaseDraft } from '@/features/drafts/createDraft'
-import { selectReportDraft } from '@/features/drafts/draftsSlice'
+import { selectDraft, selectReportDraft } from '@/features/drafts/draftsSlice'
 import { useDraftForm, type DraftForm } from '@/features/drafts/useDraftForm'
 import type { ReportDraft, ReportDraftValues } from '@/storage/draft'
 import { getServerTime } from '@/store/connectivitySlice'
@@ -10,21 +10,22 @@ import { useAppDispatch } from '@/store/hooks'
 
 import { createReportSchema } from './reportSchemas'
 
-function getReportDraft(location: string): AppThunk<ReportDraft> {
+type DraftSource = { draftId?: string; lastLocation?: string }
+
+function getReportDraft({ draftId = '', lastLocation: location = '' }: DraftSource): AppThunk<ReportDraft> {
   return (dispatch, getState) => {
+    const requestedDraft = selectDraft(getState(), draftId)
+    if (requestedDraft?.kind === 'report') return requestedDraft
     const occurredAt = dispatch(getServerTime()).toISOString()
     const values = { type: null, occurredAt, location, description: '', hasInjuries: null, productionStatus: null }
     return selectReportDraft(getState()) ?? { ...createBaseDraft(), kind: 'report', values }
   }
 }
 
-export function useReportForm(
-  defaultLocation: string,
-  onSent: (reportId: string) => void,
-): DraftForm<ReportDraftValues> {
+export function useReportForm(source: DraftSource, onSent: (reportId: string) => void): DraftForm<ReportDraftValues> {
   const dispatch = useAppDispatch()
   const schema = createReportSchema(() => dispatch(getServerTime()))
-  const form = useDraftForm({ getDraft: getReportDraft(defaultLocation), schema, onSent })
+  const form = useDraftForm({ getDraft: getReportDraft(source), schema, onSent })
   const { error, trigger } = form
 
   useEffect(() => {

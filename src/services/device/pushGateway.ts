@@ -15,8 +15,13 @@ export type PushGateway = {
   onReceive: (handler: PushHandler) => () => void
   /** Calls `handler` once for each tap, including the one that launched the app. */
   onOpen: (handler: PushHandler) => () => void
+  /** Posts a local notification, which replaces the previous reminder. */
+  showReminder: (content: { title: string; body: string }) => Promise<void>
+  dismissReminder: () => Promise<void>
   dismissAllNotifications: () => Promise<void>
 }
+
+const REMINDER_ID = 'reminder'
 
 function isPayload(data: Record<string, unknown> | undefined): data is NotificationPayload {
   return typeof data?.id === 'string' && typeof data.event === 'string'
@@ -91,5 +96,14 @@ export const expoPushGateway: PushGateway = {
     return () => subscription.remove()
   },
 
+  async showReminder(content) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: REMINDER_ID,
+      content: { ...content, sound: true },
+      trigger: { channelId: 'emergencies' },
+    })
+  },
+
+  dismissReminder: () => Notifications.dismissNotificationAsync(REMINDER_ID),
   dismissAllNotifications: () => Notifications.dismissAllNotificationsAsync(),
 }

@@ -5,6 +5,7 @@ import { FormProvider } from 'react-hook-form'
 import { FormScreen } from '@/components/form/FormScreen'
 import { SubmitButton } from '@/components/form/SubmitButton'
 import { Banner } from '@/components/ui/Banner'
+import { Button } from '@/components/ui/Button'
 import type { Draft } from '@/storage/draft'
 import { selectIsOnline } from '@/store/connectivitySlice'
 import { useAppSelector } from '@/store/hooks'
@@ -19,6 +20,8 @@ type Props<Values extends Draft['values']> = {
   title: string
   submitLabel: string
   form: DraftForm<Values>
+  /** Offers the outbox while the device is offline. */
+  canQueue?: boolean
   /** Shown under the offline banner. */
   offlineActions?: ReactNode
   /** Shown after the attachments. */
@@ -31,6 +34,7 @@ export function DraftScreen<Values extends Draft['values']>({
   title,
   submitLabel,
   form,
+  canQueue = false,
   offlineActions,
   optionalFields,
   children,
@@ -45,7 +49,18 @@ export function DraftScreen<Values extends Draft['values']>({
         title={title}
         onClose={() => navigation.goBack()}
         isLocked={form.isSubmitting}
-        footer={<SubmitButton form={form} label={submitLabel} isDisabled={!isOnline || attachmentPicker.isRunning} />}
+        footer={
+          <SubmitButton form={form} label={submitLabel} isDisabled={!isOnline || attachmentPicker.isRunning}>
+            {canQueue && !isOnline && (
+              <Button
+                label="Send when back online"
+                isDisabled={attachmentPicker.isRunning}
+                onPress={form.queue}
+                className="grow"
+              />
+            )}
+          </SubmitButton>
+        }
       >
         {hasSaveFailed && (
           <Banner

@@ -1,41 +1,75 @@
 import { useState, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { Text, View } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { CardHeading } from '@/components/ui/CardHeading'
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet'
 import { IconBadge } from '@/components/ui/IconBadge'
-import { Pill } from '@/components/ui/Pill'
+import type { Appearance } from '@/components/ui/Pill'
+import type { Draft } from '@/storage/draft'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
 
+import { selectDraft } from '../draftsSlice'
+import type { DraftStatus } from '../draftStatus'
 import { removeDraft } from '../draftThunks'
-import { isRunningPhase, selectSubmission } from '../submissionsSlice'
+import { queueDraft } from '../outbox'
+import { selectSubmission } from '../submissionsSlice'
 
-type Props = { draftId: string; summary: string; onContinue: () => void }
+const APPEARANCES: Record<DraftStatus, Appearance> = {
+  draft: { label: 'Unsent draft', icon: 'create', tone: 'warning' },
+  sending: { label: 'Not sent yet', icon: 'arrow-up-circle', tone: 'info' },
+  queued: { label: 'Not sent yet', icon: 'cloud-offline', tone: 'warning' },
+  unconfirmed: { label: 'Not sent yet', icon: 'help-circle', tone: 'warning' },
+  refused: { label: 'Couldn’t be sent', icon: 'alert-circle', tone: 'error' },
+}
 
-export function UnsentDraftCard({ draftId, summary, onContinue }: Props): ReactNode {
+type Props = {
+  draftId: string
+  kind: Draft['kind']
+  status: DraftStatus
+  summary: string
+  message: string
+  onEdit: () => void
+  children?: ReactNode
+}
+
+export function UnsentDraftCard({ draftId, kind, status, summary, message, onEdit, children }: Props): ReactNode {
   const dispatch = useAppDispatch()
-  const isSending = useAppSelector((state) => isRunningPhase(selectSubmission(state, draftId).phase))
+  // A request that is in flight cannot be recalled.
+  const isLocked = useAppSelector((state) => selectSubmission(state, draftId).phase === 'creating')
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
+  const { label, icon, tone } = APPEARANCES[status]
+  const needsEditing = status === 'draft' || status === 'refused'
+  // Only deferred files are queued as a reply. "Not sent yet" would read as if the report had not arrived.
+  const isFollowUp = useAppSelector((state) => kind === 'reply' && Boolean(selectDraft(state, draftId)?.queuedAt))
   return (
     <Card className="gap-3">
       <CardHeading
-        leading={<IconBadge icon="create" tone="warning" />}
-        title="Unsent draft"
+        leading={<IconBadge icon={icon} tone={tone} />}
+        title={isFollowUp ? 'Files to follow' : label}
         subtitle={summary}
-        subtitleLineCount={2}
-        trailing={isSending && <Pill label="Sending" icon="arrow-up-circle" tone="info" />}
       />
-      <View className="flex-row gap-2">
-        <Button
-          label="Discard"
-          variant="secondary"
-          isDisabled={isSending}
-          onPress={() => setIsConfirmingDiscard(true)}
-          className="flex-1"
-        />
-        <Button label="Continue" onPress={onContinue} className="flex-1" />
+      <Text className="text-secondary text-textPrimary">{message}</Text>
+      <View className="gap-2">
+        {status === 'unconfirmed' && <Button label="Send now" onPress={() => dispatch(queueDraft(draftId))} />}
+        <View className="flex-row gap-2">
+          <Button
+            label="Discard"
+            variant="secondary"
+            isDisabled={isLocked}
+            onPress={() => setIsConfirmingDiscard(true)}
+            className="flex-1"
+          />
+          <Button
+            label={needsEditing ? 'Continue' : 'Edit'}
+            variant={needsEditing ? 'primary' : 'secondary'}
+            isDisabled={isLocked}
+            onPress={onEdit}
+            className="flex-1"
+          />
+        </View>
+        {children}
       </View>
       {isConfirmingDiscard && (
         <ConfirmSheet

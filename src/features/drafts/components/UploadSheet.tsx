@@ -1,38 +1,34 @@
 import type { ReactNode } from 'react'
+import { View } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
 import { Sheet } from '@/components/ui/Sheet'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
-import { formatCount } from '@/utils/text'
 
 import { selectDraft } from '../draftsSlice'
+import { formatUploadCount, UNSENT_MESSAGES } from '../draftStatus'
 import { selectSubmission } from '../submissionsSlice'
 import { cancelSubmission } from '../submitDraft'
+import { DeferAttachmentsButton } from './DeferAttachmentsButton'
 import { UploadRow } from './UploadRow'
-
-const PENDING_MESSAGES = {
-  report: 'The team has not been alerted yet.',
-  update: 'The update has not been saved yet.',
-  reply: 'The team has not received it yet.',
-}
 
 export function UploadSheet({ draftId }: { draftId: string }): ReactNode {
   const dispatch = useAppDispatch()
   const { phase, uploads } = useAppSelector((state) => selectSubmission(state, draftId))
   const draft = useAppSelector((state) => (phase === 'idle' ? undefined : selectDraft(state, draftId)))
-  if (draft === undefined || draft.attachments.length === 0) return null
+  if (draft === undefined || draft.attachments.length === 0 || draft.queuedAt !== null) return null
 
-  const { attachments, kind } = draft
-  const uploadedCount = attachments.filter(({ uploadedPath }) => uploadedPath !== null).length
+  const isCreating = phase === 'creating'
+  const hasFailedUpload = Object.values(uploads).some((upload) => upload?.status === 'failed')
   const handleCancel = (): void => dispatch(cancelSubmission(draftId))
   return (
     <Sheet
-      title={`Sending your ${kind}`}
-      message={`${uploadedCount} of ${formatCount(attachments.length, 'file')} uploaded. ${PENDING_MESSAGES[kind]}`}
+      title={`Sending your ${draft.kind}`}
+      message={`${formatUploadCount(draft)} ${UNSENT_MESSAGES[draft.kind]}`}
       isDismissible={false}
       onClose={handleCancel}
     >
-      {attachments.map((attachment) => (
+      {draft.attachments.map((attachment) => (
         <UploadRow
           key={attachment.localPath}
           draftId={draftId}
@@ -40,12 +36,17 @@ export function UploadSheet({ draftId }: { draftId: string }): ReactNode {
           upload={uploads[attachment.localPath]}
         />
       ))}
-      <Button
-        label={phase === 'creating' ? 'Sending…' : 'Back to draft'}
-        variant="plain"
-        isLoading={phase === 'creating'}
-        onPress={handleCancel}
-      />
+      <View className="gap-1">
+        {draft.kind === 'report' && !isCreating && (
+          <DeferAttachmentsButton draftId={draftId} hasFailedUpload={hasFailedUpload} />
+        )}
+        <Button
+          label={isCreating ? 'Sending…' : 'Back to draft'}
+          variant="plain"
+          isLoading={isCreating}
+          onPress={handleCancel}
+        />
+      </View>
     </Sheet>
   )
 }

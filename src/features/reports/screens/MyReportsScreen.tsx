@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react'
+import { shallowEqual } from 'react-redux'
 
 import { PagedList } from '@/components/feedback/PagedList'
 import { FloatingButton } from '@/components/ui/FloatingButton'
 import { StateMessage } from '@/components/ui/StateMessage'
 import { HomeScreenLayout } from '@/features/auth/components/HomeScreenLayout'
 import { useCurrentUser } from '@/features/auth/useCurrentUser'
-import { selectReportDraft } from '@/features/drafts/draftsSlice'
+import { selectUnsentDraftIds } from '@/features/drafts/draftsSlice'
 import type { TabScreenProps } from '@/navigation/types'
 import { useAppSelector } from '@/store/hooks'
 
-import { ReportDraftCard } from '../components/ReportDraftCard'
+import { DraftCards } from '../components/DraftCards'
 import { ReportSplitView } from '../components/ReportSplitView'
 import { useReportList } from '../useReportQueries'
 
@@ -19,14 +20,14 @@ export function MyReportsScreen({ navigation }: TabScreenProps<'MyReports'>): Re
   const { companyName } = useCurrentUser()
   const query = useReportList({})
   const lastLocation = query.currentData?.pages[0]?.items[0]?.location
-  const draftId = useAppSelector((state) => selectReportDraft(state)?.id)
+  const draftIds = useAppSelector((state) => selectUnsentDraftIds(state), shallowEqual)
   return (
     <ReportSplitView>
       {(renderCard) => (
         <HomeScreenLayout title="My Reports" overline={companyName}>
           <PagedList
             query={query}
-            header={draftId ? <ReportDraftCard draftId={draftId} /> : undefined}
+            header={draftIds.length > 0 ? <DraftCards draftIds={draftIds} /> : undefined}
             renderItem={renderCard}
             errorTitle="Couldn’t load your reports"
             emptyState={<StateMessage icon="document-text-outline" title="No reports yet — tap + to file one." />}

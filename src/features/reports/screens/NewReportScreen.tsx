@@ -13,9 +13,7 @@ import { OccurredAtField } from '../components/OccurredAtField'
 import { useReportForm } from '../useReportForm'
 
 export function NewReportScreen({ navigation, route }: AppScreenProps<'NewReport'>): ReactNode {
-  const form = useReportForm(route.params?.lastLocation ?? '', (reportId) =>
-    navigation.replace('ReportDetail', { reportId }),
-  )
+  const form = useReportForm(route.params, (reportId) => navigation.replace('ReportDetail', { reportId }))
   const { control, setFocus } = form
   return (
     <DraftScreen
@@ -23,6 +21,7 @@ export function NewReportScreen({ navigation, route }: AppScreenProps<'NewReport
       submitLabel="Submit"
       form={form}
       optionalFields={<ImpactFields />}
+      canQueue
       offlineActions={<DutyPhoneButton />}
     >
       <ChoiceField control={control} name="type" label="What happened?" choices={TYPE_CHOICES} />

@@ -19,7 +19,7 @@ import { useReport } from '../useReportQueries'
 export function ReplyScreen({ navigation, route }: AppScreenProps<'Reply'>): ReactNode {
   const { reportId } = route.params
   const report = useReport(reportId).currentData
-  const form = useReplyForm(reportId, () => navigation.goBack())
+  const form = useReplyForm(route.params, () => navigation.goBack())
   const { control } = form
   const hasDetails = useWatch({ control, compute: hasReplyDetails })
   const isClosed = report?.status === 'closed'
