@@ -2,8 +2,14 @@ import { LIMITS } from '@/config/limits'
 
 import openApi from '../../server/openapi.json'
 
-const { RegisterRequest, ConfirmEmailRequest, RejectUserRequest, CreateReportRequest, CreateUpdateRequest } =
-  openApi.components.schemas
+const {
+  RegisterRequest,
+  ConfirmEmailRequest,
+  RejectUserRequest,
+  CreateReportRequest,
+  CreateUpdateRequest,
+  CreateReplyRequest,
+} = openApi.components.schemas
 const { searchTermMaxLength, ...bodyLimits } = LIMITS
 
 it("equals the limits in the server's OpenAPI file", () => {
@@ -22,6 +28,8 @@ it("equals the limits in the server's OpenAPI file", () => {
     descriptionMaxLength: CreateReportRequest.properties.description.maxLength,
     actionMaxLength: CreateUpdateRequest.properties.action.anyOf[0]?.maxLength,
     noteMaxLength: CreateUpdateRequest.properties.note.anyOf[0]?.maxLength,
+    affectedPartsMaxLength: CreateReplyRequest.properties.affectedParts.anyOf[0]?.maxLength,
+    stockCoverMaxDays: CreateReplyRequest.properties.stockCoverDays.anyOf[0]?.maximum,
     attachmentMaxCount: CreateReportRequest.properties.attachmentPaths.maxItems,
   })
 })

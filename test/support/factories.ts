@@ -12,6 +12,14 @@ export const EMAIL_CODE = '48151623'
 export const PUSH_TOKEN = 'push-token'
 export const DESCRIPTION = 'Smoke in the paint shop'
 
+const UNKNOWN_IMPACT = {
+  hasInjuries: null,
+  productionStatus: null,
+  expectedRecoveryDate: null,
+  affectedParts: null,
+  stockCoverDays: null,
+}
+
 export function buildUser(overrides: Partial<User> = {}): User {
   const id = randomUUID()
   return {
@@ -60,11 +68,22 @@ export function buildReport(overrides: Partial<Report> = {}): Report {
     createdAt: NOW,
     updatedAt: NOW,
     closedAt: null,
+    supplierPhoneNumber: null,
+    acknowledgedAt: null,
+    assignedAt: null,
+    assigneeId: null,
+    assigneeName: null,
+    ...UNKNOWN_IMPACT,
     attachments: [],
-    updates: [buildUpdate({ reportId: id, action: 'Report filed', toStatus: 'open' })],
+    updates: [buildUpdate({ reportId: id, kind: 'filing', action: 'Report filed', toStatus: 'open' })],
     allowedStatuses: [],
     ...overrides,
   }
+}
+
+/** The fields of a report that `assignee` has acknowledged. */
+export function buildAssignment(assignee: User) {
+  return { acknowledgedAt: NOW, assignedAt: NOW, assigneeId: assignee.id, assigneeName: assignee.fullName }
 }
 
 export function buildUpdate(overrides: Partial<ReportUpdate> = {}): ReportUpdate {
@@ -73,10 +92,12 @@ export function buildUpdate(overrides: Partial<ReportUpdate> = {}): ReportUpdate
     reportId: randomUUID(),
     authorId: randomUUID(),
     authorName: 'Dana Brooks',
+    kind: 'staff_update',
     fromStatus: null,
     toStatus: null,
     action: null,
     note: null,
+    ...UNKNOWN_IMPACT,
     attachments: [],
     createdAt: NOW,
     ...overrides,
@@ -97,6 +118,7 @@ export function buildAttachment(overrides: Partial<Attachment> = {}): Attachment
 export function buildNotification(overrides: Partial<NotificationPayload> = {}): NotificationPayload {
   return {
     id: randomUUID(),
+    recipientId: randomUUID(),
     event: 'report_created',
     title: 'New emergency',
     body: 'Fire at Siam Castings',
@@ -114,7 +136,14 @@ export function buildReportDraft(overrides: Partial<ReportDraft> = {}): ReportDr
     id: randomUUID(),
     recordId: randomUUID(),
     kind: 'report',
-    values: { type: 'fire', occurredAt: NOW, location: '', description: DESCRIPTION },
+    values: {
+      type: 'fire',
+      occurredAt: NOW,
+      location: '',
+      description: DESCRIPTION,
+      hasInjuries: null,
+      productionStatus: null,
+    },
     attachments: [],
     isEdited: true,
     ...overrides,

@@ -16,7 +16,8 @@ import {
 
 let fixture: Fixture
 
-const receivePush = () => runAndRender(() => fixture.device.pushGateway.triggerReceive(buildNotification()))
+const receivePush = () =>
+  runAndRender(() => fixture.device.pushGateway.triggerReceive(buildNotification({ recipientId: fixture.user.id })))
 
 // The first user signs out with a cached report, a draft and a push.
 beforeEach(async () => {

@@ -1,6 +1,7 @@
 import { AxiosError, CanceledError, type AxiosRequestConfig, type InternalAxiosRequestConfig } from 'axios'
 
 import { accountRoutes } from './accountRoutes'
+import { dashboardRoutes } from './dashboardRoutes'
 import { emailCodeRoutes } from './emailCodeRoutes'
 import type { Interceptor } from './interceptors'
 import { notificationRoutes } from './notificationRoutes'
@@ -10,6 +11,7 @@ import type { Database, Routes } from './route'
 
 const ROUTES: Routes = {
   ...accountRoutes,
+  ...dashboardRoutes,
   ...emailCodeRoutes,
   ...notificationRoutes,
   ...profileRoutes,
@@ -19,6 +21,7 @@ const UUID_PATTERN = /[0-9a-f-]{36}/
 
 export type RouteName =
   | keyof typeof accountRoutes
+  | keyof typeof dashboardRoutes
   | keyof typeof emailCodeRoutes
   | keyof typeof notificationRoutes
   | keyof typeof profileRoutes
@@ -45,6 +48,7 @@ export class FakeApi {
     passwordsByUserId: new Map(),
     auditEntriesByUserId: new Map(),
     dutyPhoneNumber: null,
+    overview: { weeks: [], medianSecondsToAcknowledge: null, medianSecondsToClose: null },
   }
   /** Server time minus device time. */
   clockOffsetMs = 0

@@ -22,7 +22,9 @@ export const notificationRoutes = {
     unregisterDevices(database, user)
     return EMPTY_RESPONSE
   }),
-  'POST /me/test-notification': requireUser(() => createJsonResponse(buildNotification({ event: 'test' }), 202)),
+  'POST /me/test-notification': requireUser((_request, user) =>
+    createJsonResponse(buildNotification({ event: 'test', recipientId: user.id }), 202),
+  ),
   'GET /notification-routes': requireUser(({ database, params }) =>
     createPageResponse(database.notificationRoutes, params),
   ),

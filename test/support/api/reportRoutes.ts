@@ -1,22 +1,41 @@
-import type { CompanyPage, CreateReportRequest, CreateUpdateRequest } from '@/services/api/generated'
-import type { DashboardCounts, Report, ReportStatus, User } from '@/services/api/types'
+import type {
+  AcknowledgeReportRequest,
+  CompanyPage,
+  CreateReplyRequest,
+  CreateReportRequest,
+  CreateUpdateRequest,
+} from '@/services/api/generated'
+import type { Report, ReportStatus, User } from '@/services/api/types'
 
-import { buildAttachment, buildReport, buildUpdate } from '../factories'
+import { buildAssignment, buildAttachment, buildReport, buildUpdate } from '../factories'
 import { createErrorResponse, createJsonResponse, createPageResponse, requireUser } from './route'
-import type { ApiRequest, Database, Routes } from './route'
+import type { ApiRequest, ApiResponse, Database, Routes } from './route'
 
 function getReadableReports({ reports }: Database, user: User) {
   return reports.filter(({ supplierId }) => user.role !== 'supplier' || supplierId === user.id)
 }
 
-function findReport({ database, id }: ApiRequest<unknown>, user: User) {
-  return getReadableReports(database, user).find((report) => report.id === id)
+function requireReport<Body>(handleRequest: (request: ApiRequest<Body>, report: Report, user: User) => ApiResponse) {
+  return requireUser<Body>((request, user) => {
+    const report = getReadableReports(request.database, user).find(({ id }) => id === request.id)
+    return report ? handleRequest(request, report, user) : createErrorResponse(404, 'not_found')
+  })
 }
 
 function getAllowedStatuses({ status }: Report, { role }: User): ReportStatus[] {
   if (role === 'supplier') return []
   if (status === 'closed') return role === 'admin' ? ['in_progress'] : []
   return status === 'open' ? ['in_progress', 'closed'] : ['closed']
+}
+
+function createReportResponse(report: Report, user: User) {
+  return createJsonResponse<Report>({ ...report, allowedStatuses: getAllowedStatuses(report, user) })
+}
+
+function attachUploads(database: Database, attachmentPaths: string[]) {
+  const attachments = attachmentPaths.flatMap((path) => database.uploads.get(path) ?? [])
+  attachmentPaths.forEach((path) => database.uploads.delete(path))
+  return attachments
 }
 
 function createReport({ database, body }: ApiRequest<CreateReportRequest>, user: User) {
@@ -30,16 +49,13 @@ function createReport({ database, body }: ApiRequest<CreateReportRequest>, user:
   )
   if (fieldErrors.length > 0) return createErrorResponse(404, 'attachment_not_found', Object.fromEntries(fieldErrors))
 
-  const attachments = attachmentPaths.flatMap((path) => database.uploads.get(path) ?? [])
-  attachmentPaths.forEach((path) => database.uploads.delete(path))
+  const attachments = attachUploads(database, attachmentPaths)
   const report = buildReport({ ...fields, attachments, supplierId: user.id })
   database.reports.unshift(report)
   return createJsonResponse(report, 201)
 }
 
-function createUpdate(request: ApiRequest<CreateUpdateRequest>, user: User) {
-  const report = findReport(request, user)
-  if (report === undefined) return createErrorResponse(404, 'not_found')
+function createUpdate(request: ApiRequest<CreateUpdateRequest>, report: Report, user: User) {
   const { id, toStatus = null, action, note } = request.body
   const storedUpdate = report.updates.find((update) => update.id === id)
   if (storedUpdate) return createJsonResponse(storedUpdate)
@@ -58,14 +74,41 @@ function createUpdate(request: ApiRequest<CreateUpdateRequest>, user: User) {
   })
   report.updates.push(update)
   report.status = toStatus ?? report.status
+  if (report.assigneeId === null) Object.assign(report, buildAssignment(user))
   return createJsonResponse(update, 201)
 }
 
-function getCounts({ database: { reports }, params: { dayStart = '' } }: ApiRequest) {
-  const open = reports.filter(({ status }) => status === 'open').length
-  const inProgress = reports.filter(({ status }) => status === 'in_progress').length
-  const closedToday = reports.filter(({ closedAt }) => closedAt && new Date(closedAt) >= new Date(dayStart)).length
-  return createJsonResponse<DashboardCounts>({ open, inProgress, closedToday, totalActive: open + inProgress })
+function createReply({ database, body }: ApiRequest<CreateReplyRequest>, report: Report, user: User) {
+  const { id, note, attachmentPaths = [], ...impactFields } = body
+  const storedReply = report.updates.find((update) => update.id === id)
+  if (storedReply) return createJsonResponse(storedReply)
+  const impactEntries = Object.entries(impactFields).filter(([, value]) => value !== null && value !== '')
+  if (report.status === 'closed' && (note || impactEntries.length > 0)) return createErrorResponse(409, 'report_closed')
+
+  const impact = Object.fromEntries(impactEntries)
+  const reply = buildUpdate({
+    ...impact,
+    id,
+    reportId: report.id,
+    kind: 'reply',
+    authorName: user.fullName,
+    note: note || null,
+    attachments: attachUploads(database, attachmentPaths),
+  })
+  Object.assign(report, impact)
+  report.updates.push(reply)
+  return createJsonResponse(reply, 201)
+}
+
+function acknowledgeReport({ body }: ApiRequest<AcknowledgeReportRequest>, report: Report, user: User) {
+  if (report.assigneeId === user.id) return createReportResponse(report, user)
+  if (report.status === 'closed') return createErrorResponse(409, 'report_closed')
+  if (report.assigneeId !== body.expectedAssigneeId) return createErrorResponse(409, 'assignee_changed')
+
+  const kind = report.assigneeId === null ? 'acknowledgement' : 'takeover'
+  report.updates.push(buildUpdate({ reportId: report.id, kind, authorName: user.fullName }))
+  Object.assign(report, buildAssignment(user))
+  return createReportResponse(report, user)
 }
 
 export const reportRoutes = {
@@ -86,11 +129,8 @@ export const reportRoutes = {
     return createJsonResponse<CompanyPage>({ items, nextCursor: null })
   }),
   'POST /reports': requireUser(createReport),
-  'GET /reports/:id': requireUser((request, user) => {
-    const report = findReport(request, user)
-    if (report === undefined) return createErrorResponse(404, 'not_found')
-    return createJsonResponse<Report>({ ...report, allowedStatuses: getAllowedStatuses(report, user) })
-  }),
-  'POST /reports/:id/updates': requireUser(createUpdate),
-  'GET /dashboard/counts': requireUser(getCounts),
+  'GET /reports/:id': requireReport((_request, report, user) => createReportResponse(report, user)),
+  'POST /reports/:id/updates': requireReport(createUpdate),
+  'POST /reports/:id/replies': requireReport(createReply),
+  'POST /reports/:id/acknowledge': requireReport(acknowledgeReport),
 } satisfies Routes

@@ -1,4 +1,10 @@
-import type { AuditEntryResponse, ErrorCode, ErrorResponse, NotificationRouteResponse } from '@/services/api/generated'
+import type {
+  AuditEntryResponse,
+  ErrorCode,
+  ErrorResponse,
+  NotificationRouteResponse,
+  OverviewResponse,
+} from '@/services/api/generated'
 import type { Attachment, Page, Report, User } from '@/services/api/types'
 
 export type Database = {
@@ -16,6 +22,7 @@ export type Database = {
   /** Newest first. */
   auditEntriesByUserId: Map<string, AuditEntryResponse[]>
   dutyPhoneNumber: string | null
+  overview: OverviewResponse
 }
 
 export type ApiResponse = { status: number; text: string; contentType: string }

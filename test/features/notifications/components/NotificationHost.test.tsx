@@ -12,7 +12,8 @@ const BANNER_NAME = /^Notification:/
 let fixture: Fixture
 
 function receivePush(overrides: Partial<NotificationPayload> = {}) {
-  return runAndRender(() => fixture.device.pushGateway.triggerReceive(buildNotification(overrides)))
+  const payload = buildNotification({ recipientId: fixture.user.id, ...overrides })
+  return runAndRender(() => fixture.device.pushGateway.triggerReceive(payload))
 }
 
 function emitSocketEvent(callHandler: (handlers: LiveHandlers) => void) {
@@ -26,7 +27,7 @@ beforeEach(async () => {
 
 describe('banner', () => {
   it('appears once for an event that arrives by socket and by push', async () => {
-    const payload = buildNotification()
+    const payload = buildNotification({ recipientId: fixture.user.id })
     await emitSocketEvent(({ onNotification }) => onNotification(payload))
     await pressButton('Dismiss notification')
 
@@ -73,7 +74,7 @@ describe('banner', () => {
 
     for (const title of expectedTitles) {
       expect(screen.getByText(title)).toBeOnTheScreen()
-      await pressButton('Dismiss notification')
+      await pressButton(BANNER_NAME)
     }
   })
 
