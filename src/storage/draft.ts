@@ -21,11 +21,16 @@ export type BaseDraft = {
   isEdited: boolean
   /** Set while the draft is in the outbox, which retries without the user. */
   queuedAt: string | null
-  /** Files of a queued report that follow it as a reply. */
+  /** Files that follow the report as a reply. They stay deferred, because the report may have arrived without them. */
   deferredAttachments: DraftAttachment[]
   /** Why the outbox returned the draft to the user. */
   refusal: AppErrorData | null
+  /** The server lists a record under `recordId`, although the response that confirms its content was lost. */
+  isReceived: boolean
 }
+
+/** The values of a new draft, and of a stored draft that lacks these fields. */
+export const OUTBOX_DEFAULTS = { queuedAt: null, deferredAttachments: [], refusal: null, isReceived: false }
 
 /** Null means unanswered. */
 export type ImpactAnswers = { hasInjuries: boolean | null; productionStatus: ProductionStatus | null }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto'
 import type { AuditEntryResponse, NotificationPayload } from '@/services/api/generated'
 import type { Attachment, Report, ReportUpdate, User } from '@/services/api/types'
 import type { PickedFile } from '@/services/device/filePicker'
-import type { ReportDraft } from '@/storage/draft'
+import { OUTBOX_DEFAULTS, type ReportDraft } from '@/storage/draft'
 
 /** The time at which every test starts. */
 export const NOW = '2027-01-08T10:00:00.000Z'
@@ -146,6 +146,7 @@ export function buildReportDraft(overrides: Partial<ReportDraft> = {}): ReportDr
     },
     attachments: [],
     isEdited: true,
+    ...OUTBOX_DEFAULTS,
     ...overrides,
   }
 }

@@ -1,17 +1,9 @@
 import { randomUUID } from 'expo-crypto'
 
-import type { BaseDraft, ReplyDraft, ReplyDraftValues } from '@/storage/draft'
+import { OUTBOX_DEFAULTS, type BaseDraft, type ReplyDraft, type ReplyDraftValues } from '@/storage/draft'
 
 export function createBaseDraft(): BaseDraft {
-  return {
-    id: randomUUID(),
-    recordId: randomUUID(),
-    attachments: [],
-    isEdited: false,
-    queuedAt: null,
-    deferredAttachments: [],
-    refusal: null,
-  }
+  return { id: randomUUID(), recordId: randomUUID(), attachments: [], isEdited: false, ...OUTBOX_DEFAULTS }
 }
 
 export const EMPTY_REPLY_VALUES: ReplyDraftValues = {
@@ -25,10 +17,4 @@ export const EMPTY_REPLY_VALUES: ReplyDraftValues = {
 
 export function createReplyDraft(reportId: string): ReplyDraft {
   return { ...createBaseDraft(), kind: 'reply', reportId, values: EMPTY_REPLY_VALUES }
-}
-
-/** The queued reply that carries a sent report's deferred attachments, if it has any. */
-export function createFollowUpDraft({ recordId, deferredAttachments, queuedAt }: BaseDraft): ReplyDraft | undefined {
-  if (deferredAttachments.length === 0) return undefined
-  return { ...createReplyDraft(recordId), attachments: deferredAttachments, isEdited: true, queuedAt }
 }

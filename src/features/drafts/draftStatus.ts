@@ -5,7 +5,7 @@ import { formatCount } from '@/utils/text'
 import { needsConfirmation } from './outbox'
 import { isRunningPhase, type Submission } from './submissionsSlice'
 
-export type DraftStatus = 'draft' | 'sending' | 'queued' | 'unconfirmed' | 'refused'
+export type DraftStatus = 'draft' | 'sending' | 'queued' | 'unconfirmed' | 'refused' | 'received'
 
 export const UNSENT_MESSAGES: Record<Draft['kind'], string> = {
   report: 'The team has not been alerted yet.',
@@ -14,6 +14,7 @@ export const UNSENT_MESSAGES: Record<Draft['kind'], string> = {
 }
 
 export function getDraftStatus(draft: Draft, { phase }: Submission, now: number): DraftStatus {
+  if (draft.isReceived) return 'received'
   if (isRunningPhase(phase)) return 'sending'
   if (draft.refusal !== null) return 'refused'
   if (draft.queuedAt === null) return 'draft'
@@ -35,6 +36,10 @@ export function describeDraftStatus(draft: Draft, status: DraftStatus): string {
       return 'Keep Flareline open. It sends this as soon as it can connect, but only while the app is open.'
     case 'unconfirmed':
       return 'This has waited for over a day. Send it only if it still applies.'
+    case 'received':
+      return draft.queuedAt === null
+        ? 'The team has this report. Continue if you have changes or files to send.'
+        : 'The team has this report. Keep Flareline open to finish sending.'
     case 'refused':
       return getErrorMessage(draft.refusal)
   }

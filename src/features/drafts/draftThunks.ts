@@ -1,5 +1,4 @@
 import { selectUser } from '@/features/auth/sessionSlice'
-import type { Draft } from '@/storage/draft'
 import type { AppThunk } from '@/store/createStore'
 
 import { draftActions, selectAttachments, selectDrafts } from './draftsSlice'
@@ -17,12 +16,11 @@ export function saveDrafts(): AppThunk {
   }
 }
 
-/** `followUp` replaces the draft in the same write, so that a crash cannot lose it. */
-export function removeDraft(draftId: string, followUp?: Draft): AppThunk {
+export function removeDraft(draftId: string): AppThunk {
   return async (dispatch, getState, { services, uploadControllers }) => {
     const attachments = selectAttachments(getState(), draftId)
     uploadControllers.get(draftId)?.abort()
-    dispatch(draftActions.draftRemoved({ draftId, followUp }))
+    dispatch(draftActions.draftRemoved({ draftId }))
     for (const { localPath } of attachments) await services.draftFileStore.deleteFile(localPath)
   }
 }

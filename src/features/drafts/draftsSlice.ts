@@ -1,8 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
 
 import { sessionEnded, sessionStarted } from '@/features/auth/sessionSlice'
-import type { Draft, DraftAttachment } from '@/storage/draft'
+import { OUTBOX_DEFAULTS, type Draft, type DraftAttachment } from '@/storage/draft'
 
 type DraftsState = {
   /** The signed-in user's unsent reports and updates. */
@@ -19,6 +19,18 @@ function findDraft(state: DraftsState, draftId: string): Draft | undefined {
   return state.items.find(({ id }) => id === draftId)
 }
 
+function removeAttachment(draft: Draft, removedPath: string): void {
+  const isKept = ({ localPath }: DraftAttachment): boolean => localPath !== removedPath
+  draft.attachments = draft.attachments.filter(isKept)
+  draft.deferredAttachments = draft.deferredAttachments.filter(isKept)
+}
+
+/** A refusal applies to the content that was sent, so an edit makes it obsolete. */
+function markEdited(draft: Draft): void {
+  draft.isEdited = true
+  draft.refusal = null
+}
+
 /** Whether a form that is opened without a draft id continues this draft. */
 function isResumable({ isEdited, queuedAt }: Draft): boolean {
   return isEdited && queuedAt === null
@@ -29,14 +41,15 @@ export const draftsSlice = createSlice({
   initialState,
   reducers: {
     draftOpened(state, { payload }: PayloadAction<Draft>) {
-      if (!findDraft(state, payload.id)) state.items.push(payload)
+      const draft = findDraft(state, payload.id)
+      if (draft) draft.refusal = null
+      else state.items.push(payload)
     },
     draftClosed(state, { payload }: DraftAction) {
       state.items = state.items.filter(({ id, isEdited }) => id !== payload.draftId || isEdited)
     },
-    draftRemoved(state, { payload }: DraftAction<{ followUp?: Draft }>) {
+    draftRemoved(state, { payload }: DraftAction) {
       state.items = state.items.filter(({ id }) => id !== payload.draftId)
-      if (payload.followUp) state.items.push(payload.followUp)
     },
     draftQueued(state, { payload }: DraftAction<{ queuedAt: string }>) {
       const draft = findDraft(state, payload.draftId)
@@ -49,7 +62,17 @@ export const draftsSlice = createSlice({
       if (!draft) return
       draft.queuedAt = null
       draft.refusal = payload.refusal
-      draft.attachments.push(...draft.deferredAttachments.splice(0))
+    },
+    recordReceived(state, { payload }: DraftAction) {
+      const draft = findDraft(state, payload.draftId)
+      if (draft) draft.isReceived = true
+    },
+    /** Changes both drafts in one write, so that a crash neither loses nor doubles a file. */
+    attachmentsMoved(state, { payload }: DraftAction<{ newDraft: Draft }>) {
+      const draft = findDraft(state, payload.draftId)
+      if (!draft) return
+      for (const { localPath } of payload.newDraft.attachments) removeAttachment(draft, localPath)
+      state.items.push({ ...payload.newDraft, isEdited: true })
     },
     attachmentsDeferred(state, { payload }: DraftAction) {
       const draft = findDraft(state, payload.draftId)
@@ -61,21 +84,25 @@ export const draftsSlice = createSlice({
       const draft = findDraft(state, payload.draftId)
       if (!draft || shallowEqual(draft.values, payload.values)) return
       draft.values = payload.values
-      draft.isEdited = true
+      markEdited(draft)
     },
     recordIdChanged(state, { payload }: DraftAction<{ recordId: string }>) {
       const draft = findDraft(state, payload.draftId)
-      if (draft) draft.recordId = payload.recordId
+      if (!draft) return
+      draft.recordId = payload.recordId
+      draft.isReceived = false
     },
     attachmentAdded(state, { payload }: DraftAction<{ attachment: DraftAttachment }>) {
       const draft = findDraft(state, payload.draftId)
       if (!draft) return
       draft.attachments.push(payload.attachment)
-      draft.isEdited = true
+      markEdited(draft)
     },
     attachmentRemoved(state, { payload }: DraftAction<{ localPath: string }>) {
       const draft = findDraft(state, payload.draftId)
-      if (draft) draft.attachments = draft.attachments.filter(({ localPath }) => localPath !== payload.localPath)
+      if (!draft) return
+      removeAttachment(draft, payload.localPath)
+      markEdited(draft)
     },
     uploadedPathChanged(state, { payload }: DraftAction<{ localPath: string; uploadedPath: string | null }>) {
       const draft = findDraft(state, payload.draftId)
@@ -91,13 +118,21 @@ export const draftsSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(sessionStarted, (_state, { payload }) => ({ ...initialState, items: payload.drafts }))
+      .addCase(sessionStarted, (_state, { payload }) => ({
+        ...initialState,
+        items: payload.drafts.map((draft) => ({ ...OUTBOX_DEFAULTS, ...draft })),
+      }))
       .addCase(sessionEnded, () => initialState)
   },
   selectors: {
     selectDrafts: (state) => state.items,
     selectDraft: findDraft,
-    selectAttachments: (state, draftId: string) => findDraft(state, draftId)?.attachments ?? NO_ATTACHMENTS,
+    /** Includes the deferred attachments. */
+    selectAttachments: createSelector(
+      (state: DraftsState, draftId: string) => findDraft(state, draftId)?.attachments ?? NO_ATTACHMENTS,
+      (state: DraftsState, draftId: string) => findDraft(state, draftId)?.deferredAttachments ?? NO_ATTACHMENTS,
+      (attachments, deferredAttachments) => [...attachments, ...deferredAttachments],
+    ),
     selectReportDraft: (state) => state.items.filter((draft) => draft.kind === 'report').find(isResumable),
     selectUpdateDraft: (state, reportId: string) =>
       state.items

@@ -1,9 +1,9 @@
 import type { Draft } from '@/storage/draft'
-import { getServerTime } from '@/store/connectivitySlice'
+import { getServerTime, selectIsOnline } from '@/store/connectivitySlice'
 import type { AppThunk } from '@/store/createStore'
 
 import { draftActions, selectDrafts } from './draftsSlice'
-import { selectSubmission } from './submissionsSlice'
+import { isUploadPhase, selectSubmission } from './submissionsSlice'
 import { cancelSubmission } from './submitDraft'
 
 const CONFIRMATION_AGE_MS = 24 * 60 * 60 * 1000
@@ -18,8 +18,7 @@ export function queueDraft(draftId: string): AppThunk<void> {
 /** Queues a report with the files that have arrived. The others follow as one reply. */
 export function sendWithDeferredAttachments(draftId: string): AppThunk<void> {
   return (dispatch, getState) => {
-    const { phase } = selectSubmission(getState(), draftId)
-    if (phase !== 'uploading' && phase !== 'uploadFailed') return
+    if (!isUploadPhase(selectSubmission(getState(), draftId).phase)) return
     dispatch(cancelSubmission(draftId))
     dispatch(draftActions.attachmentsDeferred({ draftId }))
     dispatch(queueDraft(draftId))
@@ -27,13 +26,16 @@ export function sendWithDeferredAttachments(draftId: string): AppThunk<void> {
 }
 
 /** A report that has waited for over a day may be out of date, so it would raise a false alarm. */
-export function needsConfirmation({ kind, queuedAt }: Draft, now: number): boolean {
-  return kind === 'report' && queuedAt !== null && now - Date.parse(queuedAt) > CONFIRMATION_AGE_MS
+export function needsConfirmation({ kind, queuedAt, isReceived }: Draft, now: number): boolean {
+  return kind === 'report' && !isReceived && queuedAt !== null && now - Date.parse(queuedAt) > CONFIRMATION_AGE_MS
 }
 
-export function listSendableDrafts(): AppThunk<Draft[]> {
+export function listSendableDraftIds(): AppThunk<string[]> {
   return (dispatch, getState) => {
+    if (!selectIsOnline(getState())) return []
     const now = dispatch(getServerTime()).getTime()
-    return selectDrafts(getState()).filter((draft) => draft.queuedAt !== null && !needsConfirmation(draft, now))
+    return selectDrafts(getState())
+      .filter((draft) => draft.queuedAt !== null && !needsConfirmation(draft, now))
+      .map(({ id }) => id)
   }
 }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 import { sessionEnded } from '@/features/auth/sessionSlice'
-import type { AppErrorData } from '@/services/AppError'
+import { isRetryableError, type AppErrorData } from '@/services/AppError'
 
 import { draftActions } from './draftsSlice'
 
@@ -55,6 +55,15 @@ export const submissionsSlice = createSlice({
 
 export const { submissionChanged, uploadChanged } = submissionsSlice.actions
 export const { selectSubmission } = submissionsSlice.selectors
+
+/** The error of an upload that no retry can fix. */
+export function getUploadRefusal(upload: UploadState | undefined): AppErrorData | null {
+  return upload?.status === 'failed' && !isRetryableError(upload.error) ? upload.error : null
+}
+
+export function isUploadPhase(phase: Submission['phase']): boolean {
+  return phase === 'uploading' || phase === 'uploadFailed'
+}
 
 export function isRunningPhase(phase: Submission['phase']): boolean {
   return phase === 'uploading' || phase === 'creating'

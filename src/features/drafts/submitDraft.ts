@@ -4,11 +4,18 @@ import { isRetryableError, toErrorData, type AppErrorData } from '@/services/App
 import type { Draft } from '@/storage/draft'
 import type { AppThunk } from '@/store/createStore'
 
-import { createFollowUpDraft } from './createDraft'
 import { createRecord } from './createRecord'
 import { draftActions, selectDraft } from './draftsSlice'
 import { removeAttachment, removeDraft, saveDrafts } from './draftThunks'
-import { IDLE_SUBMISSION, isRunningPhase, selectSubmission, submissionChanged, uploadChanged } from './submissionsSlice'
+import { queueFollowUp, separateRefusedAttachments } from './followUp'
+import {
+  getUploadRefusal,
+  IDLE_SUBMISSION,
+  isRunningPhase,
+  selectSubmission,
+  submissionChanged,
+  uploadChanged,
+} from './submissionsSlice'
 import { uploadWaitingAttachments } from './uploadAttachments'
 
 /** Uploads the draft's files, then creates its record. The outcome is in `selectSubmission`. */
@@ -76,9 +83,11 @@ function runSubmission(draftId: string, { canUploadAgain = true } = {}): AppThun
     uploadControllers.set(draftId, controller)
     dispatch(submissionChanged({ draftId, phase: 'uploading' }))
     await dispatch(uploadWaitingAttachments(draftId, controller.signal))
+    if (controller.signal.aborted) return
+    dispatch(separateRefusedAttachments(draftId))
 
     const draft = selectDraft(getState(), draftId)
-    if (draft === undefined || controller.signal.aborted) return
+    if (draft === undefined) return
     if (draft.attachments.some(({ uploadedPath }) => uploadedPath === null)) {
       dispatch(submissionChanged({ draftId, phase: 'uploadFailed' }))
       dispatch(dequeueIfRefused(draft))
@@ -92,9 +101,12 @@ function runSubmission(draftId: string, { canUploadAgain = true } = {}): AppThun
     const error = await dispatch(createRecord(draft)).then(() => null, toErrorData)
     if (controller.signal.aborted) return
 
+    // A mismatch also proves that the server holds the report.
+    if (error === null || error.code === 'content_mismatch') dispatch(queueFollowUp(draftId))
+
     if (error === null) {
       dispatch(submissionChanged({ draftId, phase: 'sent', recordId: draft.recordId }))
-      await dispatch(removeDraft(draftId, createFollowUpDraft(selectDraft(getState(), draftId) ?? draft)))
+      await dispatch(removeDraft(draftId))
     } else if (error.code === 'attachment_not_found' && canUploadAgain) {
       dispatch(resetExpiredUploads(draft, error))
       await dispatch(runSubmission(draftId, { canUploadAgain: false }))
@@ -108,8 +120,8 @@ function runSubmission(draftId: string, { canUploadAgain = true } = {}): AppThun
 function dequeueIfRefused({ id: draftId, queuedAt }: Draft): AppThunk<void> {
   return (dispatch, getState) => {
     const { uploads, error } = selectSubmission(getState(), draftId)
-    const uploadErrors = Object.values(uploads).map((upload) => (upload?.status === 'failed' ? upload.error : null))
-    const refusal = [error, ...uploadErrors].find((candidate) => candidate !== null && !isRetryableError(candidate))
+    const refusal =
+      error && !isRetryableError(error) ? error : Object.values(uploads).map(getUploadRefusal).find(Boolean)
     if (queuedAt !== null && refusal) dispatch(draftActions.draftDequeued({ draftId, refusal }))
   }
 }

@@ -3,7 +3,7 @@ import { AppError, toErrorData } from '@/services/AppError'
 import type { DraftAttachment } from '@/storage/draft'
 import type { AppThunk, RootState } from '@/store/createStore'
 
-import { draftActions, selectAttachments } from './draftsSlice'
+import { draftActions, selectDraft } from './draftsSlice'
 import { selectSubmission, uploadChanged, type UploadState } from './submissionsSlice'
 
 /** Uploads one file at a time, so that on a slow link each file completes. A failed file does not stop the rest. */
@@ -19,7 +19,9 @@ export function uploadWaitingAttachments(draftId: string, signal: AbortSignal): 
 
 function selectWaitingAttachment(state: RootState, draftId: string): DraftAttachment | undefined {
   const { uploads } = selectSubmission(state, draftId)
-  return selectAttachments(state, draftId).find(({ localPath, uploadedPath }) => !uploadedPath && !uploads[localPath])
+  return selectDraft(state, draftId)?.attachments.find(
+    ({ localPath, uploadedPath }) => !uploadedPath && !uploads[localPath],
+  )
 }
 
 function uploadAttachment(draftId: string, attachment: DraftAttachment, signal: AbortSignal): AppThunk {

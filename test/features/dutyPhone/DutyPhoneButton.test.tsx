@@ -37,7 +37,7 @@ it('is offered with "Awaiting approval"', async () => {
   expect(queryButton(CALL_LABEL)).toBeOnTheScreen()
 })
 
-it('is offered on New Report only while offline', async () => {
+it('is offered on New Report once the device is offline', async () => {
   await signIn(fixture.user)
   await pressButton('New report')
   expect(queryButton(CALL_LABEL)).not.toBeOnTheScreen()

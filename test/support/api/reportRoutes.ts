@@ -41,7 +41,8 @@ function attachUploads(database: Database, attachmentPaths: string[]) {
 function createReport({ database, body }: ApiRequest<CreateReportRequest>, user: User) {
   const { attachmentPaths = [], ...fields } = body
   const storedReport = database.reports.find(({ id }) => id === body.id)
-  if (storedReport?.description === body.description) return createJsonResponse(storedReport)
+  const hasSameFiles = storedReport?.attachments.map(({ path }) => path).join() === attachmentPaths.join()
+  if (hasSameFiles && storedReport?.description === body.description) return createJsonResponse(storedReport)
   if (storedReport) return createErrorResponse(409, 'content_mismatch')
 
   const fieldErrors = attachmentPaths.flatMap((path, index) =>

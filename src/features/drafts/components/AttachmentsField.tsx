@@ -8,9 +8,9 @@ import { IconButton } from '@/components/ui/IconButton'
 import { LIMITS } from '@/config/limits'
 import { ERROR_MESSAGES } from '@/services/errorMessages'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
-import { formatFileSize } from '@/utils/text'
+import { formatFileSize, joinDetails } from '@/utils/text'
 
-import { selectAttachments } from '../draftsSlice'
+import { selectAttachments, selectDraft } from '../draftsSlice'
 import { removeAttachment } from '../draftThunks'
 import type { AttachmentPicker } from '../useAttachmentPicker'
 import { AttachmentSourceButtons } from './AttachmentSourceButtons'
@@ -19,6 +19,7 @@ import { DraftAttachmentRow } from './DraftAttachmentRow'
 export function AttachmentsField({ draftId, picker }: { draftId: string; picker: AttachmentPicker }): ReactNode {
   const dispatch = useAppDispatch()
   const attachments = useAppSelector((state) => selectAttachments(state, draftId))
+  const deferredAttachments = useAppSelector((state) => selectDraft(state, draftId)?.deferredAttachments)
   const isPermissionDenied = picker.error?.code === 'camera_denied' || picker.error?.code === 'gallery_denied'
   const isFull = attachments.length >= LIMITS.attachmentMaxCount
   return (
@@ -43,7 +44,12 @@ export function AttachmentsField({ draftId, picker }: { draftId: string; picker:
             />
           }
         >
-          <Text className="text-caption text-textMuted">{formatFileSize(attachment.sizeBytes)}</Text>
+          <Text className="text-caption text-textMuted">
+            {joinDetails(
+              formatFileSize(attachment.sizeBytes),
+              deferredAttachments?.includes(attachment) ? 'Follows the report' : null,
+            )}
+          </Text>
         </DraftAttachmentRow>
       ))}
     </Field>

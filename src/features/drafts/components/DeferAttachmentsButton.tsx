@@ -1,21 +1,29 @@
 import { useEffect, useState, type ReactNode } from 'react'
 
 import { Button } from '@/components/ui/Button'
-import { useAppDispatch } from '@/store/hooks'
+import { useAppDispatch, useAppSelector } from '@/store/hooks'
 
+import { selectDraft } from '../draftsSlice'
 import { sendWithDeferredAttachments } from '../outbox'
+import { isUploadPhase, selectSubmission } from '../submissionsSlice'
 
 const SLOW_UPLOAD_DELAY_MS = 3000
 
-/** Appears once an upload has failed, or the uploads have proved slow. */
-export function DeferAttachmentsButton({
-  draftId,
-  hasFailedUpload,
-}: {
-  draftId: string
-  hasFailedUpload: boolean
-}): ReactNode {
+type Props = { draftId: string }
+
+/** Appears once a report's upload has failed, or its uploads have proved slow. */
+export function DeferAttachmentsButton({ draftId }: Props): ReactNode {
+  const isReportUploading = useAppSelector(
+    (state) => selectDraft(state, draftId)?.kind === 'report' && isUploadPhase(selectSubmission(state, draftId).phase),
+  )
+  return isReportUploading && <DelayedButton draftId={draftId} />
+}
+
+function DelayedButton({ draftId }: Props): ReactNode {
   const dispatch = useAppDispatch()
+  const hasFailedUpload = useAppSelector((state) =>
+    Object.values(selectSubmission(state, draftId).uploads).some((upload) => upload?.status === 'failed'),
+  )
   const [isSlow, setIsSlow] = useState(false)
 
   useEffect(() => {

@@ -6,6 +6,7 @@ import { FormScreen } from '@/components/form/FormScreen'
 import { SubmitButton } from '@/components/form/SubmitButton'
 import { Banner } from '@/components/ui/Banner'
 import { Button } from '@/components/ui/Button'
+import { isRetryableError } from '@/services/AppError'
 import type { Draft } from '@/storage/draft'
 import { selectIsOnline } from '@/store/connectivitySlice'
 import { useAppSelector } from '@/store/hooks'
@@ -20,9 +21,9 @@ type Props<Values extends Draft['values']> = {
   title: string
   submitLabel: string
   form: DraftForm<Values>
-  /** Offers the outbox while the device is offline. */
+  /** Offers the outbox while the server is unreachable. */
   canQueue?: boolean
-  /** Shown under the offline banner. */
+  /** Shown above the fields while the server is unreachable. */
   offlineActions?: ReactNode
   /** Shown after the attachments. */
   optionalFields?: ReactNode
@@ -43,6 +44,8 @@ export function DraftScreen<Values extends Draft['values']>({
   const isOnline = useAppSelector(selectIsOnline)
   const hasSaveFailed = useAppSelector(selectHasSaveFailed)
   const { draftId, attachmentPicker } = form
+  // On a weak signal, the device reports a network although its requests fail.
+  const isServerUnreachable = !isOnline || (form.error !== null && isRetryableError(form.error))
   return (
     <FormProvider {...form}>
       <FormScreen
@@ -51,9 +54,10 @@ export function DraftScreen<Values extends Draft['values']>({
         isLocked={form.isSubmitting}
         footer={
           <SubmitButton form={form} label={submitLabel} isDisabled={!isOnline || attachmentPicker.isRunning}>
-            {canQueue && !isOnline && (
+            {canQueue && isServerUnreachable && (
               <Button
                 label="Send when back online"
+                variant={isOnline ? 'secondary' : 'primary'}
                 isDisabled={attachmentPicker.isRunning}
                 onPress={form.queue}
                 className="grow"
@@ -78,7 +82,7 @@ export function DraftScreen<Values extends Draft['values']>({
             message="Your draft is saved on this device and has not been sent."
           />
         )}
-        {!isOnline && offlineActions}
+        {isServerUnreachable && offlineActions}
         {children}
         <AttachmentsField draftId={draftId} picker={attachmentPicker} />
         {optionalFields}

@@ -15,6 +15,7 @@ import type { DraftStatus } from '../draftStatus'
 import { removeDraft } from '../draftThunks'
 import { queueDraft } from '../outbox'
 import { selectSubmission } from '../submissionsSlice'
+import { DeferAttachmentsButton } from './DeferAttachmentsButton'
 
 const APPEARANCES: Record<DraftStatus, Appearance> = {
   draft: { label: 'Unsent draft', icon: 'create', tone: 'warning' },
@@ -22,6 +23,7 @@ const APPEARANCES: Record<DraftStatus, Appearance> = {
   queued: { label: 'Not sent yet', icon: 'cloud-offline', tone: 'warning' },
   unconfirmed: { label: 'Not sent yet', icon: 'help-circle', tone: 'warning' },
   refused: { label: 'Couldn’t be sent', icon: 'alert-circle', tone: 'error' },
+  received: { label: 'Report received', icon: 'checkmark-circle', tone: 'success' },
 }
 
 type Props = {
@@ -40,9 +42,10 @@ export function UnsentDraftCard({ draftId, kind, status, summary, message, onEdi
   const isLocked = useAppSelector((state) => selectSubmission(state, draftId).phase === 'creating')
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
   const { label, icon, tone } = APPEARANCES[status]
-  const needsEditing = status === 'draft' || status === 'refused'
+  const isQueued = useAppSelector((state) => Boolean(selectDraft(state, draftId)?.queuedAt))
+  const needsEditing = !isQueued && status !== 'sending'
   // Only deferred files are queued as a reply. "Not sent yet" would read as if the report had not arrived.
-  const isFollowUp = useAppSelector((state) => kind === 'reply' && Boolean(selectDraft(state, draftId)?.queuedAt))
+  const isFollowUp = kind === 'reply' && isQueued
   return (
     <Card className="gap-3">
       <CardHeading
@@ -52,6 +55,7 @@ export function UnsentDraftCard({ draftId, kind, status, summary, message, onEdi
       />
       <Text className="text-secondary text-textPrimary">{message}</Text>
       <View className="gap-2">
+        {isQueued && <DeferAttachmentsButton draftId={draftId} />}
         {status === 'unconfirmed' && <Button label="Send now" onPress={() => dispatch(queueDraft(draftId))} />}
         <View className="flex-row gap-2">
           <Button

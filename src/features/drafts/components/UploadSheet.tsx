@@ -19,7 +19,6 @@ export function UploadSheet({ draftId }: { draftId: string }): ReactNode {
   if (draft === undefined || draft.attachments.length === 0 || draft.queuedAt !== null) return null
 
   const isCreating = phase === 'creating'
-  const hasFailedUpload = Object.values(uploads).some((upload) => upload?.status === 'failed')
   const handleCancel = (): void => dispatch(cancelSubmission(draftId))
   return (
     <Sheet
@@ -37,9 +36,7 @@ export function UploadSheet({ draftId }: { draftId: string }): ReactNode {
         />
       ))}
       <View className="gap-1">
-        {draft.kind === 'report' && !isCreating && (
-          <DeferAttachmentsButton draftId={draftId} hasFailedUpload={hasFailedUpload} />
-        )}
+        <DeferAttachmentsButton draftId={draftId} />
         <Button
           label={isCreating ? 'Sending…' : 'Back to draft'}
           variant="plain"
