@@ -12,10 +12,12 @@ jest.mock('expo-notifications', () => ({
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }))
@@ -109,6 +111,27 @@ it('forwards only the taps that have a payload', () => {
   emitResponse(buildResponse())
 
   expect(handler.mock.calls).toEqual([[payload]])
+})
+
+describe('a reminder', () => {
+  const content = { title: 'Not sent', body: 'Open Flareline.' }
+
+  beforeEach(() => expoPushGateway.showReminder(content))
+
+  it('is posted without a delay on the emergencies channel', () => {
+    expect(notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: expect.any(String),
+      content: { ...content, sound: true },
+      trigger: { channelId: 'emergencies' },
+    })
+  })
+
+  it('is dismissed by its identifier', async () => {
+    await expoPushGateway.dismissReminder()
+
+    const identifier = notifications.scheduleNotificationAsync.mock.lastCall?.[0].identifier
+    expect(notifications.dismissNotificationAsync).toHaveBeenCalledWith(identifier)
+  })
 })
 
 it.each(['onReceive', 'onOpen'] as const)('%s returns the unsubscribe function', (method) => {

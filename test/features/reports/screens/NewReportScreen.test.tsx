@@ -7,6 +7,7 @@ import { failConnection, failWithServerError, loseResponse, stallRequest } from 
 import { buildPickedFile, DESCRIPTION } from '../../../support/factories'
 import { addReport, createSignedInFixture, type Fixture } from '../../../support/fixture'
 import { fillFields, pressButton, pressControl, renderApp, restartApp, runAndRender } from '../../../support/renderApp'
+import { attachDocument, fillNewReport } from '../fillNewReport'
 
 let fixture: Fixture
 
@@ -14,22 +15,10 @@ beforeEach(async () => {
   fixture = await createSignedInFixture()
 })
 
-async function fillNewReport() {
-  await renderApp(fixture)
-  await pressButton('New report')
-  await pressControl('radio', 'Fire')
-  await fillFields({ Description: DESCRIPTION })
-}
-
-async function attachDocument(file = buildPickedFile()) {
-  fixture.device.filePicker.pickDocuments.mockResolvedValueOnce([file])
-  await pressButton('Document')
-}
-
 it("prefills the location from the user's last report", async () => {
   addReport(fixture, { location: 'Dock 4' })
 
-  await fillNewReport()
+  await fillNewReport(fixture)
 
   expect(screen.getByLabelText('Where')).toHaveDisplayValue('Dock 4')
 })
@@ -44,7 +33,7 @@ it('requires a type', async () => {
 })
 
 describe('a filled form', () => {
-  beforeEach(fillNewReport)
+  beforeEach(() => fillNewReport(fixture))
 
   it('leads to the filed report', async () => {
     await pressButton('Submit')
@@ -72,7 +61,7 @@ describe('a filled form', () => {
   })
 
   it('refuses a 20 MB file', async () => {
-    await attachDocument(buildPickedFile({ sizeBytes: 20 * 1024 ** 2 }))
+    await attachDocument(fixture, buildPickedFile({ sizeBytes: 20 * 1024 ** 2 }))
 
     expect(screen.getByText(/plan.pdf wasn’t added. This file is too large/)).toBeOnTheScreen()
   })
@@ -88,7 +77,7 @@ describe('a filled form', () => {
 
   it('shows the progress of an upload', async () => {
     fixture.api.interceptNext('POST /files', stallRequest)
-    await attachDocument()
+    await attachDocument(fixture)
 
     await pressButton('Submit')
 
@@ -97,7 +86,7 @@ describe('a filled form', () => {
 
   it('files the report after a failed upload is retried', async () => {
     fixture.api.interceptNext('POST /files', failConnection)
-    await attachDocument()
+    await attachDocument(fixture)
     await pressButton('Submit')
 
     await pressButton('Retry plan.pdf')
@@ -153,7 +142,7 @@ describe('a filled form', () => {
 describe('with a device clock that is 20 minutes fast', () => {
   beforeEach(async () => {
     fixture.api.clockOffsetMs = -20 * 60_000
-    await fillNewReport()
+    await fillNewReport(fixture)
   })
 
   it("defaults to the server's time", async () => {
