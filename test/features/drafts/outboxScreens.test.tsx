@@ -133,6 +133,10 @@ describe('a queued report', () => {
     expect(fixture.api.database.reports).toEqual([])
   })
 
+  it('hides the invitation to file a first report', () => {
+    expect(screen.queryByText(/No reports yet/)).not.toBeOnTheScreen()
+  })
+
   it('is not reopened by the + button', async () => {
     await pressButton('New report')
 

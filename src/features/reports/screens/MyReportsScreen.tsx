@@ -30,7 +30,11 @@ export function MyReportsScreen({ navigation }: TabScreenProps<'MyReports'>): Re
             header={draftIds.length > 0 ? <DraftCards draftIds={draftIds} /> : undefined}
             renderItem={renderCard}
             errorTitle="Couldn’t load your reports"
-            emptyState={<StateMessage icon="document-text-outline" title="No reports yet — tap + to file one." />}
+            emptyState={
+              draftIds.length === 0 && (
+                <StateMessage icon="document-text-outline" title="No reports yet — tap + to file one." />
+              )
+            }
             bottomInset={FLOATING_BUTTON_CLEARANCE}
           />
           <FloatingButton label="New report" onPress={() => navigation.navigate('NewReport', { lastLocation })} />
