@@ -47,7 +47,11 @@ test('a 20 MB file is refused inline', async ({ phone }) => {
   await expect(phone.getText(/Scan\.pdf wasn’t added.*15 MB/)).toBeVisible()
 })
 
-test('a retry after a lost response and a restart files one report', async ({ phone }) => {
+test('a retry after a lost response and a restart files one report', async ({ api, phone, openDevice }) => {
+  const monitorPhone = await openDevice()
+  const registration = monitorPhone.page.waitForResponse('**/me/device')
+  await monitorPhone.signIn(await api.createUser('monitor'))
+  await registration
   await phone.draftFireReport()
   await phone.dropNextResponse('POST', '/reports')
   await phone.tapButton('Submit')
@@ -56,9 +60,11 @@ test('a retry after a lost response and a restart files one report', async ({ ph
   await phone.restartApp()
   await phone.tapButton('New report')
   await phone.tapButton('Submit')
-  await phone.tapButton('Back')
 
+  await expect(phone.getTimelineEntries()).toHaveText([/Report filed/])
+  await phone.tapButton('Back')
   await expect(phone.getButton(/INC-/)).toHaveCount(1)
+  await expect.poll(() => monitorPhone.page.evaluate(() => window.fakePush.sentPayloads)).toHaveLength(1)
 })
 
 test('in airplane mode, a draft survives a restart and Submit stays disabled', async ({ phone }) => {
@@ -89,4 +95,18 @@ test('every file of an offline draft arrives after a restart', async ({ phone })
   await phone.tapButton('Submit')
 
   await expect(phone.getButton(/^Open .*\.(jpg|pdf)$/)).toHaveCount(3)
+})
+
+test('files that follow arrive after staff have closed the report', async ({ api, phone }) => {
+  await phone.draftFireReport()
+  await phone.pickFile('Document', SAMPLE_FILES.pdf.path)
+  await phone.page.route('**/files', (route) => route.abort())
+  await phone.tapButton('Submit')
+  const creation = phone.page.waitForResponse('**/reports')
+  await phone.tapButton('Send report now, files follow')
+  await api.createUpdate(await api.createUser('monitor'), await (await creation).json(), { toStatus: 'closed' })
+
+  await phone.page.unroute('**/files')
+
+  await expect(phone.getTimelineEntries()).toHaveText([/Report filed/, /Closed/, new RegExp(SAMPLE_FILES.pdf.name)])
 })
