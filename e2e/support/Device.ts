@@ -117,7 +117,7 @@ export class Device {
   /** A banner for a test's setup data can arrive at any time, and covers the header's buttons. */
   async dismissBannersAutomatically(): Promise<void> {
     await this.page.addLocatorHandler(
-      this.getButton('Dismiss notification'),
+      this.getButton(/^Dismiss (notification|all notifications)$/),
       (button) => button.dispatchEvent('click'),
       { noWaitAfter: true },
     )

@@ -36,6 +36,8 @@ export const notificationsSlice = createSlice({
       // One event arrives by socket and by push, and a delivery can be repeated.
       if (state.recentIds.includes(payload.id)) return
       state.recentIds = [payload.id, ...state.recentIds].slice(0, RECENT_ID_COUNT)
+      // An escalation counts every overdue report, so it makes earlier ones obsolete.
+      if (payload.event === 'escalation') state.banners = state.banners.filter(({ event }) => event !== 'escalation')
       if (isUrgentNotification(payload)) state.banners.unshift(payload)
       else state.banners = [...state.banners.filter(isUrgentNotification), payload]
     },

@@ -55,7 +55,11 @@ export function NotificationBanner({ payload }: { payload: NotificationPayload }
           </View>
           {queuedCount > 0 && <Text className="text-caption font-bold text-brandText">+{queuedCount}</Text>}
         </Pressable>
-        <IconButton icon="close" label="Dismiss notification" onPress={() => dispatch(allBannersDismissed())} />
+        <IconButton
+          icon="close"
+          label={queuedCount > 0 ? 'Dismiss all notifications' : 'Dismiss notification'}
+          onPress={() => dispatch(allBannersDismissed())}
+        />
       </View>
     </View>
   )

@@ -56,6 +56,8 @@ describe('banner', () => {
 
   it.each([
     ['report_created', true],
+    ['injury_reported', true],
+    ['escalation', true],
     ['update_posted', false],
   ] as const)('for %s has isVisible=%s after 8 seconds', async (event, isVisible) => {
     await receivePush({ event })
@@ -76,6 +78,31 @@ describe('banner', () => {
       expect(screen.getByText(title)).toBeOnTheScreen()
       await pressButton(BANNER_NAME)
     }
+  })
+
+  it('does not appear for a push to another recipient', async () => {
+    await receivePush({ recipientId: addUser(fixture).id })
+
+    expect(queryButton(BANNER_NAME)).not.toBeOnTheScreen()
+  })
+
+  it('is dismissed together with the queued banners', async () => {
+    await receivePush()
+    await receivePush()
+
+    await pressButton('Dismiss all notifications')
+
+    expect(queryButton(BANNER_NAME)).not.toBeOnTheScreen()
+  })
+
+  it('replaces an earlier escalation with a later one', async () => {
+    await receivePush({ title: 'Emergency' })
+    await receivePush({ event: 'escalation' })
+    await receivePush({ event: 'escalation' })
+
+    await pressButton(BANNER_NAME)
+
+    expect(queryButton(/^Notification: Emergency/)).toBeOnTheScreen()
   })
 
   it('stays when the push of another event is tapped', async () => {
