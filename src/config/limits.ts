@@ -22,5 +22,6 @@ export const LIMITS = {
 
 export const ATTACHMENT_MAX_MEGABYTES = 15
 export const ATTACHMENT_MAX_BYTES = ATTACHMENT_MAX_MEGABYTES * 1024 ** 2
+export const EXPORT_MAX_ROWS = 10_000
 export const IMAGE_MAX_EDGE = 2048
 export const OCCURRED_AT_MAX_FUTURE_MINUTES = 5

@@ -1,4 +1,4 @@
-import { ATTACHMENT_MAX_MEGABYTES, LIMITS } from '@/config/limits'
+import { ATTACHMENT_MAX_MEGABYTES, EXPORT_MAX_ROWS, LIMITS } from '@/config/limits'
 
 import type { ErrorCode } from './api/generated'
 
@@ -27,7 +27,7 @@ export const ERROR_MESSAGES: Record<AppErrorCode, string> = {
   conflict: GENERIC_MESSAGE,
   content_mismatch: 'An earlier version was already sent. Your latest changes were not.',
   email_taken: 'An account with this email already exists.',
-  export_too_large: 'An export holds at most 10,000 incidents. Narrow the filters and try again.',
+  export_too_large: `An export holds at most ${EXPORT_MAX_ROWS.toLocaleString('en')} incidents. Narrow the filters and try again.`,
   file_too_large: `This file is too large. The limit is ${ATTACHMENT_MAX_MEGABYTES} MB.`,
   file_unreadable: 'This file can’t be read.',
   forbidden: 'Your role doesn’t allow this.',

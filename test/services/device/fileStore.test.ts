@@ -57,6 +57,7 @@ describe.each(['plan [rev 2].pdf', '100% #1 ^{a}.pdf', '火災報告.xlsx'])('a 
 it.each([
   ['response has status: 401', 'unauthorized'],
   ['response has status 404', 'not_found'],
+  ['response has status 422', 'validation_error'],
   ['response has status 502', 'service_unavailable'],
   ['unexpected end of stream', 'network_error'],
 ])('converts the download failure "%s" to %s', async (message, code) => {
