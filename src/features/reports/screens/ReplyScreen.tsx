@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 
 import { TextInputField } from '@/components/form/TextInputField'
@@ -7,7 +7,9 @@ import { Card } from '@/components/ui/Card'
 import { FieldError } from '@/components/ui/Field'
 import { DraftScreen } from '@/features/drafts/components/DraftScreen'
 import { EMPTY_REPLY_VALUES } from '@/features/drafts/createDraft'
+import { selectAttachments } from '@/features/drafts/draftsSlice'
 import type { AppScreenProps } from '@/navigation/types'
+import { useAppSelector } from '@/store/hooks'
 
 import { ImpactFields } from '../components/ImpactFields'
 import { RecoveryDateField } from '../components/RecoveryDateField'
@@ -20,11 +22,19 @@ export function ReplyScreen({ navigation, route }: AppScreenProps<'Reply'>): Rea
   const { reportId } = route.params
   const report = useReport(reportId).currentData
   const form = useReplyForm(reportId, () => navigation.goBack())
-  const { control } = form
+  const { control, trigger } = form
   const hasDetails = useWatch({ control, compute: hasReplyDetails })
+  const hasAttachments = useAppSelector((state) => selectAttachments(state, form.draftId).length > 0)
+  const hasNoteError = form.formState.errors.note !== undefined
   const isClosed = report?.status === 'closed'
   // Details that were typed before the report was closed stay visible until the user clears them.
   const showsDetails = !isClosed || hasDetails
+  const isConflictResolved = form.error?.code === 'report_closed' && !hasDetails
+
+  // An empty reply's error is on `note`, which the form does not revalidate when another field or a file changes.
+  useEffect(() => {
+    if (hasNoteError && (hasDetails || hasAttachments)) void trigger('note')
+  }, [hasAttachments, hasDetails, hasNoteError, trigger])
 
   const impactFields = (
     <>
@@ -53,7 +63,12 @@ export function ReplyScreen({ navigation, route }: AppScreenProps<'Reply'>): Rea
   )
 
   return (
-    <DraftScreen title="Reply" submitLabel="Send reply" form={form} optionalFields={showsDetails && impactFields}>
+    <DraftScreen
+      title={showsDetails ? 'Reply' : 'Add Files'}
+      submitLabel={showsDetails ? 'Send reply' : 'Send files'}
+      form={isConflictResolved ? { ...form, error: null } : form}
+      optionalFields={showsDetails && impactFields}
+    >
       {report && (
         <Card>
           <ReportHeading report={report} subtitle={report.reference} />
@@ -67,7 +82,7 @@ export function ReplyScreen({ navigation, route }: AppScreenProps<'Reply'>): Rea
           action={hasDetails ? { label: 'Clear the rest', onPress: () => form.reset(EMPTY_REPLY_VALUES) } : undefined}
         />
       )}
-      {!showsDetails && form.formState.errors.note && <FieldError message="Add a file to send." />}
+      {!showsDetails && hasNoteError && <FieldError message="Add a file to send." />}
       {showsDetails && (
         <TextInputField
           control={control}
