@@ -29,3 +29,7 @@ export function parseWholeNumber(text: string): number | null {
   const digits = text.normalize('NFKC').trim()
   return /^\d+$/.test(digits) ? Number(digits) : null
 }
+
+export function lowercaseFirstLetter(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1)
+}

@@ -5,6 +5,7 @@ import { isStaff } from '@/features/auth/roles'
 import { useCurrentUser } from '@/features/auth/useCurrentUser'
 import { useDateTimeFormat } from '@/hooks/useDateTimeFormat'
 import type { Report } from '@/services/api/types'
+import { lowercaseFirstLetter } from '@/utils/text'
 
 export function AssignmentBanner({ report }: { report: Report }): ReactNode {
   const user = useCurrentUser()
@@ -18,7 +19,7 @@ export function AssignmentBanner({ report }: { report: Report }): ReactNode {
         tone={tone}
         icon="person-circle"
         title={`Assigned to ${assignee}`}
-        message={formatDateTime(report.assignedAt)}
+        message={`Since ${lowercaseFirstLetter(formatDateTime(report.assignedAt))}.`}
       />
     )
   }

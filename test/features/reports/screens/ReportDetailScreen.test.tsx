@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native'
 import type { Report } from '@/services/api/types'
 
 import { describeQueryStates } from '../../../support/describeQueryStates'
-import { buildAttachment, buildUpdate } from '../../../support/factories'
+import { buildAssignment, buildAttachment, buildUpdate, buildUser } from '../../../support/factories'
 import { addReport, createSignedInFixture, type Fixture } from '../../../support/fixture'
 import { advanceTime, openFirstReport, pressButton, pressControl } from '../../../support/renderApp'
 
@@ -39,6 +39,14 @@ it('appends a new update to the timeline by itself', async () => {
   await advanceTime(15_000)
 
   expect(screen.getAllByText(/^Report (filed|closed)/).at(-1)).toHaveTextContent('Report closed')
+})
+
+it('tells the supplier who has the report and since when', async () => {
+  Object.assign(report, buildAssignment(buildUser({ fullName: 'Dana Brooks' })))
+
+  await openFirstReport(fixture)
+
+  expect(screen.getByText('Assigned to Dana Brooks. Since today, 10:00.')).toBeOnTheScreen()
 })
 
 it('does not offer "Post update" to a supplier', async () => {
