@@ -1,4 +1,4 @@
-import { formatDay, formatRelativeTime, formatTime } from '@/utils/time'
+import { formatDay, formatDuration, formatRelativeTime, formatTime } from '@/utils/time'
 
 import { NOW } from '../support/factories'
 
@@ -30,4 +30,13 @@ it.each([
   ['2027-01-07T10:00:00Z', '7 Jan'],
 ])('formats the age of %s as "%s"', (instant, expectedText) => {
   expect(formatRelativeTime(instant, NOW)).toBe(expectedText)
+})
+
+it.each([
+  [59, '< 1 min'],
+  [119 * 60, '119 min'],
+  [2 * 3600, '2 h'],
+  [48 * 3600, '2 days'],
+])('formats a duration of %d seconds as "%s"', (seconds, expectedText) => {
+  expect(formatDuration(seconds)).toBe(expectedText)
 })

@@ -16,12 +16,14 @@ it("escapes users' text in every field", () => {
     buildAttachment({ fileName: text }),
     buildAttachment({ fileName: text, kind: 'image', path: 'photo' }),
   ]
-  const updates = [buildUpdate({ authorName: text, action: text, note: text })]
+  const updates = [buildUpdate({ authorName: text, action: text, note: text, affectedParts: text })]
   const report = buildReport({
     companyName: text,
     supplierName: text,
     location: text,
     description: text,
+    assigneeName: text,
+    affectedParts: text,
     attachments,
     updates,
   })
@@ -29,7 +31,7 @@ it("escapes users' text in every field", () => {
   const markup = renderReportDocument(report, OPTIONS)
 
   expect(markup).not.toContain(text)
-  expect(markup.match(/&#60;script&#62;/g)).toHaveLength(9)
+  expect(markup.match(/&#60;script&#62;/g)).toHaveLength(12)
 })
 
 it('names the generation time and the time zone', () => {
@@ -42,4 +44,24 @@ it('gives a daylight-saving time its own offset', () => {
   const report = buildReport({ occurredAt: '2026-11-01T05:30:00Z' })
 
   expect(renderReportDocument(report, OPTIONS)).toContain('1 Nov 2026, 01:30 (UTC-04:00)')
+})
+
+describe('impact', () => {
+  const report = buildReport({
+    productionStatus: 'reduced',
+    expectedRecoveryDate: '2027-02-01',
+    updates: [buildUpdate({ productionStatus: 'stopped' }), buildUpdate({ productionStatus: 'reduced' })],
+  })
+
+  it.each([
+    ['Anyone hurt', 'Unknown'],
+    ['Production', 'Reduced'],
+    ['Expected recovery', '1 Feb 2027'],
+  ])('has the current value "%s: %s"', (label, expectedValue) => {
+    expect(renderReportDocument(report, OPTIONS)).toMatch(new RegExp(`${label}</th>\\s*<td>${expectedValue}<`))
+  })
+
+  it('has each change in the action log', () => {
+    expect(renderReportDocument(report, OPTIONS)).toMatch(/Action log.*Production: <b>Stopped.*Production: <b>Reduced/s)
+  })
 })

@@ -15,25 +15,36 @@ function chooseValue(date: Date) {
   getOpenDialog()?.onValueChange?.({ nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } }, date)
 }
 
-beforeEach(() => render(<NativeDateTimePicker {...PICKER_PROPS} />))
+describe('date and time', () => {
+  beforeEach(() => render(<NativeDateTimePicker {...PICKER_PROPS} />))
 
-it('opens the time dialog on the chosen date', () => {
-  chooseValue(CHOSEN_DATE)
+  it('opens the time dialog on the chosen date', () => {
+    chooseValue(CHOSEN_DATE)
 
-  expect(getOpenDialog()).toMatchObject({ mode: 'time', value: CHOSEN_DATE, is24Hour: true })
+    expect(getOpenDialog()).toMatchObject({ mode: 'time', value: CHOSEN_DATE, is24Hour: true })
+  })
+
+  it('confirms after both dialogs', () => {
+    chooseValue(CHOSEN_DATE)
+    chooseValue(CHOSEN_TIME)
+
+    expect(PICKER_PROPS.onConfirm.mock.calls).toEqual([[CHOSEN_TIME]])
+  })
+
+  it('closes when the time dialog is dismissed', () => {
+    chooseValue(CHOSEN_DATE)
+
+    getOpenDialog()?.onDismiss?.()
+
+    expect(PICKER_PROPS.onDismiss).toHaveBeenCalledTimes(1)
+  })
 })
 
-it('confirms after both dialogs', () => {
-  chooseValue(CHOSEN_DATE)
-  chooseValue(CHOSEN_TIME)
+it('confirms after the date dialog with isDateOnly', async () => {
+  await render(<NativeDateTimePicker {...PICKER_PROPS} isDateOnly />)
 
-  expect(PICKER_PROPS.onConfirm.mock.calls).toEqual([[CHOSEN_TIME]])
-})
-
-it('closes when the time dialog is dismissed', () => {
   chooseValue(CHOSEN_DATE)
 
-  getOpenDialog()?.onDismiss?.()
-
-  expect(PICKER_PROPS.onDismiss).toHaveBeenCalledTimes(1)
+  expect(PICKER_PROPS.onConfirm.mock.calls).toEqual([[CHOSEN_DATE]])
+  expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1)
 })

@@ -14,3 +14,12 @@ it('confirms the chosen time on Done', async () => {
 
   expect(PICKER_PROPS.onConfirm.mock.calls).toEqual([[CHOSEN_TIME]])
 })
+
+it.each([
+  [true, 'date'],
+  [false, 'datetime'],
+])('with isDateOnly=%s has mode=%s', async (isDateOnly, expectedMode) => {
+  await render(<NativeDateTimePicker {...PICKER_PROPS} isDateOnly={isDateOnly} />)
+
+  expect(screen.getByTestId('date-time-picker')).toHaveProp('mode', expectedMode)
+})

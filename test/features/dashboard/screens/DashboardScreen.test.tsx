@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { failWithServerError } from '../../../support/api/interceptors'
 import { describeQueryStates } from '../../../support/describeQueryStates'
+import { buildAssignment } from '../../../support/factories'
 import { addReport, changeAppState, createSignedInFixture, type Fixture } from '../../../support/fixture'
 import { advanceTime, renderApp, runAndRender } from '../../../support/renderApp'
 
@@ -40,6 +41,25 @@ it.each([
   await advanceTime(15_000)
 
   expect(screen.getByLabelText('Closed today: 0')).toBeOnTheScreen()
+})
+
+describe('unacknowledged banner', () => {
+  it('shows the count, the overdue count and the oldest wait', async () => {
+    addReport(fixture, { createdAt: '2027-01-08T09:47:30Z' })
+    addReport(fixture)
+
+    await renderApp(fixture)
+
+    expect(screen.getByText('2 reports not acknowledged. 1 overdue. Oldest 12 min.')).toBeOnTheScreen()
+  })
+
+  it('is hidden when every report is acknowledged', async () => {
+    addReport(fixture, buildAssignment(fixture.user))
+
+    await renderApp(fixture)
+
+    expect(screen.queryByText(/not acknowledged/)).not.toBeOnTheScreen()
+  })
 })
 
 describe('polling', () => {

@@ -30,6 +30,35 @@ it.each([
   expectListParams(expectedParams)
 })
 
+it('reaches the unacknowledged injuries, oldest first, in two taps from the Dashboard', async () => {
+  await pressButton('View')
+  await pressControl('checkbox', 'Injuries')
+
+  expectListParams({ isUnacknowledged: true, hasInjuries: true, order: 'oldest' })
+})
+
+describe('triage chip', () => {
+  beforeEach(() => pressControl('tab', 'Incidents'))
+
+  it.each([
+    ['Unacknowledged', { isUnacknowledged: true, order: 'oldest' }],
+    ['Injuries', { hasInjuries: true }],
+    ['Production stopped', { productionStatus: 'stopped' }],
+    ['Assigned to me', { isAssignedToMe: true }],
+  ])('"%s" requests %j', async (label, expectedParams) => {
+    await pressControl('checkbox', label)
+
+    expectListParams(expectedParams)
+  })
+
+  it('is removed by a second tap', async () => {
+    await pressControl('checkbox', 'Unacknowledged')
+    await pressControl('checkbox', 'Unacknowledged')
+
+    expectListParams({})
+  })
+})
+
 describe('search', () => {
   beforeEach(() => pressControl('tab', 'Incidents'))
 

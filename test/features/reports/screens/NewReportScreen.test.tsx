@@ -52,6 +52,18 @@ describe('a filled form', () => {
     expect(screen.getByText('Report filed')).toBeOnTheScreen()
   })
 
+  it.each([
+    [[], { hasInjuries: null, productionStatus: null }],
+    [['No', 'Stopped'], { hasInjuries: false, productionStatus: 'stopped' }],
+    [['Yes', 'Yes'], { hasInjuries: null }],
+  ])('files the impact taps %j as %j', async (choices, expectedImpact) => {
+    for (const choice of choices) await pressControl('radio', choice)
+
+    await pressButton('Submit')
+
+    expect(fixture.api.database.reports).toMatchObject([expectedImpact])
+  })
+
   it('adds the report to My Reports', async () => {
     await pressButton('Submit')
     await pressButton('Back')
