@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react'
 import { Text } from 'react-native'
+import { shallowEqual } from 'react-redux'
 
 import { PressableCard } from '@/components/ui/Card'
 import { CardFooter } from '@/components/ui/CardFooter'
@@ -40,4 +41,9 @@ export const ReportCard = memo(function ReportCard({ report, isSelected, onPress
       </CardFooter>
     </PressableCard>
   )
-})
+}, arePropsEqual)
+
+// A new report shifts the others, so a refetch gives every row a new object with the same content.
+function arePropsEqual({ report: previousReport, ...previous }: Props, { report, ...next }: Props): boolean {
+  return shallowEqual(previousReport, report) && shallowEqual(previous, next)
+}
