@@ -8,7 +8,12 @@ type Props = { children: ReactNode; isWide?: boolean; refreshControl?: ScrollVie
 export function ScrollContent({ children, isWide = false, refreshControl }: Props): ReactNode {
   const insets = useSafeAreaInsets()
   return (
-    <ScrollView refreshControl={refreshControl} contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}>
+    // A sheet that is rendered in here needs the first tap too, while its keyboard is open.
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
+    >
       <View className={clsx('w-full grow gap-3 self-center p-4', isWide ? 'max-w-5xl' : 'max-w-readable')}>
         {children}
       </View>

@@ -6,7 +6,7 @@ import { useServices } from '@/services/AppServices'
 import { createStoredValue } from '@/storage/jsonStorage'
 
 /** Increase this when a cached response gains a field that screens rely on. Older entries are then ignored. */
-const CACHE_VERSION = 2
+const CACHE_VERSION = 1
 
 type Snapshot = Pick<QueryState, 'currentData' | 'fulfilledTimeStamp'>
 

@@ -2,29 +2,25 @@ import { clsx } from 'clsx'
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 
-import { ErrorBanner } from '@/components/feedback/ErrorBanner'
 import { Button } from '@/components/ui/Button'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenFooter } from '@/components/ui/ScreenFooter'
 import { ScrollContent } from '@/components/ui/ScrollContent'
 import { StateMessage } from '@/components/ui/StateMessage'
-import { useAsyncAction } from '@/hooks/useAsyncAction'
 import type { AuthScreenProps } from '@/navigation/types'
 import { useWindowLayout } from '@/theme/useWindowLayout'
 
-import { useRequestConfirmationCode } from '../useEmailConfirmation'
+import { ConfirmEmailButton } from '../components/ConfirmEmailButton'
 
 export function RegistrationSentScreen({ navigation, route }: AuthScreenProps<'RegistrationSent'>): ReactNode {
   const { email } = route.params
   const { isCompact } = useWindowLayout()
-  const requestCode = useRequestConfirmationCode(email)
-  const sendCode = useAsyncAction(() => requestCode().then(() => navigation.navigate('ConfirmEmail', { email })))
   const footer = (
     <ScreenFooter>
       <Text className="text-center text-caption text-textMuted">Show the administrator that the address is yours.</Text>
-      <ErrorBanner error={sendCode.error} />
+
       <View className={clsx('gap-2', isCompact && 'flex-row-reverse')}>
-        <Button label="Confirm my email" isLoading={sendCode.isRunning} onPress={sendCode.run} className="grow" />
+        <ConfirmEmailButton email={email} />
         <Button label="Back to sign-in" variant="plain" onPress={() => navigation.popToTop()} className="grow" />
       </View>
     </ScreenFooter>

@@ -13,6 +13,7 @@ import type { AuthScreenProps } from '@/navigation/types'
 import { useWindowLayout } from '@/theme/useWindowLayout'
 
 import { BrandHero } from '../components/BrandHero'
+import { ConfirmEmailButton } from '../components/ConfirmEmailButton'
 import { SignInErrorBanner } from '../components/SignInErrorBanner'
 import { useSignInForm } from '../useSignInForm'
 
@@ -36,6 +37,11 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>): 
             <Banner tone="success" icon="checkmark-circle" message={route.params.notice} />
           )}
           <SignInErrorBanner error={error} />
+          {error?.code === 'awaiting_approval' && (
+            <View>
+              <ConfirmEmailButton email={getValues('email').trim()} variant="secondary" />
+            </View>
+          )}
           <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
           <PasswordField
             control={control}

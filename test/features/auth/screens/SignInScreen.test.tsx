@@ -84,3 +84,11 @@ it('shows "Access denied" at launch after the account was disabled', async () =>
 
   expect(screen.getByText(/Access denied/)).toBeOnTheScreen()
 })
+
+it('lets an applicant who is awaiting approval confirm their email', async () => {
+  await submitSignIn(createFixture({ status: 'pending' }))
+
+  await pressButton('Confirm my email')
+
+  expect(screen.getByRole('heading', { name: 'Confirm Email' })).toBeOnTheScreen()
+})
