@@ -13,6 +13,7 @@ import type {
   LoginResponse,
   RegisterRequest,
   RejectUserRequest,
+  ReportPage,
   ReportResponse,
   Role,
   UpdateResponse,
@@ -84,6 +85,14 @@ export class ApiClient {
 
   createUpdate(author: ActiveUser, report: ReportResponse, data: CreateUpdateRequest): Promise<UpdateResponse> {
     return this.sendRequest(`/reports/${report.id}/updates`, { caller: author, data })
+  }
+
+  searchReports(reader: ActiveUser, searchTerm: string): Promise<ReportPage> {
+    return this.sendRequest('/reports', { caller: reader, method: 'GET', params: { q: searchTerm } })
+  }
+
+  getReport(reader: ActiveUser, reportId: string): Promise<ReportResponse> {
+    return this.sendRequest(`/reports/${reportId}`, { caller: reader, method: 'GET' })
   }
 
   private async logIn({ email, password }: LoginRequest): Promise<ActiveUser> {
