@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { Modal, Pressable, Text, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
@@ -45,7 +45,8 @@ export function Sheet(props: Props): ReactNode {
 function SheetContent({ title, message, trailing, isDismissible = true, onClose, children }: Props): ReactNode {
   const colors = useColors()
   const insets = useSafeAreaInsets()
-  const { width } = useWindowDimensions()
+  const { width, height } = useWindowDimensions()
+  const [containerHeight, setContainerHeight] = useState(height)
   return (
     <>
       <Pressable
@@ -53,6 +54,7 @@ function SheetContent({ title, message, trailing, isDismissible = true, onClose,
         aria-label="Dismiss"
         disabled={!isDismissible}
         onPress={onClose}
+        onLayout={({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height)}
         className="flex-1 bg-black/50"
       />
       <BottomSheet
@@ -62,7 +64,8 @@ function SheetContent({ title, message, trailing, isDismissible = true, onClose,
         enablePanDownToClose={isDismissible}
         enableContentPanningGesture={false}
         onClose={onClose}
-        topInset={insets.top + 8}
+        // With topInset, a full-height sheet has position 0, which BottomSheet ignores when its container shrinks.
+        maxDynamicContentSize={containerHeight - insets.top - 8}
         handleComponent={SheetHandle}
         backgroundComponent={null}
         style={{
