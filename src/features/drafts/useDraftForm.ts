@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useState } from 'react'
 import type { DefaultValues } from 'react-hook-form'
 import type * as z from 'zod'
@@ -37,6 +37,8 @@ export function useDraftForm<Values extends Draft['values']>({
 }: Options<Values>): DraftForm<Values> {
   const dispatch = useAppDispatch()
   const navigation = useNavigation()
+  // Going back closes the top screen, which can be a report that a notification has opened over this form.
+  const isFocused = useIsFocused()
   const { haptics } = useServices()
   const [initialDraft] = useState(() => dispatch(getDraft))
   const draftId = initialDraft.id
@@ -73,8 +75,8 @@ export function useDraftForm<Values extends Draft['values']>({
   })
 
   useEffect(() => {
-    if (recordId !== undefined) handleSent(recordId)
-  }, [recordId])
+    if (isFocused && recordId !== undefined) handleSent(recordId)
+  }, [isFocused, recordId])
 
   useEffect(() => {
     if (error !== null || phase === 'uploadFailed') haptics.signalError()
@@ -82,8 +84,8 @@ export function useDraftForm<Values extends Draft['values']>({
 
   useEffect(() => {
     // A draft that waits in the outbox is shown by the list, and must not be edited.
-    if (isQueued && !isSubmitting) navigation.goBack()
-  }, [isQueued, isSubmitting, navigation])
+    if (isFocused && isQueued && !isSubmitting) navigation.goBack()
+  }, [isFocused, isQueued, isSubmitting, navigation])
 
   const queue = (): Promise<void> => form.handleSubmit(() => dispatch(queueDraft(draftId)), haptics.signalError)()
 
