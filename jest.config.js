@@ -11,13 +11,13 @@ const ES_MODULE_PACKAGES = [
   'react-redux',
 ]
 
-function createProject(platform, testDirectory) {
+function createProject(platform, testPatterns) {
   const otherPlatform = platform === 'ios' ? 'android' : 'ios'
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    testMatch: [`<rootDir>/${testDirectory}/**/*.test.{ts,tsx}`],
+    testMatch: testPatterns.map((pattern) => `<rootDir>/test/${pattern}.test.{ts,tsx}`),
     testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
     testEnvironment: '<rootDir>/test/support/environment.js',
     resolver: 'react-native-reanimated/jest/resolver',
@@ -33,8 +33,8 @@ function createProject(platform, testDirectory) {
 }
 
 module.exports = {
-  // Only the device adapters differ by platform.
-  projects: [createProject('ios', 'test'), createProject('android', 'test/services/device')],
+  // Only the entry and its device adapters differ by platform.
+  projects: [createProject('ios', ['**/*']), createProject('android', ['index', 'services/device/*'])],
   // With a cold cache, a file's first render also transforms React Native's lazily loaded modules.
   testTimeout: 60_000,
 }
