@@ -12,6 +12,7 @@ import { submissionsSlice } from '@/features/drafts/submissionsSlice'
 import { addDutyPhoneListeners, dutyPhoneSlice } from '@/features/dutyPhone/dutyPhoneSlice'
 import { addNotificationListeners } from '@/features/notifications/notificationListeners'
 import { notificationsSlice } from '@/features/notifications/notificationsSlice'
+import { addReportListeners } from '@/features/reports/reportListeners'
 import { createApiClient, type ApiClient } from '@/services/api/apiClient'
 import { baseApi } from '@/services/api/baseApi'
 import type { AppServices } from '@/services/AppServices'
@@ -64,6 +65,7 @@ export function createStore(services: AppServices): AppStore {
   addCacheListeners(listeners.startListening)
   addDraftListeners(listeners.startListening)
   addOutboxListeners(listeners.startListening)
+  addReportListeners(listeners.startListening)
 
   const store: AppStore = configureStore({
     reducer: rootReducer,

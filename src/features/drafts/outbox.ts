@@ -39,3 +39,12 @@ export function listSendableDraftIds(): AppThunk<string[]> {
       .map(({ id }) => id)
   }
 }
+
+/** Marks the drafts whose report the server lists, although the response that confirms it was lost. */
+export function markReceivedDrafts(reportIds: string[]): AppThunk<void> {
+  return (dispatch, getState) => {
+    for (const { id: draftId, recordId, isReceived } of selectDrafts(getState())) {
+      if (!isReceived && reportIds.includes(recordId)) dispatch(draftActions.recordReceived({ draftId }))
+    }
+  }
+}

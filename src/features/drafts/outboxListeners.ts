@@ -1,7 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit'
 
 import { sessionStarted } from '@/features/auth/sessionSlice'
-import { reportsApi } from '@/features/reports/reportsApi'
 import { isRetryTrigger, selectIsForeground } from '@/store/connectivitySlice'
 import type { RootState, StartListening } from '@/store/createStore'
 
@@ -49,16 +48,6 @@ export function addOutboxListeners(startListening: StartListening): void {
 
       listenerApi.cancelActiveListeners()
       await Promise.all(dispatch(listSendableDraftIds()).map(submitWithBackoff))
-    },
-  })
-
-  startListening({
-    matcher: reportsApi.endpoints.listReportPages.matchFulfilled,
-    effect: ({ payload }, listenerApi) => {
-      const reportIds = payload.pages.flatMap(({ items }) => items.map(({ id }) => id))
-      for (const { id: draftId, recordId, isReceived } of selectDrafts(listenerApi.getState())) {
-        if (!isReceived && reportIds.includes(recordId)) listenerApi.dispatch(draftActions.recordReceived({ draftId }))
-      }
     },
   })
 
