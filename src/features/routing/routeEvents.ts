@@ -16,7 +16,7 @@ export const BUILT_IN_RECIPIENTS: Record<RouteEvent, string> = {
   registration: 'Admins',
 }
 
-export const ROLE_GROUP_LABELS: Record<Role, string> = {
+const ROLE_GROUP_LABELS: Record<Role, string> = {
   supplier: 'All suppliers',
   monitor: 'All monitors',
   admin: 'All admins',
