@@ -29,9 +29,6 @@ export type BaseDraft = {
   isReceived: boolean
 }
 
-/** The values of a new draft, and of a stored draft that lacks these fields. */
-export const OUTBOX_DEFAULTS = { queuedAt: null, deferredAttachments: [], refusal: null, isReceived: false }
-
 /** Null means unanswered. */
 export type ImpactAnswers = { hasInjuries: boolean | null; productionStatus: ProductionStatus | null }
 

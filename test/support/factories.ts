@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto'
 
+import { createBaseDraft } from '@/features/drafts/createDraft'
 import type { AuditEntryResponse, NotificationPayload } from '@/services/api/generated'
 import type { Attachment, Report, ReportUpdate, User } from '@/services/api/types'
 import type { PickedFile } from '@/services/device/filePicker'
-import { OUTBOX_DEFAULTS, type ReportDraft } from '@/storage/draft'
+import type { ReportDraft } from '@/storage/draft'
 
 /** The time at which every test starts. */
 export const NOW = '2027-01-08T10:00:00.000Z'
@@ -133,8 +134,7 @@ export function buildPickedFile(overrides: Partial<PickedFile> = {}): PickedFile
 
 export function buildReportDraft(overrides: Partial<ReportDraft> = {}): ReportDraft {
   return {
-    id: randomUUID(),
-    recordId: randomUUID(),
+    ...createBaseDraft(),
     kind: 'report',
     values: {
       type: 'fire',
@@ -144,9 +144,7 @@ export function buildReportDraft(overrides: Partial<ReportDraft> = {}): ReportDr
       hasInjuries: null,
       productionStatus: null,
     },
-    attachments: [],
     isEdited: true,
-    ...OUTBOX_DEFAULTS,
     ...overrides,
   }
 }

@@ -1,9 +1,18 @@
 import { randomUUID } from 'expo-crypto'
 
-import { OUTBOX_DEFAULTS, type BaseDraft, type ReplyDraft, type ReplyDraftValues } from '@/storage/draft'
+import type { BaseDraft, ReplyDraft, ReplyDraftValues } from '@/storage/draft'
 
 export function createBaseDraft(): BaseDraft {
-  return { id: randomUUID(), recordId: randomUUID(), attachments: [], isEdited: false, ...OUTBOX_DEFAULTS }
+  return {
+    id: randomUUID(),
+    recordId: randomUUID(),
+    attachments: [],
+    deferredAttachments: [],
+    isEdited: false,
+    queuedAt: null,
+    refusal: null,
+    isReceived: false,
+  }
 }
 
 export const EMPTY_REPLY_VALUES: ReplyDraftValues = {

@@ -2,7 +2,7 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import { shallowEqual } from 'react-redux'
 
 import { sessionEnded, sessionStarted } from '@/features/auth/sessionSlice'
-import { OUTBOX_DEFAULTS, type Draft, type DraftAttachment } from '@/storage/draft'
+import type { Draft, DraftAttachment } from '@/storage/draft'
 
 type DraftsState = {
   /** The signed-in user's unsent reports and updates. */
@@ -118,10 +118,7 @@ export const draftsSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(sessionStarted, (_state, { payload }) => ({
-        ...initialState,
-        items: payload.drafts.map((draft) => ({ ...OUTBOX_DEFAULTS, ...draft })),
-      }))
+      .addCase(sessionStarted, (_state, { payload }) => ({ ...initialState, items: payload.drafts }))
       .addCase(sessionEnded, () => initialState)
   },
   selectors: {

@@ -113,13 +113,6 @@ describe('a queued report', () => {
   })
 })
 
-it('loads a stored draft without outbox fields as unqueued', async () => {
-  const { queuedAt, deferredAttachments, refusal, isReceived, ...storedDraft } = fixture.draft
-  fixture.device.localStore.items.set(`v1.drafts.${fixture.user.id}`, JSON.stringify([storedDraft]))
-
-  expect(selectDrafts((await startStore(fixture)).getState())).toEqual([fixture.draft])
-})
-
 describe('"files follow" during the second upload', () => {
   const expectedFileNames = [['a.pdf'], ['b.pdf', 'c.pdf']]
   const stalledUpload = jest.fn(stallRequest)
