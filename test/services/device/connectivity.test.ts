@@ -1,6 +1,8 @@
-import { addEventListener, configure, type NetInfoState } from '@react-native-community/netinfo'
+import { addEventListener, configure, refresh, type NetInfoState } from '@react-native-community/netinfo'
 
 import { netInfoConnectivity } from '@/services/device/connectivity'
+
+import { changeAppState } from '../../support/fixture'
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -14,6 +16,7 @@ it.each([
   const listener = jest.fn()
   netInfoConnectivity.subscribe(listener)
 
+  // The cases omit the fields of NetInfoState that describe the connection's type.
   jest.mocked(addEventListener).mock.lastCall?.[0](state as NetInfoState)
 
   expect(listener).toHaveBeenLastCalledWith(expectedIsOnline)
@@ -23,4 +26,12 @@ it('turns off the third-party reachability probe', () => {
   netInfoConnectivity.subscribe(jest.fn())
 
   expect(jest.mocked(configure).mock.lastCall?.[0].reachabilityShouldRun?.()).toBe(false)
+})
+
+it('reads the network state again on foreground', () => {
+  netInfoConnectivity.subscribe(jest.fn())
+
+  changeAppState('active')
+
+  expect(refresh).toHaveBeenCalledTimes(1)
 })
