@@ -15,7 +15,7 @@ const WORKER_COMMAND = 'celery --quiet --app flareline.worker worker --beat'
 export const DUTY_PHONE_NUMBER = '+44 20 7946 0999'
 
 /** What differs between the backends of the preview, the phone and the end-to-end tests. */
-export interface BackendConfig {
+export type BackendConfig = {
   host: string
   port: number
   databaseUrl: string
@@ -27,7 +27,7 @@ export interface BackendConfig {
 }
 
 /** The stand-ins listen on loopback. The end-to-end tests serve the app on `apiPort + 1`. */
-export function getStandInPorts(apiPort: number) {
+export function getStandInPorts(apiPort: number): { pushRelay: number; smtp: number; mailSink: number } {
   return { pushRelay: apiPort + 2, smtp: apiPort + 3, mailSink: apiPort + 4 }
 }
 

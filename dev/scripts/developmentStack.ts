@@ -12,12 +12,12 @@ import accounts from '../database/data/accounts.json'
 
 const POLL_INTERVAL_MS = 250
 
-interface Ports {
+type Ports = {
   api: number
   metro: number
 }
 
-interface DevelopmentStackOptions {
+type DevelopmentStackOptions = {
   ports: Ports
   apiHost: string
   corsOrigins: string[]

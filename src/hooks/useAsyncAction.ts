@@ -16,7 +16,7 @@ export function useAsyncAction<Args extends unknown[]>(action: (...args: Args) =
   // Two taps can arrive before the state update renders.
   const isRunningRef = useRef(false)
 
-  async function run(...args: Args): Promise<void> {
+  async function runAction(...args: Args): Promise<void> {
     if (isRunningRef.current) return
     isRunningRef.current = true
     setState({ isRunning: true, error: null })
@@ -30,5 +30,5 @@ export function useAsyncAction<Args extends unknown[]>(action: (...args: Args) =
     isRunningRef.current = false
   }
 
-  return { ...state, run }
+  return { ...state, run: runAction }
 }

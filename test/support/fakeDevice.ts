@@ -113,7 +113,7 @@ export function createFakeDevice() {
       printPdf: jest.fn(async (_uri: string) => {}),
     },
     fileViewer: {
-      canOpenFile: jest.fn(async (_file: LocalFile) => true),
+      canOpenFile: jest.fn(async (_file: LocalFile): Promise<boolean> => true),
       openFile: jest.fn(async (_file: LocalFile) => {}),
       shareFile: jest.fn(async (_file: LocalFile) => {}),
     },

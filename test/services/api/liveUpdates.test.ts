@@ -8,6 +8,7 @@ jest.mock('socket.io-client', () => ({ io: jest.fn() }))
 
 function connectSocket({ active = false, apiUrl = 'https://api.flareline.test' } = {}) {
   const socket = Object.assign(new EventEmitter(), { active, connect: jest.fn(), disconnect: jest.fn() })
+  // The stand-in has only the members of Socket that the app uses.
   jest.mocked(io).mockReturnValue(socket as never)
   const onRejected = jest.fn(() => new Promise(() => {}))
   const disconnect = createLiveUpdates(apiUrl).connect({

@@ -27,6 +27,7 @@ const payload = buildNotification()
 const subscription = { remove: jest.fn() }
 const handler = jest.fn()
 
+/** Has only the fields that the gateway reads. */
 function buildResponse(data: Record<string, unknown> = payload) {
   return { notification: { request: { identifier: data.id, content: { data } } } } as Notifications.NotificationResponse
 }
@@ -48,6 +49,7 @@ it.each([
   ['refused', { status: 'denied', granted: false, canAskAgain: false }, 'denied'],
   ['permitted but disabled on Android 13', { status: 'denied', granted: true, canAskAgain: true }, 'denied'],
 ])('maps the permission when notifications are %s', async (_name, response, expectedPermission) => {
+  // The cases omit `expires`, which the gateway does not read.
   notifications.getPermissionsAsync.mockResolvedValueOnce(response as Notifications.NotificationPermissionsStatus)
 
   expect(await expoPushGateway.getPermission()).toBe(expectedPermission)
