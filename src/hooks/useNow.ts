@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 
-import { selectClockOffsetMs } from '@/store/connectivitySlice'
+import { selectClockOffsetMs } from '@/store/clockSlice'
 import { useAppSelector } from '@/store/hooks'
 
 const TICK_INTERVAL_MS = 30_000

@@ -1,6 +1,7 @@
 import type { KeyValueStore } from '@/services/device/keyValueStore'
 
 export type StoredValue<Value> = {
+  /** Resolves to null for a missing or unreadable value, because a storage failure must not prevent a report. */
   load: () => Promise<Value | null>
   save: (value: Value) => Promise<void>
   remove: () => Promise<void>
@@ -10,9 +11,13 @@ export type StoredValue<Value> = {
 export function createStoredValue<Value>(store: KeyValueStore, key: string): StoredValue<Value> {
   return {
     async load() {
-      const json = await store.getItem(key)
-      // Only `save` writes this key, so the stored JSON has this type.
-      return json === null ? null : (JSON.parse(json) as Value)
+      try {
+        const json = await store.getItem(key)
+        // Only `save` writes this key, so the stored JSON has this type.
+        return json === null ? null : (JSON.parse(json) as Value)
+      } catch {
+        return null
+      }
     },
     save: (value) => store.setItem(key, JSON.stringify(value)),
     remove: () => store.removeItem(key),

@@ -9,7 +9,8 @@ import { addDraftListeners } from '@/features/drafts/draftListeners'
 import { draftsSlice } from '@/features/drafts/draftsSlice'
 import { addOutboxListeners } from '@/features/drafts/outboxListeners'
 import { submissionsSlice } from '@/features/drafts/submissionsSlice'
-import { addDutyPhoneListeners, dutyPhoneSlice } from '@/features/dutyPhone/dutyPhoneSlice'
+import { addDutyPhoneListeners } from '@/features/dutyPhone/dutyPhoneListeners'
+import { dutyPhoneSlice } from '@/features/dutyPhone/dutyPhoneSlice'
 import { addNotificationListeners } from '@/features/notifications/notificationListeners'
 import { notificationsSlice } from '@/features/notifications/notificationsSlice'
 import { addReportListeners } from '@/features/reports/reportListeners'
@@ -19,11 +20,13 @@ import type { AppServices } from '@/services/AppServices'
 import { createAppStorage, type AppStorage } from '@/storage/appStorage'
 
 import { addCacheListeners } from './cacheListeners'
+import { clockSlice } from './clockSlice'
 import { connectivitySlice } from './connectivitySlice'
 import { destinationSlice } from './destinationSlice'
 
 const rootReducer = combineSlices(
   sessionSlice,
+  clockSlice,
   connectivitySlice,
   destinationSlice,
   draftsSlice,

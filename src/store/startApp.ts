@@ -1,20 +1,13 @@
 import { AppState } from 'react-native'
 
 import { restoreSession, syncSession } from '@/features/auth/sessionThunks'
-import { syncDutyPhone } from '@/features/dutyPhone/dutyPhoneSlice'
+import { syncDutyPhone } from '@/features/dutyPhone/syncDutyPhone'
 import { openNotification } from '@/features/notifications/notificationThunks'
 import { parseLink } from '@/navigation/parseLink'
 import { observeClockOffset } from '@/services/api/serverClock'
 
-import {
-  appBackgrounded,
-  appForegrounded,
-  clockOffsetChanged,
-  networkLost,
-  networkRestored,
-  selectClockOffsetMs,
-  selectIsOnline,
-} from './connectivitySlice'
+import { clockOffsetChanged, selectClockOffsetMs } from './clockSlice'
+import { appBackgrounded, appForegrounded, networkLost, networkRestored, selectIsOnline } from './connectivitySlice'
 import type { AppThunk } from './createStore'
 import { destinationRequested } from './destinationSlice'
 
@@ -56,7 +49,7 @@ export function startApp(): AppThunk<() => void> {
 
 function restoreStoredState(): AppThunk {
   return async (dispatch, _getState, { storage }) => {
-    dispatch(clockOffsetChanged((await storage.clockOffsetMs.load().catch(() => null)) ?? 0))
+    dispatch(clockOffsetChanged((await storage.clockOffsetMs.load()) ?? 0))
     await dispatch(restoreSession())
     await dispatch(syncSession())
   }

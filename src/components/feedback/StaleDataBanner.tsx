@@ -3,7 +3,8 @@ import { View } from 'react-native'
 
 import { useDateTimeFormat } from '@/hooks/useDateTimeFormat'
 import { getErrorCode } from '@/services/AppError'
-import { selectClockOffsetMs, selectIsOnline } from '@/store/connectivitySlice'
+import { selectClockOffsetMs } from '@/store/clockSlice'
+import { selectIsOnline } from '@/store/connectivitySlice'
 import { useAppSelector } from '@/store/hooks'
 
 import type { QueryState } from './queryState'

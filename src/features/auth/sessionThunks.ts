@@ -14,7 +14,7 @@ function isSessionRejected(error: unknown): boolean {
 export function restoreSession(): AppThunk {
   return async (dispatch, _getState, { storage }) => {
     // The secure store rejects after a reinstall, but also while it is locked, so a failed read must delete nothing.
-    const [tokens, user] = await Promise.all([storage.tokens.load(), storage.user.load()]).catch(() => [null, null])
+    const [tokens, user] = await Promise.all([storage.tokens.load(), storage.user.load()])
     if (tokens && user) await dispatch(startSession(user, tokens))
     else dispatch(sessionEnded(null))
   }
@@ -72,9 +72,7 @@ export function saveUser(user: User): AppThunk {
 
 function startSession(user: User, tokens: TokenPair): AppThunk {
   return async (dispatch, _getState, { storage, apiClient }) => {
-    // Unreadable drafts must not prevent a new report.
-    const storedDrafts = storage.getDrafts(user.id)
-    const drafts = (await storedDrafts.load().catch(() => null)) ?? []
+    const drafts = (await storage.getDrafts(user.id).load()) ?? []
     apiClient.setTokens(tokens)
     dispatch(sessionStarted({ user, drafts }))
   }
@@ -98,7 +96,7 @@ function refreshUser(): AppThunk {
 }
 
 function loadUnrevokedTokens(): AppThunk<Promise<string[]>> {
-  return async (_dispatch, _getState, { storage }) => (await storage.unrevokedTokens.load().catch(() => null)) ?? []
+  return async (_dispatch, _getState, { storage }) => (await storage.unrevokedTokens.load()) ?? []
 }
 
 function revokeEndedSessions(): AppThunk {

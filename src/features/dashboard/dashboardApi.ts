@@ -1,7 +1,7 @@
 import { generatedApi, type GetDashboardCountsApiArg, type ReportPage } from '@/services/api/generated'
 import { runQueryThunk } from '@/services/api/runQueryThunk'
 import type { DashboardCounts, ReportSummary } from '@/services/api/types'
-import { getDayStart } from '@/store/connectivitySlice'
+import { getDayStart } from '@/store/clockSlice'
 import type { AppThunk } from '@/store/createStore'
 
 const LATEST_REPORT_COUNT = 20

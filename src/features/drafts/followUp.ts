@@ -1,4 +1,4 @@
-import { getServerTime } from '@/store/connectivitySlice'
+import { getServerTime } from '@/store/clockSlice'
 import type { AppThunk } from '@/store/createStore'
 
 import { createReplyDraft } from './createDraft'

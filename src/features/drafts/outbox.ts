@@ -1,5 +1,6 @@
 import type { Draft } from '@/storage/draft'
-import { getServerTime, selectIsOnline } from '@/store/connectivitySlice'
+import { getServerTime } from '@/store/clockSlice'
+import { selectIsOnline } from '@/store/connectivitySlice'
 import type { AppThunk } from '@/store/createStore'
 
 import { draftActions, selectDrafts } from './draftsSlice'

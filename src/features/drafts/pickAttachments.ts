@@ -26,7 +26,7 @@ export function pickAttachments(pick: PendingPick): AppThunk<Promise<RejectedFil
 
 export function recoverInterruptedPick(): AppThunk {
   return async (dispatch, getState, { services, storage }) => {
-    const pick = await storage.pendingPick.load().catch(() => null)
+    const pick = await storage.pendingPick.load()
     if (pick === null || selectDraft(getState(), pick.draftId) === undefined) return
     await dispatch(addAttachments(pick, await services.filePicker.getInterruptedImages()))
   }

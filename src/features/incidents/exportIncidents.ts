@@ -5,7 +5,7 @@ import { XLSX_MIME_TYPE } from '@/features/attachments/fileTypes'
 import { toListParams, type ReportFilters } from '@/features/reports/reportFilters'
 import type { ExportReportsApiArg } from '@/services/api/generated'
 import { AppError, getErrorCode } from '@/services/AppError'
-import { getDayStart, getServerTime } from '@/store/connectivitySlice'
+import { getDayStart, getServerTime } from '@/store/clockSlice'
 import type { AppThunk } from '@/store/createStore'
 import { getTimeZone } from '@/utils/time'
 

@@ -6,12 +6,13 @@ import { pushStatusChanged, type PushStatus } from './notificationsSlice'
 
 /** Makes the server's record of this device match the user's choice and the system permission. */
 export function syncPushRegistration(): AppThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { storage }) => {
     const userId = selectUser(getState())?.id
     if (userId === undefined) return
-    const isEnabled = await dispatch(loadPushChoice(userId))
+    const storedChoice = storage.getIsPushEnabled(userId)
+    const isEnabled = await storedChoice.load()
     const status = await dispatch(applyPushChoice(isEnabled))
-    const isChoiceStale = isEnabled !== (await dispatch(loadPushChoice(userId)))
+    const isChoiceStale = isEnabled !== (await storedChoice.load())
     if (selectUser(getState())?.id !== userId) return
     // The request for a stale choice may have reached the server after the request for the current one.
     if (isChoiceStale) await dispatch(syncPushRegistration())
@@ -28,15 +29,6 @@ export function setPushEnabled(isEnabled: boolean): AppThunk {
     if (isEnabled) await services.pushGateway.requestPermission()
     await dispatch(syncPushRegistration())
   }
-}
-
-function loadPushChoice(userId: string): AppThunk<Promise<boolean | null>> {
-  // An unreadable choice must not prevent alerts.
-  return (_dispatch, _getState, { storage }) =>
-    storage
-      .getIsPushEnabled(userId)
-      .load()
-      .catch(() => null)
 }
 
 function applyPushChoice(isEnabled: boolean | null): AppThunk<Promise<PushStatus>> {

@@ -3,7 +3,7 @@ import { getImageFormat, PDF_MIME_TYPE } from '@/features/attachments/fileTypes'
 import type { Attachment, Report } from '@/services/api/types'
 import { AppError } from '@/services/AppError'
 import type { LocalFile } from '@/services/device/fileViewer'
-import { getServerTime } from '@/store/connectivitySlice'
+import { getServerTime } from '@/store/clockSlice'
 import type { AppThunk } from '@/store/createStore'
 import { getTimeZone } from '@/utils/time'
 

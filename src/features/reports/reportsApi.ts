@@ -2,7 +2,7 @@ import { generatedApi, type ReportPage } from '@/services/api/generated'
 import { CURSOR_PAGINATION, PAGE_SIZE, type Cursor } from '@/services/api/pagination'
 import { getChangedReportTags } from '@/services/api/reportTags'
 import { runQueryThunk } from '@/services/api/runQueryThunk'
-import { getDayStart } from '@/store/connectivitySlice'
+import { getDayStart } from '@/store/clockSlice'
 import type { AppThunk } from '@/store/createStore'
 
 import { toListParams, type ReportFilters } from './reportFilters'

@@ -4,7 +4,7 @@ import { createBaseDraft } from '@/features/drafts/createDraft'
 import { selectDraft, selectReportDraft } from '@/features/drafts/draftsSlice'
 import { useDraftForm, type DraftForm } from '@/features/drafts/useDraftForm'
 import type { ReportDraft, ReportDraftValues } from '@/storage/draft'
-import { getServerTime } from '@/store/connectivitySlice'
+import { getServerTime } from '@/store/clockSlice'
 import type { AppThunk } from '@/store/createStore'
 import { useAppDispatch } from '@/store/hooks'
 

@@ -55,8 +55,16 @@ it('is offered after an offline restart', async () => {
   expect(queryButton(CALL_LABEL)).toBeOnTheScreen()
 })
 
-it('keeps the number when a captive portal answers', async () => {
-  fixture.api.interceptNext('GET /config', respondFromProxy(200), respondFromProxy(200))
+it.each(['<html>Wi-Fi</html>', '{"captive":true}'])('keeps the number when a proxy answers %s', async (text) => {
+  fixture.api.interceptNext('GET /config', respondFromProxy(200, text), respondFromProxy(200, text))
+
+  await restartApp(fixture)
+
+  expect(queryButton(CALL_LABEL)).toBeOnTheScreen()
+})
+
+it("uses the server's number when the stored one is unreadable", async () => {
+  fixture.device.localStore.getItem.mockRejectedValue(new Error('Database is locked'))
 
   await restartApp(fixture)
 
