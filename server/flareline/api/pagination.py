@@ -52,6 +52,10 @@ class Page(Generic[ItemT]):
     next_cursor: str | None
 
 
+def encode_cursor(sort_key: object) -> str:
+    return urlsafe_b64encode(to_json(sort_key)).decode()
+
+
 def decode_cursor(cursor: str, sort_key_type: TypeAdapter[SortKeyT]) -> SortKeyT:
     try:
         return sort_key_type.validate_json(urlsafe_b64decode(cursor))
@@ -62,7 +66,7 @@ def decode_cursor(cursor: str, sort_key_type: TypeAdapter[SortKeyT]) -> SortKeyT
 def build_page(rows: Sequence[ItemT], *, limit: int, get_sort_key: Callable[[ItemT], object]) -> Page[ItemT]:
     """Build a page from up to limit + 1 rows. The extra row shows that a next page exists."""
     items = rows[:limit]
-    next_cursor = urlsafe_b64encode(to_json(get_sort_key(items[-1]))).decode() if len(rows) > limit else None
+    next_cursor = encode_cursor(get_sort_key(items[-1])) if len(rows) > limit else None
     return Page(items=items, next_cursor=next_cursor)
 
 
