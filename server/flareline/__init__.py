@@ -8,10 +8,11 @@ from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from flareline.api.error_handlers import register_error_handlers
+from flareline.api.request_ids import add_request_id_header
 from flareline.auth.tokens import ACCESS_TOKEN_LIFETIME, SESSION_LIFETIME
 from flareline.blueprints import register_blueprints
 from flareline.database import ENGINE_OPTIONS, POOL_SIZE, db
-from flareline.files.storage import DiskStorage, register_storage
+from flareline.files.storage import register_storage
 from flareline.notifications.socket_server import register_socket_server
 from flareline.rate_limits import register_rate_limits
 from flareline.settings import Settings, load_settings, register_settings
@@ -48,10 +49,11 @@ def create_app(settings: Settings | None = None, *, max_database_connections: in
     register_rate_limits(app, settings)
     register_task_queue(app, settings)
     register_socket_server(app, settings)
-    register_storage(app, DiskStorage(settings.upload_directory))
+    register_storage(app, settings)
     register_blueprints(app)
     register_error_handlers(app)
     app.after_request(add_security_headers)
+    app.after_request(add_request_id_header)
     app.cli.add_command(create_admin_command)
     return app
 

@@ -3,7 +3,7 @@ from pathlib import Path
 from typing import Annotated
 
 from flask import Flask, current_app
-from pydantic import Field, HttpUrl, RedisDsn, SecretStr, ValidationError, field_validator
+from pydantic import Field, HttpUrl, RedisDsn, SecretStr, ValidationError, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import ArgumentError
@@ -20,7 +20,13 @@ class Settings(BaseSettings):
     redis_url: RedisDsn = Field(repr=False)
     # RFC 7518 requires an HS256 key of at least 256 bits.
     secret_key: SecretStr = Field(min_length=32)
-    upload_directory: Path
+    # Declared before the fields whose validators read it.
+    s3_bucket: str = ""
+    s3_endpoint_url: HttpUrl | None = None
+    aws_access_key_id: str = ""
+    aws_secret_access_key: SecretStr = SecretStr("")
+    aws_default_region: str = "us-east-1"
+    upload_directory: Path | None = None
     cors_origins: Annotated[list[str], NoDecode] = []
     # Prefixes keys and pub/sub channels. A Redis database number does not isolate pub/sub.
     redis_namespace: str = "flareline"
@@ -45,6 +51,20 @@ class Settings(BaseSettings):
             make_url(value)
         except ArgumentError:
             raise ValueError("expected postgresql://user:password@host:port/database") from None
+        return value
+
+    @field_validator("s3_endpoint_url", "aws_access_key_id", "aws_secret_access_key")
+    @classmethod
+    def validate_s3_setting(cls, value: object, info: ValidationInfo) -> object:
+        if info.data["s3_bucket"] and not value:
+            raise ValueError("required when S3_BUCKET is set")
+        return value
+
+    @field_validator("upload_directory")
+    @classmethod
+    def validate_upload_directory(cls, value: Path | None, info: ValidationInfo) -> Path | None:
+        if bool(value) == bool(info.data["s3_bucket"]):
+            raise ValueError("set exactly one of UPLOAD_DIRECTORY and S3_BUCKET")
         return value
 
     @field_validator("cors_origins", mode="before")

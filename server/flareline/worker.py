@@ -9,6 +9,7 @@ from celery import Celery
 from flareline import create_app
 from flareline.email_codes import service as email_code_service
 from flareline.files import service as file_service
+from flareline.health import heartbeat
 from flareline.notifications import delivery, escalation
 from flareline.notifications.channels.sockets import emit_report_changed
 from flareline.notifications.models import Channel
@@ -82,6 +83,13 @@ def delete_expired_codes() -> None:
         email_code_service.delete_expired_codes()
 
 
+@app.task
+def record_heartbeat() -> None:
+    with flask_app.app_context():
+        heartbeat.record_heartbeat()
+
+
+app.add_periodic_task(heartbeat.HEARTBEAT_INTERVAL.total_seconds(), record_heartbeat.s())
 app.add_periodic_task(OUTBOX_POLL_INTERVAL_SECONDS, dispatch_notifications.s())
 app.add_periodic_task(ESCALATION_POLL_INTERVAL_SECONDS, escalate_overdue_reports.s())
 app.add_periodic_task(timedelta(hours=1).total_seconds(), delete_expired_uploads.s())

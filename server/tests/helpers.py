@@ -19,6 +19,15 @@ def build_settings(environment):
     return Settings(**{name.lower(): value for name, value in environment.items()})
 
 
+def build_s3_environment(endpoint_url):
+    return {
+        "S3_BUCKET": f"flareline-test-{uuid4().hex}",
+        "S3_ENDPOINT_URL": endpoint_url,
+        "AWS_ACCESS_KEY_ID": "flareline-test",
+        "AWS_SECRET_ACCESS_KEY": "flareline-test",
+    }
+
+
 def create_app_from_environment(environment):
     return create_app(build_settings(environment))
 
@@ -68,6 +77,14 @@ def post_file(client, content=PDF_CONTENT, name="document.pdf", **fields):
 def upload_file(client, content=PDF_CONTENT):
     """Return the path of the stored file."""
     return post_file(client, content).json["path"]
+
+
+def is_stored(storage, key):
+    try:
+        storage.open_file(key).close()
+    except OSError:
+        return False
+    return True
 
 
 def post_update(client, report, **body):
@@ -125,8 +142,8 @@ def get_sorted_statuses(responses):
     return sorted(response.status_code for response in responses)
 
 
-def wait_until(predicate):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
+def wait_until(predicate, timeout_seconds=TIMEOUT_SECONDS):
+    deadline = time.monotonic() + timeout_seconds
     while not predicate():
-        assert time.monotonic() < deadline, f"predicate is still false after {TIMEOUT_SECONDS} s"
+        assert time.monotonic() < deadline, f"predicate is still false after {timeout_seconds} s"
         time.sleep(0.01)

@@ -10,6 +10,8 @@ from pathlib import Path
 from tests.helpers import wait_until
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
+GUNICORN_COMMAND = [sys.executable, "-m", "gunicorn", "flareline:create_app()", "--workers=1", "--graceful-timeout=1"]
+WORKER_COMMAND = [sys.executable, "-m", "celery", "--quiet", "--app=flareline.worker", "worker"]
 
 
 def find_free_port():
@@ -31,10 +33,13 @@ def run_process(command, environment, **options):
             process.terminate()
 
 
+def build_redis_command(port):
+    return ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
+
+
 @contextmanager
 def run_redis(port):
-    command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
-    with run_process(command, {}, stdout=subprocess.DEVNULL):
+    with run_process(build_redis_command(port), {}, stdout=subprocess.DEVNULL):
         wait_until(lambda: is_listening(port))
         yield
 
@@ -42,12 +47,10 @@ def run_redis(port):
 @contextmanager
 def run_gunicorn(environment):
     with socket.create_server(("127.0.0.1", 0)) as listener:
-        options = ["--workers=1", "--graceful-timeout=1", f"--bind=fd://{listener.fileno()}"]
-        command = [sys.executable, "-m", "gunicorn", *options, "flareline:create_app()"]
+        command = [*GUNICORN_COMMAND, f"--bind=fd://{listener.fileno()}"]
         with run_process(command, environment, pass_fds=[listener.fileno()]):
             yield listener.getsockname()
 
 
 def run_worker(environment, *options):
-    command = [sys.executable, "-m", "celery", "--quiet", "--app=flareline.worker", "worker", *options]
-    return run_process(command, environment)
+    return run_process([*WORKER_COMMAND, *options], environment)

@@ -14,6 +14,7 @@ CALLERS = ("anonymous", "disabled", "supplier", "other_supplier", "monitor", "ad
 # fmt: off
 EXPECTED_STATUSES = {
     "GET /health":                                 (200, 200, 200, 200, 200, 200),
+    "GET /status":                                 (200, 200, 200, 200, 200, 200),
     "POST /auth/register":                         (201, 201, 201, 201, 201, 201),
     "POST /auth/login":                            (200, 200, 200, 200, 200, 200),
     "POST /auth/refresh":                          (401, 403, 200, 200, 200, 200),

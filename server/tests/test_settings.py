@@ -1,6 +1,12 @@
+import os
+from unittest.mock import patch
+
 import pytest
 
 from flareline.settings import load_settings
+from tests.helpers import build_s3_environment
+
+S3_ENVIRONMENT = build_s3_environment("http://127.0.0.1:8333")
 
 
 @pytest.fixture(autouse=True)
@@ -9,7 +15,7 @@ def set_environment(environment, monkeypatch):
         monkeypatch.setenv(name, value)
 
 
-@pytest.mark.parametrize("name", ["DATABASE_URL", "REDIS_URL", "SECRET_KEY", "UPLOAD_DIRECTORY"])
+@pytest.mark.parametrize("name", ["DATABASE_URL", "REDIS_URL", "SECRET_KEY"])
 def test_missing_variable_is_named(monkeypatch, name):
     monkeypatch.delenv(name)
 
@@ -32,6 +38,18 @@ def test_invalid_variable_is_named(monkeypatch, name, value):
     monkeypatch.setenv(name, value)
 
     with pytest.raises(SystemExit, match=name):
+        load_settings()
+
+
+@pytest.mark.parametrize("name", ["S3_ENDPOINT_URL", "AWS_ACCESS_KEY_ID", "AWS_SECRET_ACCESS_KEY"])
+def test_missing_s3_variable_is_named(name):
+    with patch.dict(os.environ, S3_ENVIRONMENT | {name: ""}), pytest.raises(SystemExit, match=f"{name}: .*required"):
+        load_settings()
+
+
+@pytest.mark.parametrize("overrides", [{"UPLOAD_DIRECTORY": ""}, S3_ENVIRONMENT], ids=["neither", "both"])
+def test_exactly_one_storage_is_required(overrides):
+    with patch.dict(os.environ, overrides), pytest.raises(SystemExit, match="one of UPLOAD_DIRECTORY and S3_BUCKET"):
         load_settings()
 
 

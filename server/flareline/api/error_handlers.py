@@ -55,6 +55,11 @@ def handle_rate_limit(error: RateLimitExceeded) -> Response:
     return response
 
 
+def handle_storage_failure(error: OSError) -> Response:
+    current_app.logger.error("The file storage failed", exc_info=error)
+    return handle_api_error(ApiError(ErrorCode.SERVICE_UNAVAILABLE, f"The file storage failed: {error.strerror}"))
+
+
 def handle_database_outage(error: Exception) -> Response:
     current_app.logger.error("The database is unavailable", exc_info=error)
     return handle_api_error(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable"))

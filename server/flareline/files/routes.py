@@ -5,6 +5,7 @@ from flask import Blueprint, request
 from werkzeug.utils import secure_filename
 from werkzeug.wsgi import FileWrapper
 
+from flareline.api.error_handlers import handle_storage_failure
 from flareline.api.operations import define_operation
 from flareline.auth.guards import get_current_user, require_role
 from flareline.files import service
@@ -16,6 +17,8 @@ MULTIPART_OVERHEAD_BYTES = 64 * 1024
 DOWNLOAD_CHUNK_BYTES = 64 * 1024
 
 blueprint = Blueprint("files", __name__)
+# Also covers the temporary file in which Werkzeug buffers a large request body.
+blueprint.register_error_handler(OSError, handle_storage_failure)
 
 
 @blueprint.before_request

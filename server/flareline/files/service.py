@@ -1,5 +1,6 @@
 import logging
 import re
+from contextlib import suppress
 from datetime import timedelta
 from threading import BoundedSemaphore
 from typing import IO
@@ -81,23 +82,21 @@ def get_attachment(*, path: str, reader: User) -> Attachment:
 
 
 def open_content(*, attachment: Attachment) -> IO[bytes]:
-    return get_storage().open_file(attachment.path)
+    return _open_file(attachment.path)
 
 
 def open_thumbnail(*, attachment: Attachment) -> IO[bytes]:
     if attachment.kind != AttachmentKind.IMAGE:
         raise ApiError(ErrorCode.NOT_FOUND, f"An attachment of kind={attachment.kind} has no thumbnail")
-    return get_storage().open_file(_get_thumbnail_key(attachment.path))
+    return _open_file(_get_thumbnail_key(attachment.path))
 
 
 def delete_expired_uploads() -> None:
-    storage = get_storage()
     statement = select(Attachment).where(Attachment.report_id.is_(None), ~_build_unexpired_condition())
     for upload in db.session.scalars(statement.with_for_update(skip_locked=True)).all():
         # The bytes are deleted before the row, so that the next run completes an interrupted deletion.
         try:
-            storage.delete_file(_get_thumbnail_key(upload.path))
-            storage.delete_file(upload.path)
+            _delete_file(upload.path)
         except OSError:
             logger.exception("Deleting path=%s failed", upload.path)
         else:
@@ -124,9 +123,23 @@ def _store_file(path: str, processed_file: ProcessedFile) -> None:
         if processed_file.thumbnail:
             storage.save_file(_get_thumbnail_key(path), processed_file.thumbnail)
         storage.save_file(path, processed_file.content)
-    except OSError as error:
-        logger.exception("Storing path=%s failed", path)
-        raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, f"The file could not be stored: {error.strerror}") from error
+    except OSError:
+        # No row will refer to path, so expiry would never delete what was already stored.
+        with suppress(OSError):
+            _delete_file(path)
+        raise
+
+
+def _open_file(key: str) -> IO[bytes]:
+    # Return the connection to the pool, so that an unresponsive storage cannot block the filing of reports.
+    db.session.commit()
+    return get_storage().open_file(key)
+
+
+def _delete_file(path: str) -> None:
+    storage = get_storage()
+    storage.delete_file(_get_thumbnail_key(path))
+    storage.delete_file(path)
 
 
 def _build_attachable_condition(uploader: User) -> ColumnElement[bool]:

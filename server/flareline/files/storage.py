@@ -5,6 +5,8 @@ from typing import IO, Protocol
 from flask import Flask, current_app
 
 from flareline.concurrency import run_in_thread
+from flareline.files.s3_storage import S3Storage
+from flareline.settings import Settings
 
 
 class FileStorage(Protocol):
@@ -38,8 +40,9 @@ class DiskStorage:
         return self._root_directory / key[:2] / key
 
 
-def register_storage(app: Flask, storage: FileStorage) -> None:
-    app.extensions["file_storage"] = storage
+def register_storage(app: Flask, settings: Settings) -> None:
+    directory = settings.upload_directory
+    app.extensions["file_storage"] = DiskStorage(directory) if directory else S3Storage(settings)
 
 
 def get_storage() -> FileStorage:

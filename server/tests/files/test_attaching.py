@@ -15,6 +15,8 @@ from tests.helpers import (
     upload_file,
 )
 
+pytestmark = pytest.mark.usefixtures("storage")
+
 
 def post_report(client, paths):
     return client.post("/reports", json=build_report(attachmentPaths=paths))

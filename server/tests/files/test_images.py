@@ -7,6 +7,8 @@ from PIL.Image import Transpose
 from tests.helpers import get_error, post_file, upload_file
 from tests.sample_files import build_image, encode_image
 
+pytestmark = pytest.mark.usefixtures("storage")
+
 # The transposition that turns an upright image into the pixels that a camera stores with each orientation.
 TRANSPOSE_BY_ORIENTATION = {
     1: None,

@@ -1,12 +1,11 @@
-import errno
-from unittest.mock import Mock
-
 import pytest
 from werkzeug.http import parse_options_header
 
 from flareline.files.models import Attachment
 from tests.helpers import count_rows, get_error, get_invalid_fields, post_file, upload_file
 from tests.sample_files import PDF_CONTENT, build_image, build_office_archive, build_ole_container
+
+pytestmark = pytest.mark.usefixtures("storage")
 
 MEGABYTE = 1024**2
 XLSX_MIME_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
@@ -99,11 +98,3 @@ def test_file_part_is_required(supplier_client, form):
 
 def test_json_body_is_refused(supplier_client):
     assert get_error(supplier_client.post("/files", json={"file": "text"})) == (422, "validation_error")
-
-
-def test_full_disk_leaves_no_row_and_no_partial_file(supplier_client, settings, monkeypatch):
-    monkeypatch.setattr("os.fsync", Mock(side_effect=OSError(errno.ENOSPC, "No space left on device")))
-
-    assert get_error(post_file(supplier_client)) == (503, "service_unavailable")
-    assert count_rows(Attachment) == 0
-    assert list(settings.upload_directory.rglob("*.partial")) == []

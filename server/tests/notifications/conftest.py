@@ -1,16 +1,11 @@
-from threading import Thread
-
 import pytest
-from aiosmtpd.controller import Controller
 from sqlalchemy import func, update
-from werkzeug.serving import make_server
 
 from flareline.database import db
 from flareline.notifications.delivery import deliver_batch, lock_due_batch
 from flareline.notifications.models import Channel, Notification
 from tests.helpers import create_app_from_environment
-from tests.notifications.mock_servers import MockMailServer, MockRelay
-from tests.processes import find_free_port
+from tests.notifications.mock_servers import MockMailServer, MockRelay, run_mock_servers
 
 
 @pytest.fixture(scope="package")
@@ -32,17 +27,8 @@ def reset_mock_servers(relay, mail_server):
 
 @pytest.fixture(scope="package")
 def delivery_environment(environment, relay, mail_server):
-    http_server = make_server("127.0.0.1", 0, relay, threaded=True)
-    Thread(target=http_server.serve_forever, daemon=True).start()
-    smtp_server = Controller(mail_server, hostname="127.0.0.1", port=find_free_port())
-    smtp_server.start()
-    yield environment | {
-        "PUSH_RELAY_URL": f"http://127.0.0.1:{http_server.port}/api/push",
-        "MAIL_SERVER": "127.0.0.1",
-        "MAIL_PORT": str(smtp_server.port),
-    }
-    smtp_server.stop()
-    http_server.shutdown()
+    with run_mock_servers(relay, mail_server) as variables:
+        yield environment | variables
 
 
 @pytest.fixture(scope="package")

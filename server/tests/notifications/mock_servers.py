@@ -1,8 +1,13 @@
 import json
+from contextlib import contextmanager
 from email import message_from_bytes, policy
-from threading import Event
+from threading import Event, Thread
 
+from aiosmtpd.controller import Controller
 from werkzeug import Request, Response
+from werkzeug.serving import make_server
+
+from tests.processes import find_free_port
 
 
 class MockRelay:
@@ -58,3 +63,19 @@ class MockMailServer:
             return "451 Try again later"
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         return "250 OK"
+
+
+@contextmanager
+def run_mock_servers(relay, mail_server):
+    """Yield the environment variables that address the servers."""
+    http_server = make_server("127.0.0.1", 0, relay, threaded=True)
+    Thread(target=http_server.serve_forever, daemon=True).start()
+    smtp_server = Controller(mail_server, hostname="127.0.0.1", port=find_free_port())
+    smtp_server.start()
+    yield {
+        "PUSH_RELAY_URL": f"http://127.0.0.1:{http_server.port}/api/push",
+        "MAIL_SERVER": "127.0.0.1",
+        "MAIL_PORT": str(smtp_server.port),
+    }
+    smtp_server.stop()
+    http_server.shutdown()

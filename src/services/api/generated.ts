@@ -234,6 +234,9 @@ const injectedRtkApi = api.injectEndpoints({
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
+    getStatus: build.query<GetStatusApiResponse, GetStatusApiArg>({
+      query: () => ({ url: `/status` }),
+    }),
   }),
   overrideExisting: false,
 })
@@ -418,6 +421,8 @@ export type GetConfigApiResponse = /** status 200 OK */ ConfigResponse
 export type GetConfigApiArg = void
 export type GetHealthApiResponse = /** status 200 OK */ HealthResponse
 export type GetHealthApiArg = void
+export type GetStatusApiResponse = /** status 200 OK */ StatusResponse
+export type GetStatusApiArg = void
 export type Role = 'supplier' | 'monitor' | 'admin'
 export type UserStatus = 'pending' | 'active' | 'rejected' | 'disabled'
 export type UserResponse = {
@@ -747,4 +752,10 @@ export type ConfigResponse = {
 }
 export type HealthResponse = {
   status: 'ok'
+}
+export type StatusProblem = 'redis_unavailable' | 'worker_stopped' | 'notifications_overdue'
+export type StatusResponse = {
+  status: 'ok' | 'degraded'
+  problems: StatusProblem[]
+  overdueNotificationCount: number
 }
