@@ -6,13 +6,16 @@ from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, Enum, MetaData, Text, func, select
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
+# With the system's defaults, a machine that loses power keeps its locks on outbox rows for over two hours.
+KEEPALIVE_OPTIONS = "-c tcp_keepalives_idle=15 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3"
+
 POOL_SIZE = 10
 ENGINE_OPTIONS = {
     "max_overflow": 0,
     "pool_timeout": 10,
     "pool_pre_ping": True,
     "hide_parameters": True,
-    "connect_args": {"options": "-c timezone=UTC"},
+    "connect_args": {"options": f"-c timezone=UTC {KEEPALIVE_OPTIONS}"},
 }
 
 NAMING_CONVENTION = {

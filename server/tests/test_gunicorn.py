@@ -18,6 +18,7 @@ from tests.processes import run_gunicorn
 from tests.sample_files import PDF_CONTENT
 
 BOUNDARY, UPLOAD_BODY = encode_multipart({"file": FileStorage(BytesIO(PDF_CONTENT), "document.pdf")})
+UPLOAD_CONTENT_TYPE = f"multipart/form-data; boundary={BOUNDARY}"
 
 
 @pytest.fixture(scope="module")
@@ -40,12 +41,12 @@ def start_request(server_address):
         yield start_request
 
 
+def build_headers(access_token, content_type, *, content_length):
+    return {"Authorization": f"Bearer {access_token}", "Content-Type": content_type, "Content-Length": content_length}
+
+
 def start_upload(start_request, access_token):
-    headers = {
-        "Authorization": f"Bearer {access_token}",
-        "Content-Type": f"multipart/form-data; boundary={BOUNDARY}",
-        "Content-Length": len(UPLOAD_BODY),
-    }
+    headers = build_headers(access_token, UPLOAD_CONTENT_TYPE, content_length=len(UPLOAD_BODY))
     return start_request("POST", "/files", headers=headers, body=UPLOAD_BODY[:10])
 
 
@@ -73,6 +74,17 @@ def test_unfinished_uploads_hold_no_database_connection(start_request, issue_tok
     uploads = [start_upload(start_request, access_token) for _ in range(POOL_SIZE * 2)]
 
     assert {finish_upload(upload).status for upload in reversed(uploads)} == {201}
+
+
+@pytest.mark.parametrize(
+    ("path", "content_type"),
+    [("/files", UPLOAD_CONTENT_TYPE), ("/reports", "application/json")],
+    ids=["file", "json"],
+)
+def test_oversized_body_is_refused_before_it_is_sent(start_request, issue_tokens, supplier, path, content_type):
+    headers = build_headers(issue_tokens(supplier).access_token, content_type, content_length=1024**3)
+
+    assert start_request("POST", path, headers=headers).getresponse().status == 413
 
 
 def test_blocked_query_does_not_block_other_requests(start_request, issue_tokens, supplier):

@@ -1,9 +1,11 @@
-from unittest.mock import Mock
+from unittest.mock import Mock, PropertyMock
 
 import pytest
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from flareline import create_app
-from tests.helpers import build_report, get_error
+from tests.helpers import build_report, get_error, post_file
 
 
 @pytest.mark.parametrize("path", ["/unknown", "/reports/1042", "/files/%00"])
@@ -51,6 +53,23 @@ def test_unexpected_exception_gets_the_error_format_without_details(monitor_clie
         500,
         {"code": "internal_error", "message": "Internal Server Error"},
     )
+
+
+@pytest.mark.parametrize(
+    ("error", "expected_error"),
+    [
+        (OperationalError("SELECT", None, ConnectionResetError()), (503, "service_unavailable")),
+        (PoolTimeoutError(), (503, "service_unavailable")),
+        (RuntimeError(), (500, "internal_error")),
+    ],
+)
+def test_database_outage_during_serialization_is_recognized(supplier_client, monkeypatch, error, expected_error):
+    class UnloadedAttachment:
+        path = PropertyMock(side_effect=error)
+
+    monkeypatch.setattr("flareline.files.service.upload_file", Mock(return_value=UnloadedAttachment()))
+
+    assert get_error(post_file(supplier_client)) == expected_error
 
 
 def test_health_check_fails_without_the_database(settings):

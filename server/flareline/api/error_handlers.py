@@ -4,6 +4,7 @@ import time
 
 from flask import Flask, Response, current_app, request
 from flask_limiter import RateLimitExceeded
+from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException, MethodNotAllowed, RequestEntityTooLarge
@@ -27,6 +28,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(RateLimitExceeded, handle_rate_limit)
     app.register_error_handler(OperationalError, handle_database_outage)
     app.register_error_handler(PoolTimeoutError, handle_database_outage)
+    app.register_error_handler(ValidationError, handle_serialization_failure)
 
 
 def handle_api_error(error: ApiError) -> Response:
@@ -63,3 +65,11 @@ def handle_storage_failure(error: OSError) -> Response:
 def handle_database_outage(error: Exception) -> Response:
     current_app.logger.error("The database is unavailable", exc_info=error)
     return handle_api_error(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable"))
+
+
+def handle_serialization_failure(error: ValidationError) -> Response:
+    # pydantic catches the exception of a lazily loaded attribute, and keeps only its name and message.
+    causes = [item["ctx"]["error"] for item in error.errors() if item["type"] == "get_attribute_error"]
+    if any(cause.startswith((OperationalError.__name__, PoolTimeoutError.__name__)) for cause in causes):
+        return handle_database_outage(error)
+    raise error
