@@ -1,23 +1,17 @@
 """Writes reports as an XLSX workbook."""
 
-import re
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from io import BytesIO
 from zoneinfo import ZoneInfo
 
-from openpyxl import Workbook
-from openpyxl.cell import Cell, WriteOnlyCell
-from openpyxl.styles import Font, PatternFill
-from openpyxl.utils import get_column_letter
-from openpyxl.worksheet.worksheet import Worksheet
+from xlsxwriter import Workbook
 
 from flareline.reports.labels import INJURY_LABELS, PRODUCTION_LABELS, REPORT_TYPE_LABELS, STATUS_LABELS
 from flareline.reports.models import Report
 
-# XLSX writes a character that XML forbids as _xHHHH_, so an underscore that starts such a sequence is escaped too.
-ESCAPED_CHARACTER = re.compile(r"[\x00-\x08\x0b-\x1f\ufffe\uffff]|_(?=x[0-9A-Fa-f]{4}_)")
+WORKBOOK_OPTIONS = {"constant_memory": True, "remove_timezone": True, "default_date_format": "yyyy-mm-dd"}
 
 CellValue = str | int | date | None
 
@@ -51,37 +45,25 @@ COLUMNS = (
 
 
 def build_workbook(reports: Sequence[Report], time_zone: ZoneInfo) -> bytes:
-    workbook = Workbook(write_only=True)
-    sheet = workbook.create_sheet("Incidents")
-    sheet.freeze_panes = "B2"
-    sheet.auto_filter.ref = f"A1:{get_column_letter(len(COLUMNS))}{len(reports) + 1}"
-    for index, column in enumerate(COLUMNS, start=1):
-        sheet.column_dimensions[get_column_letter(index)].width = column.width
-
-    sheet.append([_build_header_cell(sheet, column.title.format(time_zone=time_zone)) for column in COLUMNS])
-    for report in reports:
-        sheet.append([_build_cell(sheet, column.get_value(report), time_zone) for column in COLUMNS])
     output = BytesIO()
-    workbook.save(output)
+    with Workbook(output, WORKBOOK_OPTIONS) as workbook:
+        header_format = workbook.add_format({"bold": True, "bg_color": "#E5E7EB"})
+        time_format = workbook.add_format({"num_format": "yyyy-mm-dd hh:mm"})
+        sheet = workbook.add_worksheet("Incidents")
+        sheet.freeze_panes(1, 1)
+        sheet.autofilter(0, 0, len(reports), len(COLUMNS) - 1)
+        for column_index, column in enumerate(COLUMNS):
+            sheet.set_column(column_index, column_index, column.width)
+            sheet.write_string(0, column_index, column.title.format(time_zone=time_zone), header_format)
+
+        for row_index, report in enumerate(reports, start=1):
+            for column_index, column in enumerate(COLUMNS):
+                value = column.get_value(report)
+                if isinstance(value, str):
+                    # write() would turn text that a user typed into a formula or a link.
+                    sheet.write_string(row_index, column_index, value)
+                elif isinstance(value, datetime):
+                    sheet.write_datetime(row_index, column_index, value.astimezone(time_zone), time_format)
+                else:
+                    sheet.write(row_index, column_index, value)
     return output.getvalue()
-
-
-def _build_header_cell(sheet: Worksheet, title: str) -> Cell:
-    cell = WriteOnlyCell(sheet, title)
-    cell.font = Font(name="Calibri", size=11, bold=True)
-    cell.fill = PatternFill("solid", fgColor="E5E7EB")
-    return cell
-
-
-def _build_cell(sheet: Worksheet, value: CellValue, time_zone: ZoneInfo) -> Cell:
-    cell = WriteOnlyCell(sheet)
-    if isinstance(value, str):
-        cell.value = ESCAPED_CHARACTER.sub(lambda match: f"_x{ord(match[0]):04X}_", value)
-        # openpyxl infers a formula from a leading "=", and an error from text such as "#N/A".
-        cell.data_type = "s"
-    elif isinstance(value, datetime):
-        cell.number_format = "yyyy-mm-dd hh:mm"
-        cell.value = value.astimezone(time_zone).replace(tzinfo=None)
-    else:
-        cell.value = value
-    return cell
