@@ -33,9 +33,9 @@ def normalize_image(content: bytes) -> NormalizedImage:
         # Decoding at a reduced scale needs a fraction of the memory.
         source.draft(None, MAX_IMAGE_SIZE)
         image = _convert_to_rgb(source)
+        image.thumbnail(MAX_IMAGE_SIZE)
+        image = ImageOps.exif_transpose(image)
 
-    image.thumbnail(MAX_IMAGE_SIZE)
-    ImageOps.exif_transpose(image, in_place=True)
     image.info.clear()
     normalized_content = _encode_image(image, output_format, icc_profile)
     image.thumbnail(MAX_THUMBNAIL_SIZE)
@@ -47,7 +47,9 @@ def _convert_to_rgb(image: Image.Image) -> Image.Image:
     if image.mode == "I;16":
         # convert() clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 256)
-    return image.convert("RGBA" if image.format == "PNG" and image.has_transparency_data else "RGB")
+    mode = "RGBA" if image.format == "PNG" and image.has_transparency_data else "RGB"
+    # convert() copies the pixels even if the mode is unchanged.
+    return image if image.mode == mode else image.convert(mode)
 
 
 def _encode_image(image: Image.Image, output_format: str, icc_profile: bytes | None) -> bytes:
