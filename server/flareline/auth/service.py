@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, select, update
+from sqlalchemy import ColumnElement, Select, bindparam, delete, func, select, update
 
 from flareline.auth.models import UserSession
 from flareline.auth.passwords import verify_password
@@ -12,6 +12,7 @@ from flareline.errors import ApiError, ErrorCode
 from flareline.users.models import User, UserStatus
 
 ACTIVITY_WRITE_INTERVAL = timedelta(minutes=5)
+SELECT_SESSION = select(UserSession).where(UserSession.id == bindparam("session_id"))
 
 
 def create_session(*, email: str, password: str) -> UserSession:
@@ -36,7 +37,7 @@ def create_session(*, email: str, password: str) -> UserSession:
 
 def authenticate_session(*, claims: TokenClaims) -> UserSession:
     """Load the session of a verified token. An inactive account is reported ahead of a revoked session."""
-    session = db.session.get(UserSession, claims.session_id)
+    session = db.session.scalar(SELECT_SESSION, {"session_id": claims.session_id})
     user = session.user if session else db.session.get(User, claims.user_id)
     if user is not None and user.deleted_at is None:
         _validate_active(user)
@@ -63,7 +64,8 @@ def revoke_access(*, user_id: UUID, except_session_id: UUID | None = None) -> No
 
 
 def build_unexpired_condition() -> ColumnElement[bool]:
-    return UserSession.last_used_at >= get_current_time() - SESSION_LIFETIME
+    # The database's clock, so that a cached statement can include this condition.
+    return UserSession.last_used_at >= func.now() - SESSION_LIFETIME
 
 
 def select_active_session_ids() -> Select[UUID]:

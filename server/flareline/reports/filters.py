@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_
+from sqlalchemy import ColumnElement, Interval, SQLColumnExpression, and_, bindparam
 
 from flareline.reports.access import build_read_condition
 from flareline.reports.models import Report, ReportStatus
@@ -10,11 +10,13 @@ from flareline.settings import get_settings
 from flareline.users.models import User
 
 IS_UNACKNOWLEDGED = Report.acknowledged_at.is_(None)
+# Read at execution, so that a statement can be built outside the application context.
+ESCALATION_DELAY = bindparam("escalation_delay", type_=Interval, callable_=lambda: get_settings().escalation_delay)
 
 
 def build_overdue_condition(time: SQLColumnExpression[datetime]) -> ColumnElement[bool]:
     """Match the unacknowledged reports whose escalation delay had elapsed at time."""
-    return and_(IS_UNACKNOWLEDGED, Report.created_at <= time - get_settings().escalation_delay)
+    return and_(IS_UNACKNOWLEDGED, Report.created_at <= time - ESCALATION_DELAY)
 
 
 def build_filter_conditions(*, reader: User, query: ReportSelection) -> list[ColumnElement[bool]]:
