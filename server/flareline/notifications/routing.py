@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, cast, select
+from sqlalchemy import ColumnElement, bindparam, cast, select
 
 from flareline.database import db
 from flareline.notification_routes.models import RouteEvent
@@ -25,6 +25,10 @@ from flareline.reports.models import Report
 from flareline.users.models import STAFF_ROLES, Role, User
 
 IS_STAFF = User.role.in_(STAFF_ROLES)
+MAY_READ_SUBJECT = build_recipient_condition(
+    cast(bindparam("payload_event"), Notification.event.type),
+    cast(bindparam("payload_report_id"), Notification.report_id.type),
+)
 
 
 def notify_report_created(*, report: Report) -> None:
@@ -72,7 +76,5 @@ def _list_recipient_ids(
     payload: SharedPayload, is_candidate: ColumnElement[bool], *, actor_id: UUID | None
 ) -> Sequence[UUID]:
     """Return the candidates who may read the subject of payload, except actor_id."""
-    event = cast(payload.event, Notification.event.type)
-    report_id = cast(payload.report_id, Notification.report_id.type)
-    statement = select(User.id).where(is_candidate, build_recipient_condition(event, report_id), User.id != actor_id)
-    return db.session.scalars(statement).all()
+    statement = select(User.id).where(is_candidate, MAY_READ_SUBJECT, User.id != actor_id)
+    return db.session.scalars(statement, {"payload_event": payload.event, "payload_report_id": payload.report_id}).all()

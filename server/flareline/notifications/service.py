@@ -2,22 +2,31 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import insert
+from sqlalchemy import Boolean, Insert, bindparam, cast, func, insert, or_, select
 
 from flareline.auth.models import UserSession
+from flareline.auth.service import build_unexpired_condition
 from flareline.database import db
 from flareline.devices.models import Device
-from flareline.devices.service import get_devices_by_user_id
 from flareline.errors import ApiError, ErrorCode
 from flareline.notifications.models import Channel, Notification
 from flareline.notifications.payloads import build_test_payload, restore_payload
 from flareline.notifications.schemas import NotificationPayload, SharedPayload
 from flareline.settings import get_settings
 from flareline.task_queue import publish_task
+from flareline.users.models import User
 
 DISPATCH_TASK_NAME = "flareline.worker.dispatch_notifications"
+PAYLOAD_COLUMNS = (
+    Notification.payload_id,
+    Notification.event,
+    Notification.title,
+    Notification.body,
+    Notification.report_id,
+)
 
 
 def send(user_ids: Sequence[UUID], payload: SharedPayload, *, always_emails: bool = False) -> None:
@@ -25,17 +34,8 @@ def send(user_ids: Sequence[UUID], payload: SharedPayload, *, always_emails: boo
 
     A user whom push cannot reach gets an email. With always_emails, every user does.
     """
-    push_user_ids = get_devices_by_user_id(user_ids=user_ids).keys() if get_settings().push_relay_url else ()
-    push_user_channels = (
-        (Channel.SOCKET, Channel.PUSH, Channel.EMAIL) if always_emails else (Channel.SOCKET, Channel.PUSH)
-    )
-    rows = [
-        _build_row(user_id, channel, payload) | {"has_email_fallback": channel == Channel.PUSH and not always_emails}
-        for user_id in user_ids
-        for channel in (push_user_channels if user_id in push_user_ids else (Channel.SOCKET, Channel.EMAIL))
-    ]
-    if rows:
-        db.session.execute(insert(Notification), rows)
+    options = {"has_relay": get_settings().push_relay_url is not None, "always_emails": always_emails}
+    db.session.execute(_build_outbox_insert(), {"user_ids": user_ids, **options, **_build_payload_columns(payload)})
 
 
 def queue_email(*, user_id: UUID, payload: SharedPayload, expires_at: datetime | None = None) -> None:
@@ -60,10 +60,35 @@ def send_test_notification(*, session: UserSession) -> NotificationPayload:
     return restore_payload(notification)
 
 
+@cache
+def _build_outbox_insert() -> Insert:
+    """Insert one row for each user and channel. The payload is bound once, whatever the number of users."""
+    always_emails = bindparam("always_emails", type_=Boolean)
+    devices = select(Device).join(UserSession).where(UserSession.user_id == User.id, build_unexpired_condition())
+    can_push = bindparam("has_relay", type_=Boolean) & devices.exists()
+
+    channels = select(func.unnest(func.enum_range(cast(None, Notification.channel.type))).label("name")).subquery()
+    is_push = channels.c.name == Channel.PUSH
+    is_email = channels.c.name == Channel.EMAIL
+    uses_channel = or_(channels.c.name == Channel.SOCKET, is_push & can_push, is_email & (always_emails | ~can_push))
+
+    payload_values = [cast(bindparam(column.key), column.type) for column in PAYLOAD_COLUMNS]
+    rows = (
+        select(User.id, channels.c.name, is_push & ~always_emails, *payload_values)
+        .join_from(User, channels, uses_channel)
+        .where(User.id.in_(bindparam("user_ids")))
+    )
+    columns = [Notification.user_id, Notification.channel, Notification.has_email_fallback, *PAYLOAD_COLUMNS]
+    # Without "raw", the ORM would take the parameters for a row to insert.
+    return insert(Notification).from_select(columns, rows).execution_options(dml_strategy="raw")
+
+
 def _build_row(user_id: UUID, channel: Channel, payload: SharedPayload) -> dict[str, object]:
+    return {"user_id": user_id, "channel": channel, **_build_payload_columns(payload)}
+
+
+def _build_payload_columns(payload: SharedPayload) -> dict[str, object]:
     return {
-        "user_id": user_id,
-        "channel": channel,
         "payload_id": payload.id,
         "event": payload.event,
         "title": payload.title,

@@ -50,6 +50,7 @@ def create_report(*, supplier: User, content: CreateReportRequest) -> tuple[Repo
         has_injuries=content.has_injuries,
         production_status=content.production_status,
         created_at=now,
+        attachments=[],
     )
     report = Report(
         id=content.id,

@@ -36,7 +36,7 @@ class User(Record):
     full_name: Mapped[str]
     company_name: Mapped[str]
     supplier_code: Mapped[str | None]
-    role: Mapped[Role | None]
+    role: Mapped[Role | None] = mapped_column(index=True)
     status: Mapped[UserStatus]
     reject_reason: Mapped[str | None]
     approved_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
