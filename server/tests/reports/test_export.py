@@ -32,7 +32,7 @@ def test_export_follows_the_filters_and_order(monitor_client):
 
 
 @pytest.mark.parametrize(
-    "text", ["=1+1", "+1", "@SUM(A1)", "#N/A", "007", "<r>&</r>", "火災", "a\x0bb\uffff", "_x0041_"]
+    "text", ["=1+1", "{=1+1}", "+1", "@SUM(A1)", "#N/A", "007", "<r>&</r>", "火災", "a\x0bb\uffff", "_x0041_"]
 )
 def test_users_text_stays_text(monitor_client, text):
     ReportFactory(location=text)
