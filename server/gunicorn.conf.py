@@ -9,6 +9,9 @@ worker_connections = 4000
 # Longer than the idle timeout of common reverse proxies (60 s), so that the proxy closes a connection first.
 keepalive = 75
 
+# A stopping server accepts nothing, and one open socket makes it wait this long. The app retries an interrupted upload.
+graceful_timeout = 5
+
 # The default socket path is the same for every Gunicorn instance of one operating-system user.
 control_socket_disable = True
 
