@@ -65,21 +65,21 @@ def _create_users() -> dict[str, User]:
     admin = create_test_admin()
     users_by_email = {}
     for sample in [*ACCOUNTS.test_logins.values(), *ACCOUNTS.other_users]:
-        user = admin if sample.email == admin.email else _create_user(sample, approver=admin)
+        user = admin if sample.email == admin.email else _create_user(sample, admin=admin)
         user.created_at -= sample.age
         user.is_email_confirmed = sample.is_email_confirmed
         users_by_email[user.email] = user
     return users_by_email
 
 
-def _create_user(sample: SampleUser, *, approver: User) -> User:
+def _create_user(sample: SampleUser, *, admin: User) -> User:
     user = register_user(registration=_build_registration(sample))
     if sample.status == UserStatus.REJECTED:
-        reject_user(user_id=user.id, reason=sample.reject_reason, actor=approver)
+        reject_user(user_id=user.id, reason=sample.reject_reason, actor=admin)
     if sample.status in (UserStatus.ACTIVE, UserStatus.DISABLED):
-        approve_user(user_id=user.id, role=sample.role, approver=approver)
+        approve_user(user_id=user.id, role=sample.role, actor=admin)
     if sample.status == UserStatus.DISABLED:
-        update_user(user_id=user.id, changes=UpdateUserRequest(status=UserStatus.DISABLED), actor=approver)
+        update_user(user_id=user.id, changes=UpdateUserRequest(status=UserStatus.DISABLED), actor=admin)
     return user
 
 

@@ -1,15 +1,16 @@
 import os
+from pkgutil import resolve_name
 from uuid import uuid4
 
 import pytest
 from flask_migrate import upgrade
-from sqlalchemy import NullPool, create_engine, make_url, text
+from sqlalchemy import NullPool, create_engine, make_url, text, update
 
 from flareline import create_app
 from flareline.auth.tokens import create_token_pair
 from flareline.database import Base, db
 from flareline.rate_limits import limiter
-from flareline.users.models import Role
+from flareline.users.models import Role, User
 from tests.factories import ReportFactory, UserFactory, UserSessionFactory, factory_session
 from tests.helpers import build_settings, create_client
 from tests.processes import find_free_port, run_redis
@@ -78,6 +79,23 @@ def delete_rows(app):
 @pytest.fixture(autouse=True)
 def reset_rate_limits(app):
     limiter.reset()
+
+
+@pytest.fixture
+def change_user_before(monkeypatch):
+    """Simulate a concurrent request, which commits its change just before the server calls function_path."""
+
+    def change_user_before(function_path, user, **changes):
+        function = resolve_name(function_path)
+
+        def call_after_change(*args):
+            factory_session.execute(update(User).where(User.id == user.id).values(changes))
+            factory_session.commit()
+            return function(*args)
+
+        monkeypatch.setattr(function_path, call_after_change)
+
+    return change_user_before
 
 
 @pytest.fixture

@@ -11,7 +11,7 @@ from flareline.users.service import delete_user, lock_user
 
 
 def update_profile(*, user: User, changes: UpdateProfileRequest) -> User:
-    user = lock_user(user.id)
+    user = lock_user(user_id=user.id)
     user.full_name = changes.full_name or user.full_name
     if "phone_number" in changes.model_fields_set:
         user.phone_number = changes.phone_number

@@ -56,7 +56,7 @@ def get_user(user_id: UUID) -> UserResponse:
 @define_operation("approveUser", {200: UserResponse}, errors=(404, 409))
 def approve_user(user_id: UUID, json: ApproveUserRequest) -> UserResponse:
     """Activate a pending or rejected account with a role."""
-    user = service.approve_user(user_id=user_id, role=json.role, approver=get_current_user())
+    user = service.approve_user(user_id=user_id, role=json.role, actor=get_current_user())
     return UserResponse.model_validate(user)
 
 

@@ -48,7 +48,7 @@ def get_user(*, user_id: UUID) -> User:
     return user
 
 
-def lock_user(user_id: UUID) -> User:
+def lock_user(*, user_id: UUID) -> User:
     # One lock covers all accounts: with row locks, two administrators could disable each other concurrently.
     acquire_transaction_lock("user_administration")
     return get_user(user_id=user_id)
@@ -70,14 +70,14 @@ def count_pending_users() -> int:
     return db.session.scalars(select(func.count()).where(User.status == UserStatus.PENDING)).one()
 
 
-def approve_user(*, user_id: UUID, role: Role, approver: User) -> User:
-    user = lock_user(user_id)
+def approve_user(*, user_id: UUID, role: Role, actor: User) -> User:
+    user = _lock_user_as_admin(user_id, actor)
     _validate_status(user, allowed_statuses=(UserStatus.PENDING, UserStatus.REJECTED))
     user.status = UserStatus.ACTIVE
     user.role = role
-    user.approved_by = approver.id
+    user.approved_by = actor.id
     user.reject_reason = None
-    add_audit_entry(AuditAction.APPROVED, user_id=user_id, actor=approver, new_value=role)
+    add_audit_entry(AuditAction.APPROVED, user_id=user_id, actor=actor, new_value=role)
     queue_approval_email(user=user)
     db.session.commit()
     request_delivery()
@@ -85,7 +85,7 @@ def approve_user(*, user_id: UUID, role: Role, approver: User) -> User:
 
 
 def reject_user(*, user_id: UUID, reason: str | None, actor: User) -> User:
-    user = lock_user(user_id)
+    user = _lock_user_as_admin(user_id, actor)
     _validate_status(user, allowed_statuses=(UserStatus.PENDING,))
     user.status = UserStatus.REJECTED
     user.reject_reason = reason
@@ -97,7 +97,7 @@ def reject_user(*, user_id: UUID, reason: str | None, actor: User) -> User:
 
 
 def update_user(*, user_id: UUID, changes: UpdateUserRequest, actor: User) -> User:
-    user = lock_user(user_id)
+    user = _lock_user_as_admin(user_id, actor)
     if changes.role or changes.status:
         _validate_status(user, allowed_statuses=(UserStatus.ACTIVE, UserStatus.DISABLED))
 
@@ -114,7 +114,7 @@ def update_user(*, user_id: UUID, changes: UpdateUserRequest, actor: User) -> Us
 
 def delete_user(*, user_id: UUID) -> None:
     """Remove contact details and access. Reports, updates and audit entries keep their copies of the name."""
-    user = lock_user(user_id)
+    user = lock_user(user_id=user_id)
     delete_user_routes(user=user)
     was_active_admin = user.is_active_admin
     user.status = UserStatus.DISABLED
@@ -126,6 +126,15 @@ def delete_user(*, user_id: UUID) -> None:
     user.phone_number = None
     _apply_access_change(user, was_active_admin=was_active_admin)
     db.session.commit()
+
+
+def _lock_user_as_admin(user_id: UUID, actor: User) -> User:
+    user = lock_user(user_id=user_id)
+    # The actor was authorized before the body arrived and the lock was acquired, and can have lost access since.
+    db.session.refresh(actor)
+    if not actor.is_active_admin:
+        raise ApiError(ErrorCode.FORBIDDEN, f"actor_id={actor.id} is no longer an active administrator")
+    return user
 
 
 def _apply_access_change(user: User, *, was_active_admin: bool) -> None:

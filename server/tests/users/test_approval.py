@@ -52,3 +52,13 @@ def test_pending_count_includes_only_pending_accounts(admin_client):
     UserFactory(status="rejected")
 
     assert admin_client.get("/users/counts").json == {"pending": 2}
+
+
+@pytest.mark.parametrize("decision", ["approve", "reject"])
+def test_admin_demoted_during_the_request_cannot_decide(admin_client, admin, change_user_before, decision):
+    applicant = UserFactory(status="pending")
+    change_user_before("flareline.users.service.acquire_transaction_lock", admin, role="monitor")
+
+    response = admin_client.post(f"/users/{applicant.id}/{decision}", json={"role": "admin"})
+
+    assert get_error(response) == (403, "forbidden")

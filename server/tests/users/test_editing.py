@@ -61,3 +61,10 @@ def test_concurrent_demotions_leave_one_admin(sign_in):
     responses = run_concurrently([partial(patch_user, sign_in(admin), admin, role="monitor") for admin in admins])
 
     assert get_sorted_statuses(responses) == [200] * 5 + [409]
+
+
+@pytest.mark.parametrize("changes", [{"status": "disabled"}, {"role": "monitor"}])
+def test_request_in_progress_cannot_restore_a_removed_admin(admin_client, admin, change_user_before, changes):
+    change_user_before("flareline.users.service.acquire_transaction_lock", admin, **changes)
+
+    assert get_error(patch_user(admin_client, admin, role="admin", status="active")) == (403, "forbidden")
