@@ -68,6 +68,9 @@ def create_report(*, supplier: User, content: CreateReportRequest) -> tuple[Repo
         updated_at=now,
         updates=[initial_update],
     )
+    if not content.attachment_paths:
+        # Saves the query that would load the empty collection for the response.
+        report.attachments = []
     db.session.add(report)
     db.session.flush()
     attach_uploads(paths=content.attachment_paths, uploader=supplier, report_id=report.id)
