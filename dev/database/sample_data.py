@@ -22,9 +22,11 @@ from flareline.notifications.models import Notification
 from flareline.reports.models import Report
 from flareline.reports.schemas import CreateReplyRequest, CreateReportRequest, CreateUpdateRequest
 from flareline.reports.service import acknowledge_report, create_reply, create_report, create_update
+from flareline.user_administration.registration import create_admin, register_user
+from flareline.user_administration.schemas import UpdateUserRequest
+from flareline.user_administration.service import approve_user, reject_user, update_user
 from flareline.users.models import Role, User, UserStatus
-from flareline.users.schemas import RegisterRequest, UpdateUserRequest
-from flareline.users.service import approve_user, create_admin, register_user, reject_user, update_user
+from flareline.users.schemas import RegisterRequest
 
 ACCOUNTS = read_accounts()
 REPORTING_DELAY = timedelta(minutes=4)

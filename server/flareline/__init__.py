@@ -17,7 +17,7 @@ from flareline.notifications.socket_server import register_socket_server
 from flareline.rate_limits import register_rate_limits
 from flareline.settings import Settings, load_settings, register_settings
 from flareline.task_queue import register_task_queue
-from flareline.users.commands import create_admin_command
+from flareline.user_administration.commands import create_admin_command
 
 MAX_JSON_BODY_BYTES = 128 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"

@@ -11,12 +11,12 @@ from flareline.health import routes as health_routes
 from flareline.notification_routes import routes as notification_route_routes
 from flareline.profile import routes as profile_routes
 from flareline.reports import routes as report_routes
-from flareline.users import routes as user_routes
+from flareline.user_administration import routes as user_administration_routes
 
 
 def register_blueprints(app: Flask) -> None:
     app.register_blueprint(auth_routes.blueprint)
-    app.register_blueprint(user_routes.blueprint)
+    app.register_blueprint(user_administration_routes.blueprint)
     app.register_blueprint(file_routes.blueprint)
     app.register_blueprint(report_routes.blueprint)
     app.register_blueprint(dashboard_routes.blueprint)

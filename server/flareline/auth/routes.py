@@ -2,10 +2,12 @@ from flask import Blueprint
 
 from flareline.api.operations import define_operation
 from flareline.auth import service
+from flareline.auth.guards import get_current_user, require_role
 from flareline.auth.schemas import LoginRequest, LoginResponse, TokenPairResponse
 from flareline.auth.tokens import create_token_pair, read_bearer_token
 from flareline.rate_limits import limit_failed_logins, limit_logins, limit_registrations
-from flareline.users import service as user_service
+from flareline.user_administration import registration
+from flareline.users.models import Role
 from flareline.users.schemas import RegisterRequest, UserResponse
 
 blueprint = Blueprint("auth", __name__)
@@ -16,7 +18,7 @@ blueprint = Blueprint("auth", __name__)
 @limit_registrations
 def register_user(json: RegisterRequest) -> tuple[UserResponse, int]:
     """Create an account that awaits approval."""
-    return UserResponse.model_validate(user_service.register_user(registration=json)), 201
+    return UserResponse.model_validate(registration.register_user(registration=json)), 201
 
 
 @blueprint.post("/auth/login")
@@ -53,3 +55,11 @@ def revoke_session() -> tuple[str, int]:
     session = service.authenticate_session(claims=read_bearer_token(is_refresh_token=True))
     service.revoke_session(session_id=session.id)
     return "", 204
+
+
+@blueprint.get("/me")
+@require_role(*Role)
+@define_operation("getMe", {200: UserResponse})
+def get_me() -> UserResponse:
+    """Get the caller's account."""
+    return UserResponse.model_validate(get_current_user())

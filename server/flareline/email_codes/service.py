@@ -4,9 +4,9 @@ from flareline.auth.passwords import hash_password
 from flareline.auth.service import revoke_access
 from flareline.database import db, get_current_time
 from flareline.email_codes.codes import FAILURE_WINDOW, issue_code, redeem_code
+from flareline.email_codes.emails import queue_code_email
 from flareline.email_codes.models import CodeFailure, CodePurpose, EmailCode
 from flareline.errors import ApiError, ErrorCode
-from flareline.notifications.account_emails import queue_code_email
 from flareline.notifications.service import request_delivery
 from flareline.users.models import User, UserStatus
 

@@ -54,6 +54,7 @@ def build_test_payload() -> SharedPayload:
 
 
 def build_account_payload(title: str, body: str) -> SharedPayload:
+    """Anyone can register any address, so title and body must have no text that a registrant typed, not even a name."""
     return _build_payload(NotificationEvent.ACCOUNT, title, body)
 
 

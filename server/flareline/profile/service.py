@@ -6,8 +6,9 @@ from flareline.auth.service import revoke_access
 from flareline.database import db
 from flareline.errors import ApiError, ErrorCode
 from flareline.profile.schemas import UpdateProfileRequest
+from flareline.user_administration.service import delete_user
 from flareline.users.models import User
-from flareline.users.service import delete_user, lock_user
+from flareline.users.service import lock_user
 
 
 def update_profile(*, user: User, changes: UpdateProfileRequest) -> User:

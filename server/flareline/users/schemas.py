@@ -1,12 +1,11 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated
 from uuid import UUID
 
 from email_validator import validate_email
 from pydantic import AfterValidator, Field
 
-from flareline.api.pagination import PageQuery, PageResponse
-from flareline.api.schemas import Omittable, ResponseSchema, Schema, Trimmed, TrimmedOrNone, Untrimmed
+from flareline.api.schemas import ResponseSchema, Schema, Trimmed, TrimmedOrNone, Untrimmed
 from flareline.phone_numbers import PhoneNumber
 from flareline.users.models import Role, UserStatus
 
@@ -36,28 +35,6 @@ class RegisterRequest(Schema):
     phone_number: PhoneNumber = None
 
 
-class ApproveUserRequest(Schema):
-    role: Role
-
-
-class RejectUserRequest(Schema):
-    reason: Annotated[str | None, Field(max_length=500), TrimmedOrNone] = None
-
-
-class UpdateUserRequest(Schema):
-    """An omitted field keeps its value. A null or empty supplierCode clears it."""
-
-    role: Omittable[Role] = None
-    status: Omittable[Literal[UserStatus.ACTIVE, UserStatus.DISABLED]] = None
-    company_name: Omittable[CompanyName] = None
-    supplier_code: SupplierCode = None
-
-
-class UserListQuery(PageQuery):
-    status: UserStatus | None = None
-    role: Role | None = None
-
-
 class UserResponse(ResponseSchema):
     id: UUID
     email: str
@@ -72,11 +49,3 @@ class UserResponse(ResponseSchema):
     phone_number: str | None
     is_email_confirmed: bool
     last_active_at: datetime | None
-
-
-class UserPage(PageResponse[UserResponse]):
-    pass
-
-
-class UserCountsResponse(ResponseSchema):
-    pending: int

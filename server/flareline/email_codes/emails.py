@@ -1,7 +1,4 @@
-"""Queues emails about the recipient's own account, in the caller's transaction.
-
-Anyone can register any address, so these emails have no text that a registrant typed, not even a name.
-"""
+"""Queues the email that carries a code, in the caller's transaction."""
 
 from datetime import datetime, timedelta
 
@@ -24,15 +21,3 @@ def queue_code_email(*, user: User, purpose: CodePurpose, code: str, expires_at:
         "If you did not ask for a code, you can ignore this email."
     )
     queue_email(user_id=user.id, payload=build_account_payload(CODE_TITLES[purpose], body), expires_at=expires_at)
-
-
-def queue_approval_email(*, user: User) -> None:
-    body = "You can now sign in to the Flareline app with this email address."
-    queue_email(user_id=user.id, payload=build_account_payload("Your registration was approved", body))
-
-
-def queue_rejection_email(*, user: User) -> None:
-    body = "If you think this is a mistake, speak to your contact at the manufacturer."
-    if user.reject_reason:
-        body = f"Reason: {user.reject_reason}\n\n{body}"
-    queue_email(user_id=user.id, payload=build_account_payload("Your registration was rejected", body))

@@ -3,7 +3,7 @@ from flask.cli import with_appcontext
 from pydantic import ValidationError
 
 from flareline.errors import ApiError
-from flareline.users import service
+from flareline.user_administration.registration import create_admin
 from flareline.users.schemas import RegisterRequest
 
 
@@ -17,7 +17,7 @@ def create_admin_command(email: str, full_name: str, company_name: str, password
     """Create an active administrator."""
     try:
         registration = RegisterRequest(email=email, full_name=full_name, company_name=company_name, password=password)
-        admin = service.create_admin(registration=registration)
+        admin = create_admin(registration=registration)
     except ValidationError as error:
         raise click.UsageError("; ".join(f"{item['loc'][0]}: {item['msg']}" for item in error.errors())) from None
     except ApiError as error:

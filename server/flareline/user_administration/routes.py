@@ -4,27 +4,20 @@ from flask import Blueprint
 
 from flareline.api.operations import define_operation
 from flareline.auth.guards import get_current_user, require_role
-from flareline.users import service
-from flareline.users.models import Role
-from flareline.users.schemas import (
+from flareline.user_administration import service
+from flareline.user_administration.schemas import (
     ApproveUserRequest,
     RejectUserRequest,
     UpdateUserRequest,
     UserCountsResponse,
     UserListQuery,
     UserPage,
-    UserResponse,
 )
+from flareline.users import service as user_service
+from flareline.users.models import Role
+from flareline.users.schemas import UserResponse
 
-blueprint = Blueprint("users", __name__)
-
-
-@blueprint.get("/me")
-@require_role(*Role)
-@define_operation("getMe", {200: UserResponse})
-def get_me() -> UserResponse:
-    """Get the caller's account."""
-    return UserResponse.model_validate(get_current_user())
+blueprint = Blueprint("user_administration", __name__)
 
 
 @blueprint.get("/users")
@@ -48,7 +41,7 @@ def get_user_counts() -> UserCountsResponse:
 @define_operation("getUser", {200: UserResponse}, errors=(404,))
 def get_user(user_id: UUID) -> UserResponse:
     """Get an account."""
-    return UserResponse.model_validate(service.get_user(user_id=user_id))
+    return UserResponse.model_validate(user_service.get_user(user_id=user_id))
 
 
 @blueprint.post("/users/<uuid:user_id>/approve")
