@@ -24,6 +24,7 @@ received_messages: list[ReceivedMessage] = []
 
 
 class RecordingHandler:
+    # aiosmtpd finds a hook by the name of its SMTP command.
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
         email = message_from_bytes(envelope.original_content or b"", policy=policy.default)
         message = ReceivedMessage(to=envelope.rcpt_tos, subject=str(email["Subject"]), text=email.get_content())

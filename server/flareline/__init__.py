@@ -15,6 +15,7 @@ from flareline.database import ENGINE_OPTIONS, POOL_SIZE, db
 from flareline.files.storage import register_storage
 from flareline.notifications.socket_server import register_socket_server
 from flareline.rate_limits import register_rate_limits
+from flareline.security_headers import add_security_headers
 from flareline.settings import Settings, load_settings, register_settings
 from flareline.task_queue import register_task_queue
 from flareline.user_administration.commands import create_admin_command
@@ -37,6 +38,7 @@ def create_app(settings: Settings | None = None, *, max_database_connections: in
         MAIL_DEFAULT_SENDER=settings.mail_default_sender,
     )
 
+    # Flask's documented way to add middleware assigns to a method.
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
@@ -56,10 +58,3 @@ def create_app(settings: Settings | None = None, *, max_database_connections: in
     app.after_request(add_request_id_header)
     app.cli.add_command(create_admin_command)
     return app
-
-
-def add_security_headers(response: Response) -> Response:
-    # A phone's HTTP cache is shared by every user who signs in on it.
-    response.headers["Cache-Control"] = "no-store"
-    response.headers["X-Content-Type-Options"] = "nosniff"
-    return response

@@ -1,6 +1,5 @@
 """The Celery application: celery -A flareline.worker worker --beat"""
 
-from datetime import timedelta
 from threading import BoundedSemaphore
 from uuid import UUID
 
@@ -15,8 +14,10 @@ from flareline.notifications.channels.sockets import emit_report_changed
 from flareline.notifications.models import Channel
 from flareline.notifications.service import DISPATCH_TASK_NAME
 
+HEARTBEAT_INTERVAL_SECONDS = 5
 OUTBOX_POLL_INTERVAL_SECONDS = 2
 ESCALATION_POLL_INTERVAL_SECONDS = 2
+CLEANUP_INTERVAL_SECONDS = 60 * 60
 MAX_TASKS_PER_CHANNEL = 5
 # More threads than the channels can occupy, so that an unresponsive channel cannot starve other tasks.
 THREAD_COUNT = MAX_TASKS_PER_CHANNEL * len(Channel) + 3
@@ -89,8 +90,8 @@ def record_heartbeat() -> None:
         heartbeat.record_heartbeat()
 
 
-app.add_periodic_task(heartbeat.HEARTBEAT_INTERVAL.total_seconds(), record_heartbeat.s())
+app.add_periodic_task(HEARTBEAT_INTERVAL_SECONDS, record_heartbeat.s())
 app.add_periodic_task(OUTBOX_POLL_INTERVAL_SECONDS, dispatch_notifications.s())
 app.add_periodic_task(ESCALATION_POLL_INTERVAL_SECONDS, escalate_overdue_reports.s())
-app.add_periodic_task(timedelta(hours=1).total_seconds(), delete_expired_uploads.s())
-app.add_periodic_task(timedelta(hours=1).total_seconds(), delete_expired_codes.s())
+app.add_periodic_task(CLEANUP_INTERVAL_SECONDS, delete_expired_uploads.s())
+app.add_periodic_task(CLEANUP_INTERVAL_SECONDS, delete_expired_codes.s())

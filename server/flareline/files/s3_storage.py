@@ -39,6 +39,7 @@ class S3Storage:
 
     def open_file(self, key: str) -> IO[bytes]:
         with _convert_errors():
+            # StreamingBody has the read() and close() that callers use, but is not declared as IO[bytes].
             return cast(IO[bytes], self._client.get_object(Bucket=self._bucket, Key=key)["Body"])
 
     def delete_file(self, key: str) -> None:

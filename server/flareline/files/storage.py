@@ -9,7 +9,7 @@ from flareline.files.s3_storage import S3Storage
 from flareline.settings import Settings
 
 
-class FileStorage(Protocol):
+class Storage(Protocol):
     """Stores bytes under keys that the server generates. Methods raise OSError on failure."""
 
     def save_file(self, key: str, content: bytes) -> None:
@@ -45,8 +45,8 @@ def register_storage(app: Flask, settings: Settings) -> None:
     app.extensions["file_storage"] = DiskStorage(directory) if directory else S3Storage(settings)
 
 
-def get_storage() -> FileStorage:
-    storage: FileStorage = current_app.extensions["file_storage"]
+def get_storage() -> Storage:
+    storage: Storage = current_app.extensions["file_storage"]
     return storage
 
 

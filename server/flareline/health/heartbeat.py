@@ -7,7 +7,6 @@ from redis import Redis
 from flareline.settings import get_settings
 from flareline.task_queue import REDIS_TIMEOUT_OPTIONS
 
-HEARTBEAT_INTERVAL = timedelta(seconds=5)
 HEARTBEAT_LIFETIME = timedelta(seconds=30)
 
 

@@ -1,11 +1,8 @@
 from flask import Blueprint
-from sqlalchemy import select
 
 from flareline.api.operations import define_operation
-from flareline.database import db
 from flareline.health import service
 from flareline.health.schemas import HealthResponse, StatusResponse
-from flareline.reports.models import Report
 
 blueprint = Blueprint("health", __name__)
 
@@ -14,8 +11,7 @@ blueprint = Blueprint("health", __name__)
 @define_operation("getHealth", {200: HealthResponse}, is_public=True)
 def get_health() -> HealthResponse:
     """Succeed while the database answers and has the reports table."""
-    db.session.execute(select(Report.id).limit(1))
-    return HealthResponse(status="ok")
+    return service.get_health()
 
 
 @blueprint.get("/status")

@@ -5,10 +5,16 @@ from sqlalchemy import func, select
 
 from flareline.database import db
 from flareline.health.heartbeat import has_heartbeat
-from flareline.health.schemas import StatusProblem, StatusResponse
+from flareline.health.schemas import HealthResponse, StatusProblem, StatusResponse
 from flareline.notifications.models import Notification, NotificationEvent
+from flareline.reports.models import Report
 
 MAX_NOTIFICATION_AGE = timedelta(minutes=1)
+
+
+def get_health() -> HealthResponse:
+    db.session.execute(select(Report.id).limit(1))
+    return HealthResponse(status="ok")
 
 
 def get_status() -> StatusResponse:
@@ -35,4 +41,4 @@ def _count_overdue_notifications() -> int:
         # Anyone can register an undeliverable address, which must not alert the operator.
         Notification.event != NotificationEvent.ACCOUNT,
     )
-    return db.session.execute(statement).scalar_one()
+    return db.session.scalars(statement).one()

@@ -53,7 +53,7 @@ def lock_due_batch(*, channel: Channel) -> Sequence[Notification]:
     statement = (
         select(Notification)
         .where(Notification.channel == channel, Notification.next_attempt_at <= func.now())
-        # First attempts go ahead of retries, so that failing recipients do not delay the others.
+        # First attempts precede retries, so that failing recipients do not delay the others.
         .order_by(Notification.failure_count, Notification.id)
         .limit(POLICIES[channel].batch_size)
         .with_for_update(skip_locked=True)
@@ -118,8 +118,8 @@ def _send_batch(channel: Channel, batch: Sequence[Notification]) -> dict[Notific
 
 
 def _needs_email(notification: Notification, outcome: Outcome) -> bool:
-    keeps_failing = notification.failure_count >= EMAIL_FALLBACK_FAILURE_COUNT
-    return notification.has_email_fallback and (outcome == Outcome.UNREACHABLE or keeps_failing)
+    has_reached_failure_count = notification.failure_count >= EMAIL_FALLBACK_FAILURE_COUNT
+    return notification.has_email_fallback and (outcome == Outcome.UNREACHABLE or has_reached_failure_count)
 
 
 def _schedule_retry(notification: Notification) -> None:

@@ -50,7 +50,7 @@ class AuthenticatedNamespace(Namespace):
             self._is_checking_revocations = True
             self._socket_server.start_background_task(self._check_revocations)
 
-    def on_disconnect(self, reason: str) -> None:
+    def on_disconnect(self, _reason: str) -> None:
         self._identities_by_socket_id.pop(_get_socket_id(), None)
 
     def _check_revocations(self) -> None:
@@ -70,6 +70,7 @@ class AuthenticatedNamespace(Namespace):
             valid_identities = {SocketIdentity(*row) for row in db.session.execute(statement)}
         for socket_id, identity in identities.items():
             if identity not in valid_identities:
+                # The stubs omit server. ignore_queue closes the local socket without a message through Redis.
                 self._socket_server.server.disconnect(socket_id, ignore_queue=True)  # type: ignore[attr-defined]
 
 

@@ -1,4 +1,4 @@
-"""The contract of FileStorage, for each implementation."""
+"""The contract of Storage, for each implementation."""
 
 import random
 from contextlib import closing

@@ -58,6 +58,7 @@ class MockMailServer:
     def get_recipients(self):
         return [message["To"] for message in self.messages]
 
+    # aiosmtpd finds a hook by the name of its SMTP command.
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         if self.refused_addresses.intersection(envelope.rcpt_tos):
             return "451 Try again later"
