@@ -15,13 +15,14 @@ from flareline.notifications.models import LastEscalation
 from flareline.rate_limits import limiter
 from flareline.reports.models import Report
 from flareline.settings import get_settings
+from tests.cleanup import delete_all_rows
 
 app = Flask(__name__, static_folder=os.environ["EXPORT_DIRECTORY"], static_url_path="")
 flareline_app = create_app()
 
 
 @app.errorhandler(NotFound)
-def send_index(error: NotFound) -> Response:
+def send_index(_error: NotFound) -> Response:
     """A path that names no file is a route of the single-page app."""
     return app.send_static_file("index.html")
 
@@ -33,13 +34,7 @@ def reset_database() -> Response:
     As a command, this would add Python's start-up time to every test.
     """
     with flareline_app.app_context():
-        # TRUNCATE also blocks readers, and can deadlock with the worker. A delivery locks the outbox first.
-        table_names = ", ".join(table.name for table in db.metadata.sorted_tables)
-        db.session.execute(text(f"LOCK TABLE notifications, {table_names} IN EXCLUSIVE MODE"))
-        db.session.execute(text("ALTER TABLE audit_entries DISABLE TRIGGER append_only"))
-        for table in reversed(db.metadata.sorted_tables):
-            db.session.execute(table.delete())
-        db.session.execute(text("ALTER TABLE audit_entries ENABLE TRIGGER append_only"))
+        delete_all_rows(db.session.connection())
         db.session.execute(text("ALTER SEQUENCE reports_number_seq RESTART"))
         create_test_admin()
         limiter.reset()

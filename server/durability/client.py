@@ -5,8 +5,8 @@ import requests
 from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_random
 
 from durability.cluster import SERVER_URLS
+from tests.concurrency import TIMEOUT_SECONDS
 from tests.factories import PASSWORD
-from tests.helpers import TIMEOUT_SECONDS
 
 
 class RetryingClient:

@@ -11,7 +11,7 @@ from signal import SIGINT, SIGKILL
 from tempfile import TemporaryDirectory
 from uuid import uuid4
 
-from tests.helpers import wait_until
+from tests.concurrency import wait_until
 from tests.processes import GUNICORN_COMMAND, SERVER_DIRECTORY, WORKER_COMMAND, build_redis_command, is_listening
 
 # Fixed ports below the ephemeral range, so that no outgoing connection takes one during a restart.

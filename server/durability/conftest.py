@@ -11,8 +11,9 @@ from durability.relay import FaultyRelay
 from durability.workload import file_reports_during_faults
 from flareline.notifications.models import Notification
 from flareline.users.models import Role
-from tests.factories import UserFactory, factory_session
-from tests.helpers import count_rows, wait_until
+from tests.concurrency import wait_until
+from tests.database import count_rows, factory_session
+from tests.factories import UserFactory
 from tests.notifications.mock_servers import MockMailServer, run_mock_servers
 
 SUPPLIER_COUNT = 20

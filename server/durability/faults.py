@@ -8,7 +8,7 @@ from redis import Redis
 
 from durability.cluster import REDIS_PORT
 from flareline.notifications.channels.relay import RELAY_TIMEOUT_SECONDS
-from tests.helpers import TIMEOUT_SECONDS
+from tests.concurrency import TIMEOUT_SECONDS
 
 OUTAGE_SECONDS = 3
 

@@ -6,8 +6,8 @@ from sqlalchemy import select
 
 from durability.workload import REPORT_COUNT
 from flareline.reports.models import Report, ReportUpdate
-from tests.factories import factory_session
-from tests.helpers import count_rows, wait_until
+from tests.concurrency import wait_until
+from tests.database import count_rows, factory_session
 
 
 def decode_image_size(content):

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from itertools import cycle, islice
 
 from durability.faults import FAULTS
-from tests.helpers import build_report
+from tests.api_calls import build_report
 from tests.sample_files import PDF_CONTENT, build_image
 
 REPORT_COUNT = 1000

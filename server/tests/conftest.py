@@ -8,11 +8,13 @@ from sqlalchemy import NullPool, create_engine, make_url, text, update
 
 from flareline import create_app
 from flareline.auth.tokens import create_token_pair
-from flareline.database import Base, db
+from flareline.database import db
 from flareline.rate_limits import limiter
 from flareline.users.models import Role, User
-from tests.factories import ReportFactory, UserFactory, UserSessionFactory, factory_session
-from tests.helpers import build_settings, create_client
+from tests.applications import build_settings, create_client
+from tests.cleanup import delete_all_rows
+from tests.database import factory_session
+from tests.factories import ReportFactory, UserFactory, UserSessionFactory
 from tests.processes import find_free_port, run_redis
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/flareline_dev"
@@ -26,6 +28,8 @@ def database_url():
     engine = create_engine(server_url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool)
     with engine.connect() as connection:
         connection.execute(text(f"CREATE DATABASE {database_name} ENCODING 'UTF8' TEMPLATE template0"))
+        # The database is disposable, so a commit need not wait for the disk.
+        connection.execute(text(f"ALTER DATABASE {database_name} SET synchronous_commit = off"))
         yield server_url.set(database=database_name).render_as_string(hide_password=False)
         connection.execute(text(f"DROP DATABASE {database_name} WITH (FORCE)"))
 
@@ -66,12 +70,7 @@ def app(settings):
 def delete_rows(app):
     yield
     factory_session.rollback()
-    # Waits for a delivery in progress, which could otherwise add a row after the deletion.
-    factory_session.execute(text("LOCK TABLE notifications IN EXCLUSIVE MODE"))
-    factory_session.execute(text("ALTER TABLE audit_entries DISABLE TRIGGER append_only"))
-    for table in reversed(Base.metadata.sorted_tables):
-        factory_session.execute(table.delete())
-    factory_session.execute(text("ALTER TABLE audit_entries ENABLE TRIGGER append_only"))
+    delete_all_rows(factory_session.connection())
     factory_session.commit()
     factory_session.remove()
 

@@ -2,7 +2,6 @@ from datetime import timedelta
 
 from factory import LazyAttribute, LazyFunction, SelfAttribute, Sequence, SubFactory
 from factory.alchemy import SQLAlchemyModelFactory
-from sqlalchemy.orm import scoped_session, sessionmaker
 from werkzeug.security import generate_password_hash
 
 from flareline.auth.models import UserSession
@@ -10,12 +9,10 @@ from flareline.database import get_current_time
 from flareline.notification_routes.models import NotificationRoute, RouteEvent
 from flareline.reports.models import Report, ReportStatus, ReportType
 from flareline.users.models import Role, User, UserStatus
+from tests.database import factory_session
 
 PASSWORD = "correct horse battery"
 NEW_PASSWORD = "another horse staple"
-
-# Separate from the application's session, so that tests see only committed rows.
-factory_session = scoped_session(sessionmaker(expire_on_commit=False))
 
 
 class BaseFactory(SQLAlchemyModelFactory):

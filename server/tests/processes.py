@@ -7,7 +7,7 @@ import sys
 from contextlib import contextmanager
 from pathlib import Path
 
-from tests.helpers import wait_until
+from tests.concurrency import wait_until
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 GUNICORN_COMMAND = [sys.executable, "-m", "gunicorn", "flareline:create_app()", "--workers=1", "--graceful-timeout=1"]
@@ -49,7 +49,7 @@ def run_gunicorn(environment):
     with socket.create_server(("127.0.0.1", 0)) as listener:
         command = [*GUNICORN_COMMAND, f"--bind=fd://{listener.fileno()}"]
         with run_process(command, environment, pass_fds=[listener.fileno()]):
-            yield listener.getsockname()
+            yield f"http://127.0.0.1:{listener.getsockname()[1]}"
 
 
 def run_worker(environment, *options):

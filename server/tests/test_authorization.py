@@ -5,8 +5,9 @@ from io import BytesIO
 import pytest
 
 from flareline.users.models import UserStatus
+from tests.api_calls import build_registration, build_report, upload_file
+from tests.applications import create_client
 from tests.factories import PASSWORD, NotificationRouteFactory, UserFactory
-from tests.helpers import build_registration, build_report, create_client, upload_file
 from tests.sample_files import PDF_CONTENT
 
 CALLERS = ("anonymous", "disabled", "supplier", "other_supplier", "monitor", "admin")

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.helpers import create_app_from_environment
+from tests.applications import create_app_from_environment
 
 
 @pytest.mark.parametrize(("value", "expected"), [("+44 20 7946 0999", "+44 20 7946 0999"), ("", None)])

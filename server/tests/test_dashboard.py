@@ -4,7 +4,7 @@ import pytest
 
 from flareline.database import get_current_time
 from tests.factories import AcknowledgedReportFactory, OverdueReportFactory, ReportFactory
-from tests.helpers import get_invalid_fields
+from tests.responses import get_invalid_fields
 
 
 def close_reports_around(day_start):

@@ -4,8 +4,8 @@ from sqlalchemy import inspect
 from sqlalchemy.exc import IntegrityError
 
 from flareline.database import db
+from tests.api_calls import file_report
 from tests.factories import ReportFactory, UserFactory
-from tests.helpers import file_report
 
 
 @pytest.mark.parametrize(

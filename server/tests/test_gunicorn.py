@@ -5,6 +5,7 @@ from contextlib import ExitStack, closing
 from datetime import timedelta
 from http.client import HTTPConnection
 from io import BytesIO
+from urllib.parse import urlsplit
 
 import pytest
 from sqlalchemy import text
@@ -12,8 +13,8 @@ from werkzeug.datastructures import FileStorage
 from werkzeug.test import encode_multipart
 
 from flareline.database import POOL_SIZE
-from tests.factories import factory_session
-from tests.helpers import TIMEOUT_SECONDS, wait_until
+from tests.concurrency import TIMEOUT_SECONDS, wait_until
+from tests.database import factory_session
 from tests.processes import run_gunicorn
 from tests.sample_files import PDF_CONTENT
 
@@ -23,8 +24,8 @@ UPLOAD_CONTENT_TYPE = f"multipart/form-data; boundary={BOUNDARY}"
 
 @pytest.fixture(scope="module")
 def server_address(app, environment):
-    with run_gunicorn(environment) as address:
-        yield address
+    with run_gunicorn(environment) as server_url:
+        yield urlsplit(server_url).netloc
 
 
 @pytest.fixture
@@ -32,7 +33,7 @@ def start_request(server_address):
     with ExitStack() as connections:
 
         def start_request(method, path, **options):
-            connection = connections.enter_context(closing(HTTPConnection(*server_address, timeout=TIMEOUT_SECONDS)))
+            connection = connections.enter_context(closing(HTTPConnection(server_address, timeout=TIMEOUT_SECONDS)))
             connection.request(method, path, **options)
             return connection
 

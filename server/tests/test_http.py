@@ -5,7 +5,8 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from flareline import create_app
-from tests.helpers import build_report, get_error, post_file
+from tests.api_calls import build_report, post_file
+from tests.responses import get_error
 
 
 @pytest.mark.parametrize("path", ["/unknown", "/reports/1042", "/files/%00"])

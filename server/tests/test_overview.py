@@ -3,7 +3,7 @@ from datetime import datetime, timedelta
 import pytest
 
 from tests.factories import AcknowledgedReportFactory, ReportFactory
-from tests.helpers import get_invalid_fields
+from tests.responses import get_invalid_fields
 
 # The Wednesday after daylight saving began in Detroit.
 NOW = datetime.fromisoformat("2025-03-12T12:00:00Z")

@@ -1,24 +1,24 @@
 import pytest
 import requests
 
+from tests.api_calls import build_registration, post_file, post_login
+from tests.applications import create_app_from_environment, create_client_at
+from tests.concurrency import TIMEOUT_SECONDS
 from tests.factories import NEW_PASSWORD, PASSWORD
-from tests.helpers import (
-    TIMEOUT_SECONDS,
-    build_registration,
-    create_app_from_environment,
-    create_client_at,
-    get_error,
-    post_file,
-    post_login,
-)
 from tests.processes import find_free_port, run_gunicorn
+from tests.responses import get_error
 
 MAX_WRONG_PASSWORDS = 10
+CODE_REQUEST_PATHS = ["/auth/password-reset", "/auth/email-confirmation"]
 
 
 def exhaust_login_attempts(client, user):
     for _ in range(MAX_WRONG_PASSWORDS):
         assert post_login(client, user.email, "incorrect").status_code == 401
+
+
+def request_code(app, path, address):
+    return create_client_at(app, address).post(path, json={"email": "mai@example.com"}).status_code
 
 
 def create_forwarded_client(app, forwarded_for):
@@ -79,10 +79,12 @@ def test_only_a_trusted_proxy_sets_the_address(environment, supplier, proxy_coun
 
 def test_sign_in_works_and_stays_limited_without_redis(environment, supplier):
     passwords = [PASSWORD] + ["incorrect"] * (MAX_WRONG_PASSWORDS + 1)
-    with run_gunicorn(environment | {"REDIS_URL": f"redis://127.0.0.1:{find_free_port()}"}) as (host, port):
+    with run_gunicorn(environment | {"REDIS_URL": f"redis://127.0.0.1:{find_free_port()}"}) as server_url:
         statuses = [
             requests.post(
-                f"http://{host}:{port}/auth/login", json={"email": supplier.email, "password": password}
+                f"{server_url}/auth/login",
+                json={"email": supplier.email, "password": password},
+                timeout=TIMEOUT_SECONDS,
             ).status_code
             for password in passwords
         ]
@@ -97,17 +99,15 @@ def test_password_change_and_deletion_share_a_limit(supplier_client):
     assert get_error(supplier_client.post("/me/deletion", json={"password": PASSWORD})) == (429, "rate_limited")
 
 
-@pytest.mark.parametrize("path", ["/auth/password-reset", "/auth/email-confirmation"])
-class TestCodeRequests:
-    def request_code(self, app, path, address):
-        return create_client_at(app, address).post(path, json={"email": "mai@example.com"}).status_code
+@pytest.mark.parametrize("path", CODE_REQUEST_PATHS)
+def test_one_address_cannot_exhaust_the_code_requests_of_another(app, path):
+    assert [request_code(app, path, "192.0.2.1") for _ in range(25)] == [204] * 5 + [429] * 20
+    assert request_code(app, path, "192.0.2.2") == 204
 
-    def test_one_address_cannot_exhaust_the_requests_of_another(self, app, path):
-        assert [self.request_code(app, path, "192.0.2.1") for _ in range(25)] == [204] * 5 + [429] * 20
-        assert self.request_code(app, path, "192.0.2.2") == 204
 
-    def test_many_addresses_share_a_limit_for_one_email(self, app, path):
-        assert [self.request_code(app, path, f"192.0.2.{index}") for index in range(21)] == [204] * 20 + [429]
+@pytest.mark.parametrize("path", CODE_REQUEST_PATHS)
+def test_many_addresses_share_the_code_requests_for_one_email(app, path):
+    assert [request_code(app, path, f"192.0.2.{index}") for index in range(21)] == [204] * 20 + [429]
 
 
 @pytest.mark.usefixtures("skip_password_hashing")

@@ -3,7 +3,7 @@ import re
 import pytest
 import requests
 
-from tests.helpers import TIMEOUT_SECONDS
+from tests.concurrency import TIMEOUT_SECONDS
 from tests.processes import run_gunicorn
 
 
@@ -27,8 +27,8 @@ def test_malformed_id_is_replaced(anonymous_client, received_id):
 def test_access_log_and_error_log_have_the_id_of_the_response(environment, settings, capfd):
     database_url = settings.sqlalchemy_url.set(database="missing").render_as_string(hide_password=False)
     overrides = {"DATABASE_URL": database_url, "GUNICORN_CMD_ARGS": "--access-logfile=-"}
-    with run_gunicorn(environment | overrides) as (host, port):
-        request_id = requests.get(f"http://{host}:{port}/health", timeout=TIMEOUT_SECONDS).headers["X-Request-Id"]
+    with run_gunicorn(environment | overrides) as server_url:
+        request_id = requests.get(f"{server_url}/health", timeout=TIMEOUT_SECONDS).headers["X-Request-Id"]
 
     access_log, error_log = capfd.readouterr()
 

@@ -14,8 +14,8 @@ from schemathesis.specs.openapi.checks import (
 from flareline.openapi import OPENAPI_PATH
 from flareline.rate_limits import limiter
 from flareline.users.models import UserStatus
+from tests.api_calls import file_report, upload_file
 from tests.factories import NotificationRouteFactory, UserFactory
-from tests.helpers import file_report, upload_file
 from tests.sample_files import build_image
 
 CHECKS = [not_a_server_error, status_code_conformance, content_type_conformance, response_schema_conformance]

@@ -4,7 +4,7 @@ from unittest.mock import patch
 import pytest
 
 from flareline.settings import load_settings
-from tests.helpers import build_s3_environment
+from tests.applications import build_s3_environment
 
 S3_ENVIRONMENT = build_s3_environment("http://127.0.0.1:8333")
 

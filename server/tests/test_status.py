@@ -2,12 +2,12 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import func, update
 
 from flareline.health.heartbeat import record_heartbeat
 from flareline.notifications.models import Notification
-from tests.factories import factory_session
-from tests.helpers import file_report, wait_until
+from tests.api_calls import file_report
+from tests.concurrency import wait_until
+from tests.database import subtract_time
 from tests.processes import find_free_port, run_worker
 
 
@@ -22,11 +22,6 @@ def redis_namespace(settings, monkeypatch):
 def heartbeat(app, redis_namespace):
     with app.app_context():
         record_heartbeat()
-
-
-def backdate_notifications(age_seconds):
-    factory_session.execute(update(Notification).values(created_at=func.now() - timedelta(seconds=age_seconds)))
-    factory_session.commit()
 
 
 def test_status_is_degraded_without_a_worker(anonymous_client):
@@ -63,7 +58,7 @@ def test_unreachable_redis_is_shown(anonymous_client, settings, monkeypatch):
 def test_notification_is_overdue_after_a_minute(supplier_client, anonymous_client, age_seconds, expected_problems):
     file_report(supplier_client)
 
-    backdate_notifications(age_seconds)
+    subtract_time(Notification.created_at, timedelta(seconds=age_seconds))
 
     assert anonymous_client.get("/status").json["problems"] == expected_problems
 
@@ -71,6 +66,6 @@ def test_notification_is_overdue_after_a_minute(supplier_client, anonymous_clien
 def test_undelivered_account_email_is_not_counted(anonymous_client, supplier):
     anonymous_client.post("/auth/password-reset", json={"email": supplier.email})
 
-    backdate_notifications(61)
+    subtract_time(Notification.created_at, timedelta(seconds=61))
 
     assert anonymous_client.get("/status").json["overdueNotificationCount"] == 0

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select, text, update
+from sqlalchemy import select, text
 
 from flareline.email_codes.codes import (
     FAILURE_WINDOW,
@@ -12,17 +12,12 @@ from flareline.email_codes.codes import (
 from flareline.email_codes.models import CodeFailure, EmailCode
 from flareline.email_codes.service import delete_expired_codes
 from flareline.notifications.models import Notification
-from tests.factories import NEW_PASSWORD, PASSWORD, UserFactory, factory_session
-from tests.helpers import (
-    count_rows,
-    create_client_at,
-    extract_code,
-    get_error,
-    get_invalid_fields,
-    get_sorted_statuses,
-    post_login,
-    run_concurrently,
-)
+from tests.api_calls import post_login
+from tests.applications import create_client_at
+from tests.concurrency import run_concurrently
+from tests.database import count_rows, factory_session, subtract_time
+from tests.factories import NEW_PASSWORD, PASSWORD, UserFactory
+from tests.responses import extract_code, get_error, get_invalid_fields, get_sorted_statuses
 
 RESET_PATH = "/auth/password-reset"
 CONFIRMATION_PATH = "/auth/email-confirmation"
@@ -41,11 +36,6 @@ def post_code(client, user, code, path=RESET_PATH, new_password=NEW_PASSWORD):
 def post_wrong_codes(client, user, count=MAX_FAILURES_PER_CODE_AND_ADDRESS):
     for _ in range(count):
         assert get_error(post_code(client, user, "0")) == INVALID_CODE
-
-
-def subtract_time(column, duration):
-    factory_session.execute(update(column.class_).values({column: column - duration}))
-    factory_session.commit()
 
 
 @pytest.fixture

@@ -1,8 +1,10 @@
 import pytest
 
 from flareline.users.models import UserStatus
+from tests.api_calls import build_registration, post_login
+from tests.applications import create_client
 from tests.factories import UserFactory
-from tests.helpers import build_registration, create_client, get_error, post_login
+from tests.responses import get_error
 
 
 def test_login_returns_an_access_token_for_the_user(app, anonymous_client, supplier):

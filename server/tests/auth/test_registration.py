@@ -1,15 +1,11 @@
 import pytest
 
 from flareline.users.models import User
+from tests.api_calls import build_registration
+from tests.concurrency import run_concurrently
+from tests.database import count_rows
 from tests.factories import UserFactory
-from tests.helpers import (
-    build_registration,
-    count_rows,
-    get_error,
-    get_invalid_fields,
-    get_sorted_statuses,
-    run_concurrently,
-)
+from tests.responses import get_error, get_invalid_fields, get_sorted_statuses
 
 
 def post_registration(client, **overrides):

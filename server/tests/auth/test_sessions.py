@@ -6,8 +6,10 @@ from sqlalchemy import select
 
 from flareline.auth.models import UserSession
 from flareline.database import get_current_time
-from tests.factories import factory_session
-from tests.helpers import create_client, get_error, get_sorted_statuses, run_concurrently
+from tests.applications import create_client
+from tests.concurrency import run_concurrently
+from tests.database import factory_session
+from tests.responses import get_error, get_sorted_statuses
 
 
 @pytest.fixture

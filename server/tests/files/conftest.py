@@ -6,7 +6,7 @@ from moto.server import ThreadedMotoServer
 
 from flareline.files.s3_storage import S3Storage
 from flareline.files.storage import DiskStorage
-from tests.helpers import build_s3_environment, build_settings
+from tests.applications import build_s3_environment, build_settings
 
 
 @pytest.fixture(scope="package")

@@ -4,16 +4,11 @@ import pytest
 
 from flareline.files.models import Attachment
 from flareline.reports.models import Report
-from tests.factories import ReportFactory, factory_session
-from tests.helpers import (
-    build_report,
-    count_rows,
-    get_error,
-    get_sorted_statuses,
-    post_update,
-    run_concurrently,
-    upload_file,
-)
+from tests.api_calls import build_report, fetch_report, post_update, upload_file
+from tests.concurrency import run_concurrently
+from tests.database import count_rows, subtract_time
+from tests.factories import ReportFactory
+from tests.responses import get_error, get_sorted_statuses
 
 pytestmark = pytest.mark.usefixtures("storage")
 
@@ -40,7 +35,7 @@ def test_update_files_appear_on_the_update_only(monitor_client):
 
     post_update(monitor_client, report, note="Recovery plan", attachmentPaths=paths)
 
-    body = monitor_client.get(f"/reports/{report.id}").json
+    body = fetch_report(monitor_client, report)
     assert (get_paths(body), get_paths(body["updates"][0])) == ([], paths)
 
 
@@ -76,8 +71,7 @@ def test_upload_is_attached_to_only_one_of_concurrent_reports(supplier_client):
 @pytest.mark.parametrize(("age", "expected_status"), [(timedelta(days=6, hours=23), 201), (timedelta(days=7), 404)])
 def test_unattached_upload_expires_after_7_days(supplier_client, age, expected_status):
     path = upload_file(supplier_client)
-    factory_session.get(Attachment, path).created_at -= age
-    factory_session.commit()
+    subtract_time(Attachment.created_at, age)
 
     assert post_report(supplier_client, [path]).status_code == expected_status
 
@@ -99,4 +93,4 @@ def test_unavailable_path_changes_no_status(monitor_client):
 
     post_update(monitor_client, report, toStatus="closed", attachmentPaths=["unknown"])
 
-    assert monitor_client.get(f"/reports/{report.id}").json["status"] == "open"
+    assert fetch_report(monitor_client, report)["status"] == "open"

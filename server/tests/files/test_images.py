@@ -4,7 +4,8 @@ import pytest
 from PIL import ExifTags, Image
 from PIL.Image import Transpose
 
-from tests.helpers import get_error, post_file, upload_file
+from tests.api_calls import post_file, upload_file
+from tests.responses import get_error
 from tests.sample_files import build_image, encode_image
 
 pytestmark = pytest.mark.usefixtures("storage")

@@ -7,7 +7,7 @@ from uuid import uuid4
 import pytest
 
 from flareline.files.service import MAX_FILE_BYTES
-from tests.helpers import is_stored
+from tests.files.stored_files import is_stored
 
 
 @pytest.fixture

@@ -6,8 +6,11 @@ import pytest
 
 from flareline.database import db
 from flareline.files.models import Attachment
-from tests.helpers import count_rows, create_app_from_environment, create_client, get_error, post_file, upload_file
+from tests.api_calls import post_file, upload_file
+from tests.applications import create_app_from_environment, create_client
+from tests.database import count_rows
 from tests.processes import find_free_port
+from tests.responses import get_error
 from tests.sample_files import PDF_CONTENT, build_image
 
 DISK_FULL_ERROR = OSError(errno.ENOSPC, "No space left on device")

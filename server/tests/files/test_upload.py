@@ -2,7 +2,9 @@ import pytest
 from werkzeug.http import parse_options_header
 
 from flareline.files.models import Attachment
-from tests.helpers import count_rows, get_error, get_invalid_fields, post_file, upload_file
+from tests.api_calls import post_file, upload_file
+from tests.database import count_rows
+from tests.responses import get_error, get_invalid_fields
 from tests.sample_files import PDF_CONTENT, build_image, build_office_archive, build_ole_container
 
 pytestmark = pytest.mark.usefixtures("storage")

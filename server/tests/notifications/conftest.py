@@ -4,7 +4,7 @@ from sqlalchemy import func, update
 from flareline.database import db
 from flareline.notifications.delivery import deliver_batch, lock_due_batch
 from flareline.notifications.models import Channel, Notification
-from tests.helpers import create_app_from_environment
+from tests.applications import create_app_from_environment
 from tests.notifications.mock_servers import MockMailServer, MockRelay, run_mock_servers
 
 

@@ -1,10 +1,9 @@
 import pytest
-from sqlalchemy import update
 
 from flareline.email_codes.codes import CODE_LIFETIME
 from flareline.notifications.models import Notification
-from tests.factories import PASSWORD, UserFactory, factory_session
-from tests.helpers import count_rows
+from tests.database import count_rows, subtract_time
+from tests.factories import PASSWORD, UserFactory
 
 
 @pytest.fixture
@@ -56,8 +55,7 @@ def test_sent_code_leaves_the_outbox(supplier, deliver_outbox, mail_server):
 
 @pytest.mark.usefixtures("request_reset")
 def test_expired_code_is_deleted_unsent(deliver_outbox, mail_server):
-    factory_session.execute(update(Notification).values(expires_at=Notification.expires_at - CODE_LIFETIME))
-    factory_session.commit()
+    subtract_time(Notification.expires_at, CODE_LIFETIME)
 
     deliver_outbox()
 

@@ -6,7 +6,8 @@ from flareline.devices.models import Device
 from flareline.notifications.channels.relay import PLATFORM_CODES
 from flareline.notifications.delivery import EMAIL_FALLBACK_FAILURE_COUNT, POLICIES, lock_due_batch
 from flareline.notifications.models import Channel, Notification
-from tests.helpers import count_rows, file_report
+from tests.api_calls import file_report
+from tests.database import count_rows
 
 
 @pytest.fixture(autouse=True)

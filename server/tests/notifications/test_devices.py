@@ -1,6 +1,8 @@
 import pytest
 
-from tests.helpers import create_client, file_report, get_error, get_invalid_fields
+from tests.api_calls import file_report
+from tests.applications import create_client
+from tests.responses import get_error, get_invalid_fields
 
 
 def test_next_user_of_a_phone_gets_no_push_of_the_previous_user(

@@ -1,13 +1,14 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import update
 
 from flareline.notifications.escalation import escalate_overdue_reports
 from flareline.notifications.models import LastEscalation
 from flareline.reports.models import Report
-from tests.factories import OverdueReportFactory, ReportFactory, factory_session
-from tests.helpers import post_acknowledgement, run_concurrently
+from tests.api_calls import post_acknowledgement
+from tests.concurrency import run_concurrently
+from tests.database import subtract_time
+from tests.factories import OverdueReportFactory, ReportFactory
 
 
 @pytest.fixture(autouse=True)
@@ -41,10 +42,8 @@ def simulate_minutes(run_escalation, deliver_outbox, relay):
 
 
 def advance_clock(duration):
-    """The schedule uses the database's clock, so this moves the stored times back instead."""
-    factory_session.execute(update(Report).values(created_at=Report.created_at - duration))
-    factory_session.execute(update(LastEscalation).values(queued_at=LastEscalation.queued_at - duration))
-    factory_session.commit()
+    subtract_time(Report.created_at, duration)
+    subtract_time(LastEscalation.queued_at, duration)
 
 
 def test_intervals_double_up_to_an_hour(simulate_minutes):

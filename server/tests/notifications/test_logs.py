@@ -4,9 +4,12 @@ import requests
 from sqlalchemy import select
 
 from flareline.notifications.models import Notification
-from tests.factories import NEW_PASSWORD, PASSWORD, factory_session
-from tests.helpers import TIMEOUT_SECONDS, build_registration, extract_code, wait_until
+from tests.api_calls import build_registration
+from tests.concurrency import TIMEOUT_SECONDS, wait_until
+from tests.database import factory_session
+from tests.factories import NEW_PASSWORD, PASSWORD
 from tests.processes import run_gunicorn, run_worker
+from tests.responses import extract_code
 
 WRONG_PASSWORD = "mistyped horse battery"
 DEVICE_TOKEN = "device-token-of-the-phone"
@@ -46,8 +49,8 @@ def use_every_secret(server_url, email, mail_server):
 
 def test_no_log_line_has_a_password_token_or_code(delivery_environment, supplier, mail_server, capfd):
     environment = delivery_environment | {"GUNICORN_CMD_ARGS": "--log-level=debug --access-logfile=-"}
-    with run_gunicorn(environment) as (host, port), run_worker(environment, "--beat", "--loglevel=debug"):
-        secrets = use_every_secret(f"http://{host}:{port}", supplier.email, mail_server)
+    with run_gunicorn(environment) as server_url, run_worker(environment, "--beat", "--loglevel=debug"):
+        secrets = use_every_secret(server_url, supplier.email, mail_server)
 
     output = "".join(capfd.readouterr())
 

@@ -3,8 +3,8 @@ from unittest.mock import ANY
 
 import pytest
 
+from tests.api_calls import file_report, post_reply, post_update
 from tests.factories import ReportFactory, UserFactory
-from tests.helpers import file_report, post_reply, post_update
 
 
 @pytest.fixture

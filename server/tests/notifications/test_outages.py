@@ -9,8 +9,11 @@ import requests
 from flareline import create_app
 from flareline.notifications.channels.relay import RELAY_TIMEOUT_SECONDS
 from flareline.notifications.models import Notification
+from tests.api_calls import build_report, file_report
+from tests.applications import create_app_from_environment, create_client
+from tests.concurrency import wait_until
+from tests.database import count_rows
 from tests.factories import PASSWORD
-from tests.helpers import build_report, count_rows, create_app_from_environment, create_client, file_report, wait_until
 from tests.processes import find_free_port, run_gunicorn, run_redis, run_worker
 
 
@@ -50,8 +53,7 @@ def test_report_filed_without_redis_or_a_worker_is_notified_later(
 
 def test_unresponsive_redis_delays_neither_sign_in_nor_filing(outage_environment, issue_tokens, supplier, redis_port):
     headers = {"Authorization": f"Bearer {issue_tokens(supplier).access_token}"}
-    with socket.create_server(("127.0.0.1", redis_port)), run_gunicorn(outage_environment) as (host, port):
-        server_url = f"http://{host}:{port}"
+    with socket.create_server(("127.0.0.1", redis_port)), run_gunicorn(outage_environment) as server_url:
         requests.get(f"{server_url}/health")
         started_at = time.monotonic()
         login_response = requests.post(f"{server_url}/auth/login", json={"email": supplier.email, "password": PASSWORD})

@@ -2,8 +2,9 @@ import pytest
 from sqlalchemy import select
 
 from flareline.notifications.models import Channel, Notification
-from tests.factories import AcknowledgedReportFactory, UserFactory, factory_session
-from tests.helpers import post_acknowledgement, post_reply
+from tests.api_calls import post_acknowledgement, post_reply
+from tests.database import factory_session
+from tests.factories import AcknowledgedReportFactory, UserFactory
 
 pytestmark = pytest.mark.usefixtures("monitor", "admin")
 

@@ -6,15 +6,17 @@ from contextlib import ExitStack
 import pytest
 import socketio
 
+from tests.api_calls import file_report, post_update
+from tests.applications import create_client
+from tests.concurrency import TIMEOUT_SECONDS, wait_until
 from tests.factories import ReportFactory, UserFactory
-from tests.helpers import TIMEOUT_SECONDS, create_client, file_report, post_update, wait_until
 from tests.processes import run_gunicorn, run_worker
 
 
 @pytest.fixture(scope="module")
 def server_url(app, delivery_environment):
-    with run_gunicorn(delivery_environment) as (host, port), run_worker(delivery_environment):
-        yield f"http://{host}:{port}"
+    with run_gunicorn(delivery_environment) as server_url, run_worker(delivery_environment):
+        yield server_url
 
 
 @pytest.fixture

@@ -1,6 +1,8 @@
 from functools import partial
 
-from tests.helpers import fetch_report, get_error, post_acknowledgement, post_update, run_concurrently
+from tests.api_calls import fetch_report, post_acknowledgement, post_update
+from tests.concurrency import run_concurrently
+from tests.responses import get_error
 
 
 def test_acknowledging_assigns_the_caller_and_keeps_the_status(monitor_client, monitor, report):

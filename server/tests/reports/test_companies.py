@@ -1,5 +1,5 @@
+from tests.api_calls import fetch_pages
 from tests.factories import ReportFactory
-from tests.helpers import fetch_pages
 
 
 def create_reports(*company_names):

@@ -5,7 +5,9 @@ import pytest
 
 from flareline.database import get_current_time
 from flareline.reports.models import Report
-from tests.helpers import build_report, count_rows, get_invalid_fields
+from tests.api_calls import build_report
+from tests.database import count_rows
+from tests.responses import get_invalid_fields
 
 
 @pytest.fixture

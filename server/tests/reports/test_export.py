@@ -6,7 +6,7 @@ from openpyxl import load_workbook
 from openpyxl.utils.escape import unescape
 
 from tests.factories import ReportFactory
-from tests.helpers import get_error
+from tests.responses import get_error
 
 
 def export_rows(client, **query):

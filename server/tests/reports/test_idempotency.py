@@ -3,16 +3,11 @@ from uuid import uuid4
 import pytest
 
 from flareline.reports.models import Report, ReportUpdate
+from tests.api_calls import build_report, post_update, upload_file
+from tests.concurrency import run_concurrently
+from tests.database import count_rows
 from tests.factories import ReportFactory
-from tests.helpers import (
-    build_report,
-    count_rows,
-    get_error,
-    get_sorted_statuses,
-    post_update,
-    run_concurrently,
-    upload_file,
-)
+from tests.responses import get_error, get_sorted_statuses
 
 
 @pytest.fixture

@@ -3,8 +3,9 @@ from datetime import UTC, datetime
 import pytest
 
 from flareline.database import get_current_time
+from tests.api_calls import fetch_pages
 from tests.factories import ReportFactory
-from tests.helpers import fetch_pages, get_invalid_fields, get_item_ids
+from tests.responses import get_invalid_fields, get_item_ids
 
 
 @pytest.fixture

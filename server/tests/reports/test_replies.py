@@ -2,18 +2,9 @@ from uuid import uuid4
 
 import pytest
 
-from tests.helpers import (
-    build_report,
-    fetch_report,
-    file_report,
-    get_error,
-    get_invalid_fields,
-    get_sorted_statuses,
-    post_reply,
-    post_update,
-    run_concurrently,
-    upload_file,
-)
+from tests.api_calls import build_report, fetch_report, file_report, post_reply, post_update, upload_file
+from tests.concurrency import run_concurrently
+from tests.responses import get_error, get_invalid_fields, get_sorted_statuses
 
 IMPACT = {
     "hasInjuries": False,

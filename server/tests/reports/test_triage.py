@@ -1,7 +1,7 @@
 import pytest
 
+from tests.api_calls import fetch_pages
 from tests.factories import AcknowledgedReportFactory, ReportFactory
-from tests.helpers import fetch_pages
 
 
 @pytest.mark.parametrize(

@@ -3,12 +3,11 @@ from functools import partial
 import pytest
 
 from flareline.reports.models import ReportStatus, ReportUpdate
+from tests.api_calls import fetch_report, post_update
+from tests.concurrency import run_concurrently
+from tests.database import count_rows
 from tests.factories import AcknowledgedReportFactory, ReportFactory, UserFactory
-from tests.helpers import count_rows, get_error, get_invalid_fields, get_sorted_statuses, post_update, run_concurrently
-
-
-def fetch_report(client, report):
-    return client.get(f"/reports/{report.id}").json
+from tests.responses import get_error, get_invalid_fields, get_sorted_statuses
 
 
 @pytest.mark.parametrize(

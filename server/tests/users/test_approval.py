@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.factories import UserFactory
-from tests.helpers import get_error
+from tests.responses import get_error
 
 
 def test_approval_activates_the_account_with_its_role_and_approver(admin_client, admin):

@@ -5,8 +5,9 @@ from sqlalchemy import text
 from sqlalchemy.exc import IntegrityError
 
 from flareline.database import get_current_time
-from tests.factories import UserFactory, factory_session
-from tests.helpers import fetch_pages
+from tests.api_calls import fetch_pages, post_route
+from tests.database import factory_session
+from tests.factories import UserFactory
 
 
 def list_changes(client, user):
@@ -56,7 +57,7 @@ def test_refused_change_is_not_recorded(admin_client, admin):
 
 
 def add_and_remove_route(client, **target):
-    route = client.post("/notification-routes", json={"event": "update_posted", **target}).json
+    route = post_route(client, **target).json
     client.delete(f"/notification-routes/{route['id']}")
 
 

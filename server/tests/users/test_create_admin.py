@@ -1,5 +1,6 @@
 import pytest
 
+from tests.api_calls import post_login
 from tests.factories import PASSWORD, UserFactory
 
 EMAIL = "admin@example.com"
@@ -10,7 +11,7 @@ COMMAND = ["create-admin", "--email", EMAIL, "--full-name", "Ada Admin", "--comp
 def test_created_admin_can_sign_in(app, anonymous_client, options, typed_input):
     app.test_cli_runner().invoke(args=COMMAND + options, input=typed_input)
 
-    response = anonymous_client.post("/auth/login", json={"email": EMAIL, "password": PASSWORD})
+    response = post_login(anonymous_client, EMAIL)
 
     assert response.json["user"]["role"] == "admin"
 

@@ -3,17 +3,11 @@ from functools import partial
 import pytest
 from sqlalchemy import text
 
-from tests.factories import PASSWORD, NotificationRouteFactory, UserFactory, factory_session
-from tests.helpers import (
-    build_registration,
-    file_report,
-    get_error,
-    get_item_ids,
-    get_sorted_statuses,
-    post_login,
-    run_concurrently,
-    upload_file,
-)
+from tests.api_calls import build_registration, file_report, post_login, upload_file
+from tests.concurrency import run_concurrently
+from tests.database import factory_session
+from tests.factories import PASSWORD, NotificationRouteFactory, UserFactory
+from tests.responses import get_error, get_item_ids, get_sorted_statuses
 
 
 def delete_account(client, password=PASSWORD):

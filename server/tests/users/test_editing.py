@@ -2,8 +2,9 @@ from functools import partial
 
 import pytest
 
+from tests.concurrency import run_concurrently
 from tests.factories import UserFactory
-from tests.helpers import get_error, get_invalid_fields, get_sorted_statuses, run_concurrently
+from tests.responses import get_error, get_invalid_fields, get_sorted_statuses
 
 
 def patch_user(client, user, **changes):

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.factories import UserFactory
-from tests.helpers import get_item_ids
+from tests.responses import get_item_ids
 
 
 @pytest.mark.parametrize(

@@ -1,10 +1,8 @@
-from datetime import datetime, timedelta
-
 import pytest
 
-from flareline.database import get_current_time
+from tests.api_calls import build_registration, post_login
 from tests.factories import NEW_PASSWORD, PASSWORD, UserFactory
-from tests.helpers import build_registration, get_error, get_invalid_fields, post_login
+from tests.responses import get_error, get_invalid_fields
 
 
 def change_password(client, current_password=PASSWORD):
@@ -65,22 +63,3 @@ def test_password_change_revokes_only_the_other_sessions(supplier_client, suppli
 
 def test_password_change_needs_the_current_password(supplier_client):
     assert get_error(change_password(supplier_client, "incorrect")) == (422, "wrong_password")
-
-
-def test_sign_in_records_activity(admin_client, supplier):
-    assert admin_client.get(f"/users/{supplier.id}").json["lastActiveAt"] is None
-    started_at = get_current_time()
-
-    post_login(admin_client, supplier.email)
-
-    assert datetime.fromisoformat(admin_client.get(f"/users/{supplier.id}").json["lastActiveAt"]) >= started_at
-
-
-@pytest.mark.parametrize(("idle_minutes", "is_written"), [(4, False), (5, True)])
-def test_requests_record_activity_every_5_minutes(sign_in, admin_client, idle_minutes, is_written):
-    user = UserFactory(last_active_at=get_current_time() - timedelta(minutes=idle_minutes))
-
-    sign_in(user).get("/reports")
-
-    last_active_at = datetime.fromisoformat(admin_client.get(f"/users/{user.id}").json["lastActiveAt"])
-    assert (last_active_at > user.last_active_at) == is_written
