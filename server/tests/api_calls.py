@@ -3,8 +3,14 @@
 from io import BytesIO
 from uuid import uuid4
 
+from werkzeug.datastructures import FileStorage
+from werkzeug.test import encode_multipart
+
 from tests.factories import PASSWORD
 from tests.sample_files import PDF_CONTENT
+
+BOUNDARY, UPLOAD_BODY = encode_multipart({"file": FileStorage(BytesIO(PDF_CONTENT), "document.pdf")})
+UPLOAD_CONTENT_TYPE = f"multipart/form-data; boundary={BOUNDARY}"
 
 
 def build_registration(**overrides):

@@ -1,25 +1,17 @@
 """Concurrency within one real worker process, which Flask's test client cannot show."""
 
-import time
 from contextlib import ExitStack, closing
-from datetime import timedelta
 from http.client import HTTPConnection
-from io import BytesIO
 from urllib.parse import urlsplit
 
 import pytest
 from sqlalchemy import text
-from werkzeug.datastructures import FileStorage
-from werkzeug.test import encode_multipart
 
 from flareline.database import POOL_SIZE
+from tests.api_calls import UPLOAD_BODY, UPLOAD_CONTENT_TYPE
 from tests.concurrency import TIMEOUT_SECONDS, wait_until
 from tests.database import factory_session
 from tests.processes import run_gunicorn
-from tests.sample_files import PDF_CONTENT
-
-BOUNDARY, UPLOAD_BODY = encode_multipart({"file": FileStorage(BytesIO(PDF_CONTENT), "document.pdf")})
-UPLOAD_CONTENT_TYPE = f"multipart/form-data; boundary={BOUNDARY}"
 
 
 @pytest.fixture(scope="module")
@@ -59,15 +51,6 @@ def finish_upload(connection):
 def wait_for_blocked_query():
     statement = text("SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
     wait_until(lambda: factory_session.scalar(statement))
-
-
-def test_upload_completes_after_its_access_token_expires(app, monkeypatch, start_request, issue_tokens, supplier):
-    monkeypatch.setitem(app.config, "JWT_ACCESS_TOKEN_EXPIRES", timedelta(seconds=3))
-    upload = start_upload(start_request, issue_tokens(supplier).access_token)
-
-    time.sleep(3)
-
-    assert finish_upload(upload).status == 201
 
 
 def test_unfinished_uploads_hold_no_database_connection(start_request, issue_tokens, supplier):

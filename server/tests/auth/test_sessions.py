@@ -1,11 +1,14 @@
 from datetime import timedelta
+from io import BytesIO
 
 import pytest
 from flask_jwt_extended import decode_token
 from sqlalchemy import select
 
 from flareline.auth.models import UserSession
+from flareline.auth.tokens import ACCESS_TOKEN_LIFETIME
 from flareline.database import get_current_time
+from tests.api_calls import UPLOAD_BODY, UPLOAD_CONTENT_TYPE
 from tests.applications import create_client
 from tests.concurrency import run_concurrently
 from tests.database import factory_session
@@ -56,6 +59,20 @@ def test_expired_access_token_is_unauthorized(app, monkeypatch, sign_in, supplie
     monkeypatch.setitem(app.config, "JWT_ACCESS_TOKEN_EXPIRES", timedelta(seconds=-1))
 
     assert get_error(sign_in(supplier).get("/me")) == (401, "unauthorized")
+
+
+def test_upload_completes_after_its_access_token_expires(app, monkeypatch, access_client):
+    class TokenExpiringStream(BytesIO):
+        def readinto(self, buffer):
+            # A negative leeway has the effect of advancing the clock.
+            monkeypatch.setitem(app.config, "JWT_DECODE_LEEWAY", -ACCESS_TOKEN_LIFETIME)
+            return super().readinto(buffer)
+
+    stream = TokenExpiringStream(UPLOAD_BODY)
+
+    response = access_client.post("/files", input_stream=stream, content_type=UPLOAD_CONTENT_TYPE)
+
+    assert (response.status_code, access_client.get("/me").status_code) == (201, 401)
 
 
 def test_token_signed_with_another_key_is_unauthorized(app, monkeypatch, access_client):

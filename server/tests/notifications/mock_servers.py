@@ -7,6 +7,7 @@ from aiosmtpd.controller import Controller
 from werkzeug import Request, Response
 from werkzeug.serving import make_server
 
+from tests.concurrency import TIMEOUT_SECONDS
 from tests.processes import find_free_port
 
 
@@ -71,7 +72,7 @@ def run_mock_servers(relay, mail_server):
     """Yield the environment variables that address the servers."""
     http_server = make_server("127.0.0.1", 0, relay, threaded=True)
     Thread(target=http_server.serve_forever, daemon=True).start()
-    smtp_server = Controller(mail_server, hostname="127.0.0.1", port=find_free_port())
+    smtp_server = Controller(mail_server, hostname="127.0.0.1", port=find_free_port(), ready_timeout=TIMEOUT_SECONDS)
     smtp_server.start()
     yield {
         "PUSH_RELAY_URL": f"http://127.0.0.1:{http_server.port}/api/push",

@@ -77,12 +77,15 @@ def test_push_is_discarded_after_its_last_attempt(deliver_outbox, relay):
 
 
 def test_retry_waits_for_its_backoff(deliver_outbox, relay):
+    # The delay after this many failures is 32 seconds, which cannot elapse during the test.
+    failure_count = 5
     relay.status = 500
-    deliver_outbox()
+    for _ in range(failure_count):
+        deliver_outbox()
 
     deliver_outbox(skips_backoff=False)
 
-    assert len(relay.messages) == 1
+    assert len(relay.messages) == failure_count
 
 
 def test_retry_repeats_the_same_message(deliver_outbox, relay):
