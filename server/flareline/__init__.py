@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from flask import Flask, Response
+from flask import Flask
 from flask_cors import CORS
 from flask_jwt_extended import JWTManager
 from flask_mail import Mail

@@ -9,7 +9,7 @@ from sqlalchemy import text
 
 from flareline.database import POOL_SIZE
 from tests.api_calls import UPLOAD_BODY, UPLOAD_CONTENT_TYPE
-from tests.concurrency import TIMEOUT_SECONDS, wait_until
+from tests.concurrency import TIMEOUT_SECONDS, wait_for_blocked_queries
 from tests.database import factory_session
 from tests.processes import run_gunicorn
 
@@ -48,11 +48,6 @@ def finish_upload(connection):
     return connection.getresponse()
 
 
-def wait_for_blocked_query():
-    statement = text("SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
-    wait_until(lambda: factory_session.scalar(statement))
-
-
 def test_unfinished_uploads_hold_no_database_connection(start_request, issue_tokens, supplier):
     access_token = issue_tokens(supplier).access_token
     uploads = [start_upload(start_request, access_token) for _ in range(POOL_SIZE * 2)]
@@ -75,6 +70,6 @@ def test_blocked_query_does_not_block_other_requests(start_request, issue_tokens
     headers = {"Authorization": f"Bearer {issue_tokens(supplier).access_token}"}
     factory_session.execute(text("LOCK TABLE reports"))
     start_request("GET", "/reports", headers=headers)
-    wait_for_blocked_query()
+    wait_for_blocked_queries(1)
 
     assert start_request("GET", "/me", headers=headers).getresponse().status == 200

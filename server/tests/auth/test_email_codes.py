@@ -100,7 +100,7 @@ def test_code_is_accepted_as_typed(anonymous_client, supplier, code, digits):
 
 
 def test_code_works_once_under_concurrent_requests(anonymous_client, supplier, code):
-    responses = run_concurrently([lambda: post_code(anonymous_client, supplier, code)] * 3)
+    responses = run_concurrently([lambda: post_code(anonymous_client, supplier, code)] * 3, last_table="email_codes")
 
     assert get_sorted_statuses(responses) == [204, 422, 422]
 
@@ -136,6 +136,13 @@ def test_password_change_revokes_the_code(supplier_client, supplier, code):
     assert get_error(post_code(supplier_client, supplier, code)) == INVALID_CODE
 
 
+def test_enabling_an_account_does_not_restore_its_code(admin_client, supplier, code):
+    for status in ("disabled", "active"):
+        admin_client.patch(f"/users/{supplier.id}", json={"status": status})
+
+    assert get_error(post_code(admin_client, supplier, code)) == INVALID_CODE
+
+
 def test_short_password_does_not_consume_the_code(anonymous_client, supplier, code):
     assert get_invalid_fields(post_code(anonymous_client, supplier, code, new_password="short")) == ["newPassword"]
     assert post_code(anonymous_client, supplier, code).status_code == 204
@@ -150,7 +157,7 @@ def test_address_has_5_attempts_for_a_code(anonymous_client, supplier, code, fai
 
 @pytest.mark.usefixtures("code")
 def test_concurrent_guesses_get_no_extra_attempts(anonymous_client, supplier):
-    run_concurrently([lambda: post_code(anonymous_client, supplier, "0")] * 8)
+    run_concurrently([lambda: post_code(anonymous_client, supplier, "0")] * 8, last_table="code_failures")
 
     assert count_rows(CodeFailure) == MAX_FAILURES_PER_CODE_AND_ADDRESS
 

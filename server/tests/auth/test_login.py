@@ -50,3 +50,15 @@ def test_unknown_email_gets_the_response_of_a_wrong_password(anonymous_client, s
     expected_body = post_login(anonymous_client, supplier.email, "wrong").json
 
     assert post_login(anonymous_client, "unknown@example.com").json == expected_body
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_error"),
+    [({"password_hash": "replaced"}, (401, "invalid_credentials")), ({"status": "disabled"}, (403, "access_denied"))],
+)
+def test_change_during_the_password_check_prevents_the_session(
+    anonymous_client, supplier, change_user_before, changes, expected_error
+):
+    change_user_before("flareline.auth.service.verify_password", supplier, **changes)
+
+    assert get_error(post_login(anonymous_client, supplier.email)) == expected_error

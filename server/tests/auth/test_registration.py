@@ -40,7 +40,7 @@ def test_registered_email_is_refused_in_any_case(anonymous_client):
 
 
 def test_concurrent_registrations_create_one_account(anonymous_client):
-    responses = run_concurrently([lambda: post_registration(anonymous_client)] * 3)
+    responses = run_concurrently([lambda: post_registration(anonymous_client)] * 3, last_table="notifications")
 
     assert get_sorted_statuses(responses) == [201, 409, 409]
 

@@ -43,7 +43,7 @@ def test_previous_refresh_token_stays_valid_after_a_lost_response(refresh_client
 
 
 def test_concurrent_refreshes_all_succeed(refresh_client):
-    responses = run_concurrently([lambda: refresh_client.post("/auth/refresh")] * 10)
+    responses = run_concurrently([lambda: refresh_client.post("/auth/refresh")] * 10, last_table="user_sessions")
 
     assert get_sorted_statuses(responses) == [200] * 10
 

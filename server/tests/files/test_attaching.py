@@ -63,7 +63,7 @@ def test_upload_of_another_user_cannot_be_attached(supplier_client, other_suppli
 def test_upload_is_attached_to_only_one_of_concurrent_reports(supplier_client):
     path = upload_file(supplier_client)
 
-    responses = run_concurrently([lambda: post_report(supplier_client, [path])] * 4)
+    responses = run_concurrently([lambda: post_report(supplier_client, [path])] * 4, last_table="notifications")
 
     assert get_sorted_statuses(responses) == [201, 404, 404, 404]
 

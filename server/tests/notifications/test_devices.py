@@ -1,7 +1,10 @@
 import pytest
 
+from flareline.auth.models import UserSession
+from flareline.auth.tokens import SESSION_LIFETIME
 from tests.api_calls import file_report
 from tests.applications import create_client
+from tests.database import subtract_time
 from tests.responses import get_error, get_invalid_fields
 
 
@@ -28,6 +31,18 @@ def test_sign_out_with_only_the_refresh_token_unregisters_the_device(
     deliver_outbox()
 
     assert relay.messages == []
+
+
+def test_user_whose_session_expired_gets_an_email_instead_of_a_push(
+    register_device, sign_in, monitor, supplier, deliver_outbox, relay, mail_server
+):
+    register_device(monitor)
+    subtract_time(UserSession.last_used_at, SESSION_LIFETIME)
+    file_report(sign_in(supplier))
+
+    deliver_outbox()
+
+    assert (relay.messages, mail_server.get_recipients()) == ([], [monitor.email])
 
 
 def test_unregistering_affects_only_that_device(register_device, monitor, supplier_client, deliver_outbox, relay):

@@ -122,7 +122,7 @@ def test_queued_reminder_is_dropped_after_acknowledgement(
 def test_concurrent_jobs_queue_one_reminder(run_escalation, deliver_outbox, relay):
     OverdueReportFactory()
 
-    run_concurrently([run_escalation] * 4)
+    run_concurrently([run_escalation] * 4, last_table="notifications")
     deliver_outbox()
 
     assert len(relay.messages) == 1

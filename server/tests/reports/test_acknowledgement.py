@@ -30,7 +30,10 @@ def test_repeat_by_the_assignee_changes_nothing(monitor_client, report):
 def test_one_of_two_concurrent_acknowledgements_succeeds(monitor_client, admin_client, report):
     requests = [partial(post_acknowledgement, client, report) for client in (monitor_client, admin_client)]
 
-    assert sorted(map(get_error, run_concurrently(requests))) == [(200, None), (409, "assignee_changed")]
+    assert sorted(map(get_error, run_concurrently(requests, last_table="notifications"))) == [
+        (200, None),
+        (409, "assignee_changed"),
+    ]
 
 
 def test_takeover_keeps_the_time_of_the_first_acknowledgement(monitor_client, admin_client, monitor, admin, report):

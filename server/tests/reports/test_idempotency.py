@@ -30,7 +30,9 @@ def test_repeated_report_returns_the_stored_report(supplier_client, report_body)
 
 
 def test_concurrent_repeats_store_one_report_with_one_update(supplier_client, report_body):
-    responses = run_concurrently([lambda: supplier_client.post("/reports", json=report_body)] * 6)
+    responses = run_concurrently(
+        [lambda: supplier_client.post("/reports", json=report_body)] * 6, last_table="notifications"
+    )
 
     assert get_sorted_statuses(responses) == [200] * 5 + [201]
     assert (count_rows(Report), count_rows(ReportUpdate)) == (1, 1)
@@ -90,7 +92,9 @@ def test_update_with_a_stale_from_status_can_be_repeated(monitor_client):
 def test_concurrent_repeats_store_one_update(monitor_client, update_body):
     report = ReportFactory()
 
-    responses = run_concurrently([lambda: post_update(monitor_client, report, **update_body)] * 6)
+    responses = run_concurrently(
+        [lambda: post_update(monitor_client, report, **update_body)] * 6, last_table="notifications"
+    )
 
     assert get_sorted_statuses(responses) == [200] * 5 + [201]
     assert count_rows(ReportUpdate) == 1

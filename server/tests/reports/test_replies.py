@@ -97,7 +97,9 @@ def test_reply_can_be_repeated_after_closure(supplier_client, monitor_client, re
 def test_concurrent_repeats_store_one_reply(supplier_client, report):
     reply_id = uuid4()
 
-    responses = run_concurrently([lambda: post_reply(supplier_client, report, id=reply_id, **IMPACT)] * 4)
+    responses = run_concurrently(
+        [lambda: post_reply(supplier_client, report, id=reply_id, **IMPACT)] * 4, last_table="notifications"
+    )
 
     assert get_sorted_statuses(responses) == [200, 200, 200, 201]
 

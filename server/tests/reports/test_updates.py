@@ -86,7 +86,9 @@ def test_only_one_of_concurrent_transitions_succeeds(sign_in):
     report = ReportFactory()
     clients = [sign_in(monitor) for monitor in UserFactory.create_batch(5, role="monitor")]
 
-    responses = run_concurrently([partial(post_update, client, report, toStatus="closed") for client in clients])
+    responses = run_concurrently(
+        [partial(post_update, client, report, toStatus="closed") for client in clients], last_table="notifications"
+    )
 
     assert get_sorted_statuses(responses) == [201] + [409] * 4
 

@@ -82,6 +82,8 @@ def test_last_admin_cannot_be_deleted(admin_client, admin):
 
 
 def test_concurrent_deletions_leave_one_admin(sign_in):
-    responses = run_concurrently([partial(delete_account, sign_in(UserFactory(role="admin"))) for _ in range(2)])
+    responses = run_concurrently(
+        [partial(delete_account, sign_in(UserFactory(role="admin"))) for _ in range(2)], last_table="email_codes"
+    )
 
     assert get_sorted_statuses(responses) == [204, 409]

@@ -56,12 +56,14 @@ def test_last_active_admin_cannot_be_removed(admin_client, admin, changes):
     assert admin_client.get("/users").status_code == 200
 
 
-def test_concurrent_demotions_leave_one_admin(sign_in):
-    admins = UserFactory.create_batch(6, role="admin")
+def test_concurrent_deactivations_leave_one_admin(sign_in):
+    admins = UserFactory.create_batch(2, role="admin")
 
-    responses = run_concurrently([partial(patch_user, sign_in(admin), admin, role="monitor") for admin in admins])
+    responses = run_concurrently(
+        [partial(patch_user, sign_in(admin), admin, status="disabled") for admin in admins], last_table="email_codes"
+    )
 
-    assert get_sorted_statuses(responses) == [200] * 5 + [409]
+    assert get_sorted_statuses(responses) == [200, 409]
 
 
 @pytest.mark.parametrize("changes", [{"status": "disabled"}, {"role": "monitor"}])
