@@ -14,7 +14,7 @@ from flareline.users.models import Role, User
 from tests.applications import build_settings, create_client
 from tests.cleanup import delete_all_rows
 from tests.database import factory_session
-from tests.factories import ReportFactory, UserFactory, UserSessionFactory
+from tests.factories import ReportFactory, UserFactory, UserSessionFactory, generate_fast_hash
 from tests.processes import find_free_port, run_redis
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/flareline_dev"
@@ -78,6 +78,11 @@ def delete_rows(app):
 @pytest.fixture(autouse=True)
 def reset_rate_limits(app):
     limiter.reset()
+
+
+@pytest.fixture(autouse=True)
+def use_fast_password_hash(monkeypatch):
+    monkeypatch.setattr("flareline.auth.passwords.generate_password_hash", generate_fast_hash)
 
 
 @pytest.fixture

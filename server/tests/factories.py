@@ -15,6 +15,10 @@ PASSWORD = "correct horse battery"
 NEW_PASSWORD = "another horse staple"
 
 
+def generate_fast_hash(password):
+    return generate_password_hash(password, method="pbkdf2:sha256:1")
+
+
 class BaseFactory(SQLAlchemyModelFactory):
     class Meta:
         abstract = True
@@ -27,7 +31,7 @@ class UserFactory(BaseFactory):
         model = User
 
     email = Sequence(lambda index: f"user{index}@example.com")
-    password_hash = generate_password_hash(PASSWORD, method="pbkdf2:sha256:1")
+    password_hash = generate_fast_hash(PASSWORD)
     full_name = Sequence(lambda index: f"User {index}")
     company_name = "Acme Castings"
     status = UserStatus.ACTIVE

@@ -27,11 +27,6 @@ def create_forwarded_client(app, forwarded_for):
     return client
 
 
-@pytest.fixture
-def skip_password_hashing(monkeypatch):
-    monkeypatch.setattr("flareline.auth.passwords.generate_password_hash", lambda password: "unused")
-
-
 def test_wrong_passwords_block_sign_in_with_a_retry_time(anonymous_client, supplier):
     exhaust_login_attempts(anonymous_client, supplier)
 
@@ -110,7 +105,6 @@ def test_many_addresses_share_the_code_requests_for_one_email(app, path):
     assert [request_code(app, path, f"192.0.2.{index}") for index in range(21)] == [204] * 20 + [429]
 
 
-@pytest.mark.usefixtures("skip_password_hashing")
 @pytest.mark.parametrize(
     ("path", "limit"),
     [

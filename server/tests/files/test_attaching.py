@@ -10,8 +10,6 @@ from tests.database import count_rows, subtract_time
 from tests.factories import ReportFactory
 from tests.responses import get_error, get_sorted_statuses
 
-pytestmark = pytest.mark.usefixtures("storage")
-
 
 def post_report(client, paths):
     return client.post("/reports", json=build_report(attachmentPaths=paths))

@@ -8,8 +8,6 @@ from tests.api_calls import post_file, upload_file
 from tests.responses import get_error
 from tests.sample_files import build_image, encode_image
 
-pytestmark = pytest.mark.usefixtures("storage")
-
 # The transposition that turns an upright image into the pixels that a camera stores with each orientation.
 TRANSPOSE_BY_ORIENTATION = {
     1: None,
@@ -70,6 +68,7 @@ def test_long_edge_is_limited_to_2048_pixels_without_upscaling(store_image, size
     assert store_image(build_image(size=size)).size == expected_size
 
 
+@pytest.mark.usefixtures("storage")
 def test_thumbnail_has_a_long_edge_of_400_pixels(store_image):
     assert store_image(build_image(size=(800, 600)), size="thumbnail").size == (400, 300)
 
