@@ -1,15 +1,11 @@
 import pytest
 
 from flareline.users.models import User
+from tests.api_calls import build_registration
+from tests.concurrency import run_concurrently
+from tests.database import count_rows
 from tests.factories import UserFactory
-from tests.helpers import (
-    build_registration,
-    count_rows,
-    get_error,
-    get_invalid_fields,
-    get_sorted_statuses,
-    run_concurrently,
-)
+from tests.responses import get_error, get_invalid_fields, get_sorted_statuses
 
 
 def post_registration(client, **overrides):
@@ -44,7 +40,7 @@ def test_registered_email_is_refused_in_any_case(anonymous_client):
 
 
 def test_concurrent_registrations_create_one_account(anonymous_client):
-    responses = run_concurrently([lambda: post_registration(anonymous_client)] * 3)
+    responses = run_concurrently([lambda: post_registration(anonymous_client)] * 3, last_table="notifications")
 
     assert get_sorted_statuses(responses) == [201, 409, 409]
 

@@ -2,18 +2,9 @@ from uuid import uuid4
 
 import pytest
 
-from tests.helpers import (
-    build_report,
-    fetch_report,
-    file_report,
-    get_error,
-    get_invalid_fields,
-    get_sorted_statuses,
-    post_reply,
-    post_update,
-    run_concurrently,
-    upload_file,
-)
+from tests.api_calls import build_report, fetch_report, file_report, post_reply, post_update, upload_file
+from tests.concurrency import run_concurrently
+from tests.responses import get_error, get_invalid_fields, get_sorted_statuses
 
 IMPACT = {
     "hasInjuries": False,
@@ -106,7 +97,9 @@ def test_reply_can_be_repeated_after_closure(supplier_client, monitor_client, re
 def test_concurrent_repeats_store_one_reply(supplier_client, report):
     reply_id = uuid4()
 
-    responses = run_concurrently([lambda: post_reply(supplier_client, report, id=reply_id, **IMPACT)] * 4)
+    responses = run_concurrently(
+        [lambda: post_reply(supplier_client, report, id=reply_id, **IMPACT)] * 4, last_table="notifications"
+    )
 
     assert get_sorted_statuses(responses) == [200, 200, 200, 201]
 
