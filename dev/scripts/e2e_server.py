@@ -10,9 +10,9 @@ from werkzeug.exceptions import NotFound
 
 from dev.database.sample_data import create_test_admin
 from flareline import create_app
+from flareline.auth.rate_limits import limiter
 from flareline.database import db
 from flareline.notifications.models import LastEscalation
-from flareline.rate_limits import limiter
 from flareline.reports.models import Report
 from flareline.settings import get_settings
 from tests.cleanup import delete_all_rows

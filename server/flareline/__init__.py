@@ -9,12 +9,12 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from flareline.api.error_handlers import register_error_handlers
 from flareline.api.request_ids import add_request_id_header
+from flareline.auth.rate_limits import register_rate_limits
 from flareline.auth.tokens import ACCESS_TOKEN_LIFETIME, SESSION_LIFETIME
 from flareline.blueprints import register_blueprints
 from flareline.database import ENGINE_OPTIONS, POOL_SIZE, db
 from flareline.files.storage import register_storage
 from flareline.notifications.socket_server import register_socket_server
-from flareline.rate_limits import register_rate_limits
 from flareline.security_headers import add_security_headers
 from flareline.settings import Settings, load_settings, register_settings
 from flareline.task_queue import register_task_queue

@@ -7,9 +7,9 @@ from flask_migrate import upgrade
 from sqlalchemy import NullPool, create_engine, make_url, text, update
 
 from flareline import create_app
+from flareline.auth.rate_limits import limiter
 from flareline.auth.tokens import create_token_pair
 from flareline.database import db
-from flareline.rate_limits import limiter
 from flareline.users.models import Role, User
 from tests.applications import build_settings, create_client
 from tests.cleanup import delete_all_rows

@@ -11,8 +11,8 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
+from flareline.auth.rate_limits import limiter
 from flareline.openapi import OPENAPI_PATH
-from flareline.rate_limits import limiter
 from flareline.users.models import UserStatus
 from tests.api_calls import file_report, upload_file
 from tests.factories import NotificationRouteFactory, UserFactory

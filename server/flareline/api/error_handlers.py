@@ -1,9 +1,6 @@
 """Converts every exception into an ErrorResponse."""
 
-import time
-
 from flask import Flask, Response, current_app, request
-from flask_limiter import RateLimitExceeded
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -11,7 +8,6 @@ from werkzeug.exceptions import HTTPException, MethodNotAllowed, RequestEntityTo
 
 from flareline.api.schemas import ErrorResponse
 from flareline.errors import HTTP_STATUS_BY_CODE, ApiError, ErrorCode
-from flareline.rate_limits import limiter
 
 CODE_BY_FRAMEWORK_STATUS: dict[int | None, ErrorCode] = {
     404: ErrorCode.NOT_FOUND,
@@ -25,7 +21,6 @@ def register_error_handlers(app: Flask) -> None:
     # Flask logs an unhandled exception and passes it to this handler as InternalServerError.
     app.register_error_handler(HTTPException, handle_http_exception)
     app.register_error_handler(RequestEntityTooLarge, handle_oversized_body)
-    app.register_error_handler(RateLimitExceeded, handle_rate_limit)
     app.register_error_handler(OperationalError, handle_database_outage)
     app.register_error_handler(PoolTimeoutError, handle_database_outage)
     app.register_error_handler(ValidationError, handle_serialization_failure)
@@ -48,13 +43,6 @@ def handle_http_exception(error: HTTPException) -> Response:
 def handle_oversized_body(_error: RequestEntityTooLarge) -> Response:
     code = ErrorCode.FILE_TOO_LARGE if request.mimetype == "multipart/form-data" else ErrorCode.REQUEST_TOO_LARGE
     return handle_api_error(ApiError(code, f"The request body is limited to {request.max_content_length} bytes"))
-
-
-def handle_rate_limit(error: RateLimitExceeded) -> Response:
-    response = handle_api_error(ApiError(ErrorCode.RATE_LIMITED, f"The limit of {error.description} is exceeded"))
-    if exceeded_limit := limiter.current_limit:
-        response.retry_after = max(1, exceeded_limit.reset_at - int(time.time()))
-    return response
 
 
 def handle_storage_failure(error: OSError) -> Response:

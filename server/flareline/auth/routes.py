@@ -3,9 +3,9 @@ from flask import Blueprint
 from flareline.api.operations import define_operation
 from flareline.auth import service
 from flareline.auth.guards import get_current_user, require_role
+from flareline.auth.rate_limits import limit_failed_logins, limit_logins, limit_registrations
 from flareline.auth.schemas import LoginRequest, LoginResponse, TokenPairResponse
 from flareline.auth.tokens import create_token_pair, read_bearer_token
-from flareline.rate_limits import limit_failed_logins, limit_logins, limit_registrations
 from flareline.user_administration import registration
 from flareline.users.models import Role
 from flareline.users.schemas import RegisterRequest, UserResponse

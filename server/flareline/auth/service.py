@@ -7,11 +7,11 @@ from flareline.auth.models import UserSession
 from flareline.auth.passwords import verify_password
 from flareline.auth.tokens import SESSION_LIFETIME, TokenClaims
 from flareline.database import db, get_current_time
-from flareline.email_codes.models import EmailCode
 from flareline.errors import ApiError, ErrorCode
 from flareline.users.models import User, UserStatus
 
 ACTIVITY_WRITE_INTERVAL = timedelta(minutes=5)
+# A constant, so that each request does not build it again.
 SELECT_SESSION = select(UserSession).where(UserSession.id == bindparam("session_id"))
 
 
@@ -57,10 +57,9 @@ def revoke_session(*, session_id: UUID) -> None:
     db.session.commit()
 
 
-def revoke_access(*, user_id: UUID, except_session_id: UUID | None = None) -> None:
-    """Delete the user's sessions and emailed codes in the caller's transaction."""
+def revoke_user_sessions(*, user_id: UUID, except_session_id: UUID | None = None) -> None:
+    """Delete the user's sessions in the caller's transaction."""
     db.session.execute(delete(UserSession).where(UserSession.user_id == user_id, UserSession.id != except_session_id))
-    db.session.execute(delete(EmailCode).where(EmailCode.user_id == user_id))
 
 
 def build_unexpired_condition() -> ColumnElement[bool]:

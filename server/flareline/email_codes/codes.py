@@ -3,6 +3,7 @@
 import hmac
 import secrets
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, delete, select
 
@@ -47,6 +48,10 @@ def redeem_code(*, user: User, purpose: CodePurpose, code: str, client_address: 
         return False
     db.session.execute(delete(EmailCode).where(_build_owner_condition(user, purpose)))
     return True
+
+
+def revoke_codes(*, user_id: UUID) -> None:
+    db.session.execute(delete(EmailCode).where(EmailCode.user_id == user_id))
 
 
 def _list_redeemable_codes(user: User, purpose: CodePurpose, client_address: str) -> list[EmailCode]:

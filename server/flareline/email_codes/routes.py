@@ -2,10 +2,10 @@ from flask import Blueprint
 
 from flareline.api.client_address import get_client_address
 from flareline.api.operations import define_operation
+from flareline.auth.rate_limits import limit_code_calls, limit_code_emails, limit_code_emails_per_address
 from flareline.email_codes import service
 from flareline.email_codes.models import CodePurpose
 from flareline.email_codes.schemas import ConfirmEmailRequest, ConfirmPasswordResetRequest, EmailCodeRequest
-from flareline.rate_limits import limit_code_calls, limit_code_emails, limit_code_emails_per_address
 
 blueprint = Blueprint("email_codes", __name__)
 

@@ -1,9 +1,9 @@
 from sqlalchemy import delete, select
 
 from flareline.auth.passwords import hash_password
-from flareline.auth.service import revoke_access
+from flareline.auth.service import revoke_user_sessions
 from flareline.database import db, get_current_time
-from flareline.email_codes.codes import FAILURE_WINDOW, issue_code, redeem_code
+from flareline.email_codes.codes import FAILURE_WINDOW, issue_code, redeem_code, revoke_codes
 from flareline.email_codes.emails import queue_code_email
 from flareline.email_codes.models import CodeFailure, CodePurpose, EmailCode
 from flareline.errors import ApiError, ErrorCode
@@ -28,7 +28,8 @@ def reset_password(*, email: str, code: str, new_password: str, client_address: 
     user = _authenticate_code(email, CodePurpose.PASSWORD_RESET, code, client_address)
     user.password_hash = password_hash
     user.is_email_confirmed = True
-    revoke_access(user_id=user.id)
+    revoke_user_sessions(user_id=user.id)
+    revoke_codes(user_id=user.id)
     db.session.commit()
 
 

@@ -8,9 +8,9 @@ from werkzeug.wsgi import FileWrapper
 from flareline.api.error_handlers import handle_storage_failure
 from flareline.api.operations import define_operation
 from flareline.auth.guards import get_current_user, require_role
+from flareline.auth.rate_limits import limit_uploads
 from flareline.files import service
 from flareline.files.schemas import AttachmentResponse, DownloadFileQuery, UploadFileRequest
-from flareline.rate_limits import limit_uploads
 from flareline.users.models import Role
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024

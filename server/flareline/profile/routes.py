@@ -2,9 +2,9 @@ from flask import Blueprint
 
 from flareline.api.operations import define_operation
 from flareline.auth.guards import get_current_session, get_current_user, require_role
+from flareline.auth.rate_limits import limit_wrong_passwords
 from flareline.profile import service
 from flareline.profile.schemas import ChangePasswordRequest, DeleteAccountRequest, UpdateProfileRequest
-from flareline.rate_limits import limit_wrong_passwords
 from flareline.users.models import Role
 from flareline.users.schemas import UserResponse
 

@@ -2,8 +2,9 @@ from sqlalchemy import update
 
 from flareline.auth.models import UserSession
 from flareline.auth.passwords import hash_password, verify_password
-from flareline.auth.service import revoke_access
+from flareline.auth.service import revoke_user_sessions
 from flareline.database import db
+from flareline.email_codes.codes import revoke_codes
 from flareline.errors import ApiError, ErrorCode
 from flareline.profile.schemas import UpdateProfileRequest
 from flareline.user_administration.service import delete_user
@@ -30,7 +31,8 @@ def change_password(*, session: UserSession, current_password: str, new_password
     )
     if db.session.scalar(statement.returning(User.id)) is None:
         raise ApiError(ErrorCode.WRONG_PASSWORD, "A concurrent request changed the password")
-    revoke_access(user_id=user.id, except_session_id=session.id)
+    revoke_user_sessions(user_id=user.id, except_session_id=session.id)
+    revoke_codes(user_id=user.id)
     db.session.commit()
 
 

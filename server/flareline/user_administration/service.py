@@ -5,8 +5,9 @@ from sqlalchemy import ColumnElement, exists, func, select
 from flareline.api.pagination import Page, paginate_records
 from flareline.audit.models import AuditAction
 from flareline.audit.service import add_audit_entry
-from flareline.auth.service import revoke_access
+from flareline.auth.service import revoke_user_sessions
 from flareline.database import db, get_current_time
+from flareline.email_codes.codes import revoke_codes
 from flareline.errors import ApiError, ErrorCode
 from flareline.notification_routes.service import delete_user_routes
 from flareline.notifications.service import request_delivery
@@ -112,7 +113,8 @@ def _apply_access_change(user: User, *, was_active_admin: bool) -> None:
     if was_active_admin and not _has_active_admin():
         raise ApiError(ErrorCode.LAST_ADMIN, f"user_id={user.id} is the last active administrator")
     if user.status == UserStatus.DISABLED:
-        revoke_access(user_id=user.id)
+        revoke_user_sessions(user_id=user.id)
+        revoke_codes(user_id=user.id)
 
 
 def _validate_status(user: User, *, allowed_statuses: tuple[UserStatus, ...]) -> None:

@@ -3,12 +3,15 @@
 Apply a limit below require_role if its key is the user, and below define_operation if its key has the email.
 """
 
+import time
+
 from flask import Flask, Response, request
-from flask_limiter import Limiter
+from flask_limiter import Limiter, RateLimitExceeded
 
 from flareline.api.client_address import get_client_address
+from flareline.api.error_handlers import handle_api_error
 from flareline.auth.guards import get_current_user
-from flareline.errors import ErrorCode
+from flareline.errors import ApiError, ErrorCode
 from flareline.settings import Settings
 
 REDIS_TIMEOUT_SECONDS = 0.5
@@ -26,6 +29,14 @@ def register_rate_limits(app: Flask, settings: Settings) -> None:
         },
     )
     limiter.init_app(app)
+    app.register_error_handler(RateLimitExceeded, _handle_rate_limit)
+
+
+def _handle_rate_limit(error: RateLimitExceeded) -> Response:
+    response = handle_api_error(ApiError(ErrorCode.RATE_LIMITED, f"The limit of {error.description} is exceeded"))
+    if exceeded_limit := limiter.current_limit:
+        response.retry_after = max(1, exceeded_limit.reset_at - int(time.time()))
+    return response
 
 
 def _get_email_key() -> str:
