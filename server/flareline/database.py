@@ -58,3 +58,8 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 def acquire_transaction_lock(name: str) -> None:
     """Wait for the advisory lock called name, and hold it until the transaction ends."""
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+
+
+def release_connection() -> None:
+    """Commit, which returns the connection to the pool. Call it before a long wait. Loaded rows stay usable."""
+    db.session.commit()

@@ -12,6 +12,7 @@ from tests.sample_files import PDF_CONTENT
 
 CALLERS = ("anonymous", "disabled", "supplier", "other_supplier", "monitor", "admin")
 
+# The columns follow CALLERS. The formatter would remove their alignment.
 # fmt: off
 EXPECTED_STATUSES = {
     "GET /health":                                 (200, 200, 200, 200, 200, 200),

@@ -29,6 +29,7 @@ class StrictFlaskPlugin(FlaskPlugin):
         if json and (is_form_request or request.get_data()) and not has_json_object(request):
             raise ApiError(ErrorCode.VALIDATION_ERROR, "The body must be a JSON object, sent as application/json")
         try:
+            # SpecTree does not annotate this method.
             super().request_validation(request, query, json, form, headers, cookies)  # type: ignore[no-untyped-call]
         except ValidationError as error:
             field_errors = {".".join(map(str, item["loc"])): item["msg"] for item in error.errors()}

@@ -7,7 +7,7 @@ from flask import g, request
 from flareline.auth.models import UserSession
 from flareline.auth.service import authenticate_session
 from flareline.auth.tokens import read_bearer_token
-from flareline.database import db
+from flareline.database import release_connection
 from flareline.errors import ApiError, ErrorCode
 from flareline.users.models import Role, User
 
@@ -27,8 +27,8 @@ def require_role(*roles: Role) -> Callable[[Callable[Parameters, ResponseT]], Ca
                 raise ApiError(ErrorCode.FORBIDDEN, f"role={user.role} is not allowed, expected {' or '.join(roles)}")
             g.current_session = session
             if request.method != "GET":
-                # Return the connection to the pool, because a body can take minutes to arrive on a weak signal.
-                db.session.commit()
+                # A body can take minutes to arrive on a weak signal.
+                release_connection()
             return view(*args, **kwargs)
 
         return wrapper

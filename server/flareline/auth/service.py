@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Select, bindparam, delete, func, select, u
 from flareline.auth.models import UserSession
 from flareline.auth.passwords import verify_password
 from flareline.auth.tokens import SESSION_LIFETIME, TokenClaims
-from flareline.database import db, get_current_time
+from flareline.database import db, get_current_time, release_connection
 from flareline.errors import ApiError, ErrorCode
 from flareline.users.models import User, UserStatus
 
@@ -17,8 +17,8 @@ SELECT_SESSION = select(UserSession).where(UserSession.id == bindparam("session_
 
 def create_session(*, email: str, password: str) -> UserSession:
     password_hash = db.session.scalar(select(User.password_hash).where(User.email == email))
-    # Return the connection to the pool while the hash is computed, so that a burst of sign-ins cannot exhaust it.
-    db.session.commit()
+    # A burst of sign-ins would otherwise exhaust the pool while their hashes are computed.
+    release_connection()
     if not verify_password(password, password_hash):
         raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
 

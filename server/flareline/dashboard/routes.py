@@ -16,7 +16,7 @@ blueprint = Blueprint("dashboard", __name__)
 @define_operation("getDashboardCounts", {200: DashboardCountsResponse})
 def get_dashboard_counts(query: DashboardCountsQuery) -> DashboardCountsResponse:
     """Count the active and unacknowledged reports, and those closed since dayStart (default: midnight UTC)."""
-    return DashboardCountsResponse.model_validate(service.count_reports(day_start=query.day_start))
+    return service.count_reports(day_start=query.day_start)
 
 
 @blueprint.get("/dashboard/overview")

@@ -9,7 +9,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ColumnElement, and_, exists, or_, select
 
 from flareline.concurrency import run_in_thread
-from flareline.database import db, get_current_time
+from flareline.database import db, get_current_time, release_connection
 from flareline.errors import ApiError, ErrorCode, InvalidFieldsError
 from flareline.files.models import Attachment, AttachmentKind
 from flareline.files.processing import ProcessedFile, process_file
@@ -131,8 +131,8 @@ def _store_file(path: str, processed_file: ProcessedFile) -> None:
 
 
 def _open_file(key: str) -> IO[bytes]:
-    # Return the connection to the pool, so that an unresponsive storage cannot block the filing of reports.
-    db.session.commit()
+    # An unresponsive storage would otherwise block the filing of reports.
+    release_connection()
     return get_storage().open_file(key)
 
 

@@ -43,7 +43,7 @@ def queue_email(*, user_id: UUID, payload: SharedPayload, expires_at: datetime |
 
 
 def request_delivery(*, changed_report_id: UUID | None = None) -> None:
-    """Have a worker read the outbox now, and tell the readers of changed_report_id to refetch it."""
+    """Publish the task that delivers the outbox and emits report_changed for changed_report_id."""
     publish_task(DISPATCH_TASK_NAME, changed_report_id)
 
 

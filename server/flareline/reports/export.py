@@ -2,7 +2,7 @@ from zoneinfo import ZoneInfo
 
 from flareline.api.pagination import select_records
 from flareline.concurrency import run_in_thread
-from flareline.database import db
+from flareline.database import db, release_connection
 from flareline.errors import ApiError, ErrorCode
 from flareline.reports.filters import build_filter_conditions
 from flareline.reports.models import Report
@@ -21,6 +21,6 @@ def export_reports(*, reader: User, query: ReportExportQuery) -> bytes:
     reports = list(db.session.scalars(statement.execution_options(yield_per=FETCH_BATCH_SIZE)))
     if len(reports) > MAX_EXPORT_ROWS:
         raise ApiError(ErrorCode.EXPORT_TOO_LARGE, f"The filters match more than {MAX_EXPORT_ROWS} reports")
-    # Returns the connection to the pool, because a large workbook takes seconds.
-    db.session.close()
+    # A large workbook takes seconds.
+    release_connection()
     return run_in_thread(build_workbook, reports, ZoneInfo(query.time_zone))

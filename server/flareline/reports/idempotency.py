@@ -34,7 +34,7 @@ def find_repeated_update(*, new_update: ReportUpdate, attachment_paths: list[str
     update = _lock_record(ReportUpdate, new_update.id)
     if update is None:
         return None
-    # from_status is a precondition, not content: the stored value is the status that the report really had.
+    # from_status is a precondition, not content: the stored value is the report's actual status.
     is_same_content = (
         update.report_id == new_update.report_id
         and update.kind == new_update.kind

@@ -41,10 +41,10 @@ def create_report(*, supplier: User, content: CreateReportRequest) -> tuple[Repo
 
     now = get_current_time()
     _validate_occurred_at(content.occurred_at, latest_time=now + FUTURE_TOLERANCE)
-    initial_update = ReportUpdate(
-        kind=UpdateKind.FILING,
-        author_id=supplier.id,
-        author_name=supplier.full_name,
+    initial_update = _build_update(
+        UpdateKind.FILING,
+        report_id=content.id,
+        author=supplier,
         to_status=ReportStatus.OPEN,
         action=INITIAL_ACTION,
         has_injuries=content.has_injuries,
