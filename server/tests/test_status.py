@@ -19,7 +19,7 @@ def redis_namespace(settings, monkeypatch):
 
 
 @pytest.fixture
-def heartbeat(app, redis_namespace):
+def recorded_heartbeat(app, redis_namespace):
     with app.app_context():
         record_heartbeat()
 
@@ -53,7 +53,7 @@ def test_unreachable_redis_is_shown(anonymous_client, settings, monkeypatch):
     assert anonymous_client.get("/status").json["problems"] == ["redis_unavailable"]
 
 
-@pytest.mark.usefixtures("heartbeat", "monitor")
+@pytest.mark.usefixtures("recorded_heartbeat", "monitor")
 @pytest.mark.parametrize(("age_seconds", "expected_problems"), [(45, []), (61, ["notifications_overdue"])])
 def test_notification_is_overdue_after_a_minute(supplier_client, anonymous_client, age_seconds, expected_problems):
     file_report(supplier_client)

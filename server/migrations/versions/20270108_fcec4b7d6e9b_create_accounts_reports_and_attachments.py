@@ -9,11 +9,11 @@ down_revision = None
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
-    create_users()
-    create_user_sessions()
-    create_reports()
-    create_report_updates()
-    create_attachments()
+    _create_users()
+    _create_user_sessions()
+    _create_reports()
+    _create_report_updates()
+    _create_attachments()
 
 
 def downgrade() -> None:
@@ -21,7 +21,7 @@ def downgrade() -> None:
     op.execute("DROP TYPE attachmentkind, reportstatus, reporttype, role, userstatus")
 
 
-def create_users() -> None:
+def _create_users() -> None:
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -45,7 +45,7 @@ def create_users() -> None:
     op.create_index(op.f("ix_users_created_at_id"), "users", ["created_at", "id"])
 
 
-def create_reports() -> None:
+def _create_reports() -> None:
     op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -108,7 +108,7 @@ def create_reports() -> None:
     op.create_index(op.f("ix_reports_type_created_at_id"), "reports", ["type", "created_at", "id"])
 
 
-def create_user_sessions() -> None:
+def _create_user_sessions() -> None:
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -121,7 +121,7 @@ def create_user_sessions() -> None:
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"])
 
 
-def create_report_updates() -> None:
+def _create_report_updates() -> None:
     op.create_table(
         "report_updates",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -156,7 +156,7 @@ def create_report_updates() -> None:
     )
 
 
-def create_attachments() -> None:
+def _create_attachments() -> None:
     op.create_table(
         "attachments",
         sa.Column("path", sa.Text(), nullable=False),
