@@ -10,7 +10,7 @@ from flareline.database import db
 from flareline.errors import ApiError, ErrorCode, InvalidFieldsError
 from flareline.notification_routes.models import NotificationRoute, RouteEvent
 from flareline.notification_routes.schemas import CreateNotificationRouteRequest
-from flareline.search import fold_case, match_substring
+from flareline.search import build_search_text, match_substring
 from flareline.users.models import STAFF_ROLES, Role, User
 
 TARGET_ROLES_BY_EVENT: dict[RouteEvent, tuple[Role, ...]] = {
@@ -24,7 +24,9 @@ TARGET_ROLES_BY_EVENT: dict[RouteEvent, tuple[Role, ...]] = {
 def list_routes(*, query: PageQuery) -> Page[NotificationRoute]:
     conditions = []
     if query.q:
-        conditions.append(NotificationRoute.target_user.has(match_substring(fold_case(User.full_name), query.q)))
+        conditions.append(
+            NotificationRoute.target_user.has(match_substring(build_search_text(User.full_name), query.q))
+        )
     return paginate_records(NotificationRoute, conditions=conditions, query=query)
 
 

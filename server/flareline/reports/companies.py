@@ -10,7 +10,7 @@ from flareline.api.pagination import Page, PageQuery, build_page, decode_cursor
 from flareline.api.schemas import Untrimmed
 from flareline.database import db
 from flareline.reports.models import Report
-from flareline.search import match_substring
+from flareline.search import build_search_text, match_substring
 
 COMPANY_SORT_KEY: TypeAdapter[str] = TypeAdapter(Annotated[str, Untrimmed])
 
@@ -31,7 +31,7 @@ def list_companies(*, query: PageQuery) -> Page[Company]:
 
     statement = select(companies).order_by(companies.c.company_key).limit(query.limit + 1)
     if query.q:
-        statement = statement.where(match_substring(companies.c.company_key, query.q))
+        statement = statement.where(match_substring(build_search_text(companies.c.company_name), query.q))
     rows = [Company(key=row.company_key, name=row.company_name) for row in db.session.execute(statement)]
     return build_page(rows, limit=query.limit, get_sort_key=lambda company: company.key)
 

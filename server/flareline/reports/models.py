@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import (
     BigInteger,
     CheckConstraint,
+    ColumnElement,
     Computed,
     ForeignKey,
     Identity,
@@ -18,7 +19,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from flareline.database import Record
 from flareline.files.models import Attachment
-from flareline.search import UNICODE_COLLATION, fold_case
+from flareline.search import UNICODE_COLLATION, build_search_text, fold_case
 from flareline.users.models import User
 
 REFERENCE_PREFIX = "INC-"
@@ -65,8 +66,7 @@ class ImpactColumns:
     stock_cover_days: Mapped[int | None]
 
 
-def _define_case_folded_column(source_sql: str) -> Mapped[str]:
-    expression = fold_case(literal_column(source_sql))
+def _define_computed_text(expression: ColumnElement[str]) -> Mapped[str]:
     return mapped_column(Text(collation=UNICODE_COLLATION), Computed(expression, persisted=True), deferred=True)
 
 
@@ -140,8 +140,8 @@ class Report(ImpactColumns, Record):
     assigned_at: Mapped[datetime | None]
     assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     assignee_name: Mapped[str | None]
-    company_key: Mapped[str] = _define_case_folded_column("company_name")
-    search_text: Mapped[str] = _define_case_folded_column(SEARCHABLE_TEXT_SQL)
+    company_key: Mapped[str] = _define_computed_text(fold_case(literal_column("company_name")))
+    search_text: Mapped[str] = _define_computed_text(build_search_text(literal_column(SEARCHABLE_TEXT_SQL)))
 
     supplier: Mapped[User] = relationship(foreign_keys=supplier_id, viewonly=True)
     updates: Mapped[list[ReportUpdate]] = relationship(order_by=ReportUpdate.sequence_number)

@@ -11,7 +11,7 @@ from flareline.email_codes.codes import revoke_codes
 from flareline.errors import ApiError, ErrorCode
 from flareline.notification_routes.service import delete_user_routes
 from flareline.notifications.service import request_delivery
-from flareline.search import fold_case, match_substring
+from flareline.search import build_search_text, match_substring
 from flareline.user_administration.emails import queue_approval_email, queue_rejection_email
 from flareline.user_administration.schemas import UpdateUserRequest, UserListQuery
 from flareline.users.models import Role, User, UserStatus
@@ -33,7 +33,7 @@ def list_users(*, query: UserListQuery) -> Page[User]:
         conditions.append(User.role == query.role)
     if query.q:
         search_text = func.concat_ws("\n", User.full_name, User.email, User.company_name, User.supplier_code)
-        conditions.append(match_substring(fold_case(search_text), query.q))
+        conditions.append(match_substring(build_search_text(search_text), query.q))
     return paginate_records(User, conditions=conditions, query=query)
 
 

@@ -72,8 +72,9 @@ def _create_reports() -> None:
             "search_text",
             sa.Text(collation="und-x-icu"),
             sa.Computed(
-                "replace(upper(normalize(CAST('INC-' || number::text || chr(10) || location || chr(10) || description "
-                "AS TEXT)) COLLATE \"und-x-icu\"), 'İ', 'I')",
+                "translate(replace(upper(normalize(CAST('INC-' || number::text || chr(10) || location || chr(10) || "
+                "description AS TEXT)) COLLATE \"und-x-icu\"), 'İ', 'I'), "
+                "'\u0e47\u0e48\u0e49\u0e4a\u0e4b\u0e4c\u0e4e', 'abcdefg')",
                 persisted=True,
             ),
             nullable=False,

@@ -29,3 +29,9 @@ def test_search_matches_a_substring_of_the_name(monitor_client):
     create_reports("Acme", "Nordic Seals")
 
     assert monitor_client.get("/companies?q=SEAL").json["items"] == [{"name": "Nordic Seals"}]
+
+
+def test_search_matches_a_thai_name_with_a_tone_mark(monitor_client):
+    create_reports("ชิ้นส่วนสยาม")
+
+    assert monitor_client.get("/companies", query_string={"q": "ส่วน"}).json["items"] == [{"name": "ชิ้นส่วนสยาม"}]

@@ -1,4 +1,4 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
@@ -91,6 +91,24 @@ def test_search_finds_the_reference(list_report_ids, term_template):
     report = ReportFactory()
 
     assert list_report_ids(q=term_template.format(report.number)) == [str(report.id)]
+
+
+@pytest.mark.parametrize(("term", "match_count"), [("ต้น", 1), ("ต่น", 0), ("ตน", 0), ("ตcน", 0)])
+def test_search_distinguishes_thai_tone_marks(list_report_ids, term, match_count):
+    ReportFactory(description="Site report: ต้นเพลิง")
+
+    assert len(list_report_ids(q=term)) == match_count
+
+
+def test_search_continues_from_recent_reports_into_older_ones(monitor_client):
+    reports = [
+        ReportFactory(location="Boiler room", created_at=get_current_time() - timedelta(days=age_in_days))
+        for age_in_days in (1, 2, 3, 400, 401)
+    ]
+
+    pages = fetch_pages(monitor_client, "/reports", q="boiler", limit=2)
+
+    assert [item["id"] for page in pages for item in page] == [str(report.id) for report in reports]
 
 
 def test_page_holds_20_reports_by_default(list_report_ids, supplier):
