@@ -19,7 +19,7 @@ from dev.database.schemas import (
 from flareline.database import db, get_current_time
 from flareline.files.service import upload_file
 from flareline.notifications.models import Notification
-from flareline.reports.models import Report
+from flareline.report_records.models import Report
 from flareline.reports.schemas import CreateReplyRequest, CreateReportRequest, CreateUpdateRequest
 from flareline.reports.service import acknowledge_report, create_reply, create_report, create_update
 from flareline.user_administration.registration import create_admin, register_user

@@ -8,7 +8,7 @@ from typing import Literal
 from pydantic import TypeAdapter
 
 from flareline.api.schemas import Schema
-from flareline.reports.models import ProductionStatus, ReportStatus, ReportType
+from flareline.report_records.models import ProductionStatus, ReportStatus, ReportType
 from flareline.users.models import Role, UserStatus
 
 DATA_DIRECTORY = Path(__file__).parent / "data"

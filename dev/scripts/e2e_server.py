@@ -13,7 +13,7 @@ from flareline import create_app
 from flareline.auth.rate_limits import limiter
 from flareline.database import db
 from flareline.notifications.models import LastEscalation
-from flareline.reports.models import Report
+from flareline.report_records.models import Report
 from flareline.settings import get_settings
 from tests.cleanup import delete_all_rows
 

@@ -5,7 +5,7 @@ from PIL import Image
 from sqlalchemy import select
 
 from durability.workload import REPORT_COUNT
-from flareline.reports.models import Report, ReportUpdate
+from flareline.report_records.models import Report, ReportUpdate
 from tests.concurrency import wait_until
 from tests.database import count_rows, factory_session
 

@@ -7,7 +7,7 @@ from werkzeug.security import generate_password_hash
 from flareline.auth.models import UserSession
 from flareline.database import get_current_time
 from flareline.notification_routes.models import NotificationRoute, RouteEvent
-from flareline.reports.models import Report, ReportStatus, ReportType
+from flareline.report_records.models import Report, ReportStatus, ReportType
 from flareline.users.models import Role, User, UserStatus
 from tests.database import factory_session
 

@@ -3,22 +3,13 @@ from flask import Blueprint
 from flareline.api.operations import define_operation
 from flareline.auth import service
 from flareline.auth.guards import get_current_user, require_role
-from flareline.auth.rate_limits import limit_failed_logins, limit_logins, limit_registrations
+from flareline.auth.rate_limits import limit_failed_logins, limit_logins
 from flareline.auth.schemas import LoginRequest, LoginResponse, TokenPairResponse
 from flareline.auth.tokens import create_token_pair, read_bearer_token
-from flareline.user_administration import registration
 from flareline.users.models import Role
-from flareline.users.schemas import RegisterRequest, UserResponse
+from flareline.users.schemas import UserResponse
 
 blueprint = Blueprint("auth", __name__)
-
-
-@blueprint.post("/auth/register")
-@define_operation("register", {201: UserResponse}, errors=(409, 429), is_public=True)
-@limit_registrations
-def register_user(json: RegisterRequest) -> tuple[UserResponse, int]:
-    """Create an account that awaits approval."""
-    return UserResponse.model_validate(registration.register_user(registration=json)), 201
 
 
 @blueprint.post("/auth/login")

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Integer, SQLColumnExpression, cast, extrac
 
 from flareline.dashboard.schemas import OverviewResponse, OverviewWeek
 from flareline.database import db, get_current_time
-from flareline.reports.models import Report, ReportType
+from flareline.report_records.models import Report, ReportType
 
 WEEK_COUNT = 12
 

@@ -4,8 +4,8 @@ from sqlalchemy import ColumnElement, ScalarSelect, bindparam, func, select
 
 from flareline.dashboard.schemas import DashboardCountsResponse
 from flareline.database import db, get_current_time
-from flareline.reports.filters import IS_UNACKNOWLEDGED, build_overdue_condition
-from flareline.reports.models import Report, ReportStatus
+from flareline.report_records.models import Report, ReportStatus
+from flareline.report_records.overdue import IS_UNACKNOWLEDGED, build_overdue_condition
 
 
 def _select_count(condition: ColumnElement[bool]) -> ScalarSelect[int]:

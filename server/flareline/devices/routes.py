@@ -4,8 +4,6 @@ from flareline.api.operations import define_operation
 from flareline.auth.guards import get_current_session, require_role
 from flareline.devices import service
 from flareline.devices.schemas import RegisterDeviceRequest
-from flareline.notifications import service as notification_service
-from flareline.notifications.schemas import NotificationPayload
 from flareline.users.models import Role
 
 blueprint = Blueprint("devices", __name__)
@@ -27,11 +25,3 @@ def unregister_device() -> tuple[str, int]:
     """Delete the push token of the caller's session, if it has one."""
     service.unregister_device(session_id=get_current_session().id)
     return "", 204
-
-
-@blueprint.post("/me/test-notification")
-@require_role(*Role)
-@define_operation("sendTestNotification", {202: NotificationPayload}, errors=(409,))
-def send_test_notification() -> tuple[NotificationPayload, int]:
-    """Queue a push to the device of the caller's session."""
-    return notification_service.send_test_notification(session=get_current_session()), 202

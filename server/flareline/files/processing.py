@@ -8,8 +8,8 @@ from PIL.Image import DecompressionBombError
 
 from flareline.errors import ApiError, ErrorCode
 from flareline.files.images import MAX_IMAGE_PIXELS, normalize_image
-from flareline.files.models import AttachmentKind
 from flareline.files.spreadsheets import detect_ole_workbook_type, detect_zip_workbook_type
+from flareline.report_records.attachments import AttachmentKind
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 # Some generators write a byte order mark or blank lines before the header, which viewers accept.

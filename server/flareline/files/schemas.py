@@ -4,7 +4,7 @@ from pydantic import AfterValidator, Field, InstanceOf, WithJsonSchema
 from werkzeug.datastructures import FileStorage
 
 from flareline.api.schemas import ResponseSchema, Schema, TrimmedOrNone, Untrimmed
-from flareline.files.models import MAX_ATTACHMENT_COUNT, AttachmentKind
+from flareline.report_records.attachments import MAX_ATTACHMENT_COUNT, AttachmentKind
 
 MAX_FILE_NAME_LENGTH = 255
 

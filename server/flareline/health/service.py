@@ -7,7 +7,7 @@ from flareline.database import db
 from flareline.health.heartbeat import has_heartbeat
 from flareline.health.schemas import HealthResponse, StatusProblem, StatusResponse
 from flareline.notifications.models import Notification, NotificationEvent
-from flareline.reports.models import Report
+from flareline.report_records.models import Report
 
 MAX_NOTIFICATION_AGE = timedelta(minutes=1)
 

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, true
 
 from flareline.notifications.models import NotificationEvent
-from flareline.reports.access import build_reader_condition
+from flareline.report_records.access import build_reader_condition
 from flareline.users.models import STAFF_ROLES, Role, User, UserStatus
 
 

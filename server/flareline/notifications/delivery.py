@@ -21,8 +21,8 @@ from flareline.notifications.channels.sockets import emit_notifications
 from flareline.notifications.models import Channel, Notification, NotificationEvent
 from flareline.notifications.payloads import restore_payload
 from flareline.notifications.service import queue_email, request_delivery
-from flareline.reports.filters import build_overdue_condition
-from flareline.reports.models import Report
+from flareline.report_records.models import Report
+from flareline.report_records.overdue import build_overdue_condition
 
 MAX_RETRY_DELAY_SECONDS = 60
 EMAIL_FALLBACK_FAILURE_COUNT = 3

@@ -8,8 +8,8 @@ from flareline.database import acquire_transaction_lock, db
 from flareline.notifications.models import LAST_ESCALATION_ID, LastEscalation, Notification, NotificationEvent
 from flareline.notifications.routing import notify_escalation
 from flareline.notifications.service import request_delivery
-from flareline.reports.filters import build_overdue_condition
-from flareline.reports.models import Report
+from flareline.report_records.models import Report
+from flareline.report_records.overdue import build_overdue_condition
 from flareline.settings import get_settings
 
 # Reports that become overdue within this time of a reminder share the next one.

@@ -8,8 +8,8 @@ from uuid import UUID, uuid4
 
 from flareline.notifications.models import Notification, NotificationEvent
 from flareline.notifications.schemas import NotificationPayload, SharedPayload
-from flareline.reports.labels import REPORT_TYPE_LABELS
-from flareline.reports.models import Report
+from flareline.report_records.labels import REPORT_TYPE_LABELS
+from flareline.report_records.models import Report
 from flareline.users.models import User
 
 
@@ -24,7 +24,7 @@ def build_update_payload(report: Report) -> SharedPayload:
 
 
 def build_acknowledgement_payload(report: Report) -> SharedPayload:
-    body = f"{report.assignee_name} is handling your report."
+    body = f"{report.assignee_name} is handling your report: {_summarize_report(report)}"
     return _build_payload(NotificationEvent.REPORT_ACKNOWLEDGED, f"{report.reference} acknowledged", body, report.id)
 
 

@@ -21,7 +21,7 @@ from flareline.notifications.payloads import (
 )
 from flareline.notifications.schemas import SharedPayload
 from flareline.notifications.service import send
-from flareline.reports.models import Report
+from flareline.report_records.models import Report
 from flareline.users.models import STAFF_ROLES, Role, User
 
 IS_STAFF = User.role.in_(STAFF_ROLES)

@@ -9,7 +9,7 @@ from sqlalchemy import Select, SQLColumnExpression, select, true
 from flareline.api.pagination import Page, PageQuery, build_page, decode_cursor
 from flareline.api.schemas import Untrimmed
 from flareline.database import db
-from flareline.reports.models import Report
+from flareline.report_records.models import Report
 from flareline.search import build_search_text, match_substring
 
 COMPANY_SORT_KEY: TypeAdapter[str] = TypeAdapter(Annotated[str, Untrimmed])

@@ -4,8 +4,8 @@ from flareline.api.pagination import select_records
 from flareline.concurrency import run_in_thread
 from flareline.database import db, release_connection
 from flareline.errors import ApiError, ErrorCode
+from flareline.report_records.models import Report
 from flareline.reports.filters import build_filter_conditions
-from flareline.reports.models import Report
 from flareline.reports.schemas import ReportExportQuery
 from flareline.reports.workbook import build_workbook
 from flareline.users.models import User

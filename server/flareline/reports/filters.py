@@ -1,22 +1,11 @@
-from datetime import datetime
+from sqlalchemy import ColumnElement
 
-from sqlalchemy import ColumnElement, Interval, SQLColumnExpression, and_, bindparam
-
-from flareline.reports.access import build_read_condition
-from flareline.reports.models import Report, ReportStatus
+from flareline.report_records.access import build_read_condition
+from flareline.report_records.models import Report, ReportStatus
+from flareline.report_records.overdue import IS_UNACKNOWLEDGED
 from flareline.reports.schemas import ReportSelection
 from flareline.search import fold_case, match_substring
-from flareline.settings import get_settings
 from flareline.users.models import User
-
-IS_UNACKNOWLEDGED = Report.acknowledged_at.is_(None)
-# Read at execution, so that a statement can be built outside the application context.
-ESCALATION_DELAY = bindparam("escalation_delay", type_=Interval, callable_=lambda: get_settings().escalation_delay)
-
-
-def build_overdue_condition(time: SQLColumnExpression[datetime]) -> ColumnElement[bool]:
-    """Match the unacknowledged reports whose escalation delay had elapsed at time."""
-    return and_(IS_UNACKNOWLEDGED, Report.created_at <= time - ESCALATION_DELAY)
 
 
 def build_filter_conditions(*, reader: User, query: ReportSelection) -> list[ColumnElement[bool]]:

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from flareline.database import Record, acquire_transaction_lock, db
 from flareline.errors import ApiError, ErrorCode
-from flareline.reports.models import Report, ReportUpdate
+from flareline.report_records.models import Report, ReportUpdate
 from flareline.reports.schemas import CreateReportRequest, Impact
 from flareline.users.models import User
 

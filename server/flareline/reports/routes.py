@@ -6,8 +6,8 @@ from flareline.api.operations import define_operation
 from flareline.api.pagination import PageQuery
 from flareline.auth.guards import get_current_user, require_role
 from flareline.files.spreadsheets import XLSX_MIME_TYPE
+from flareline.report_records.models import Report
 from flareline.reports import companies, export, service
-from flareline.reports.models import Report
 from flareline.reports.schemas import (
     AcknowledgeReportRequest,
     CompanyPage,

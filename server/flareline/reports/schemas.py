@@ -7,7 +7,7 @@ from pydantic import Field, StrictBool
 from flareline.api.pagination import CursorQuery, PageResponse, SearchQuery, SortOrder
 from flareline.api.schemas import CalendarDate, ResponseSchema, Schema, Timestamp, TimeZoneName, Trimmed, TrimmedOrNone
 from flareline.files.schemas import AttachmentPaths, AttachmentResponse
-from flareline.reports.models import (
+from flareline.report_records.models import (
     MAX_DESCRIPTION_LENGTH,
     MIN_DESCRIPTION_LENGTH,
     ProductionStatus,

@@ -16,10 +16,10 @@ from flareline.notifications.routing import (
     notify_update_posted,
 )
 from flareline.notifications.service import request_delivery
-from flareline.reports.access import build_read_condition
+from flareline.report_records.access import build_read_condition
+from flareline.report_records.models import Report, ReportStatus, ReportUpdate, UpdateKind
 from flareline.reports.filters import build_filter_conditions
 from flareline.reports.idempotency import find_repeated_report, find_repeated_update
-from flareline.reports.models import Report, ReportStatus, ReportUpdate, UpdateKind
 from flareline.reports.schemas import (
     CreateReplyRequest,
     CreateReportRequest,

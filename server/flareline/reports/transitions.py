@@ -1,5 +1,5 @@
 from flareline.errors import ApiError, ErrorCode
-from flareline.reports.models import ReportStatus
+from flareline.report_records.models import ReportStatus
 from flareline.users.models import STAFF_ROLES, Role
 
 ROLES_BY_TRANSITION: dict[tuple[ReportStatus, ReportStatus], tuple[Role, ...]] = {

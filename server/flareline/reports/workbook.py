@@ -8,8 +8,8 @@ from zoneinfo import ZoneInfo
 
 from xlsxwriter import Workbook
 
-from flareline.reports.labels import INJURY_LABELS, PRODUCTION_LABELS, REPORT_TYPE_LABELS, STATUS_LABELS
-from flareline.reports.models import Report
+from flareline.report_records.labels import INJURY_LABELS, PRODUCTION_LABELS, REPORT_TYPE_LABELS, STATUS_LABELS
+from flareline.report_records.models import Report
 
 WORKBOOK_OPTIONS = {"constant_memory": True, "remove_timezone": True, "default_date_format": "yyyy-mm-dd"}
 

@@ -4,7 +4,8 @@ from flask import Blueprint
 
 from flareline.api.operations import define_operation
 from flareline.auth.guards import get_current_user, require_role
-from flareline.user_administration import service
+from flareline.auth.rate_limits import limit_registrations
+from flareline.user_administration import registration, service
 from flareline.user_administration.schemas import (
     ApproveUserRequest,
     RejectUserRequest,
@@ -15,9 +16,17 @@ from flareline.user_administration.schemas import (
 )
 from flareline.users import service as user_service
 from flareline.users.models import Role
-from flareline.users.schemas import UserResponse
+from flareline.users.schemas import RegisterRequest, UserResponse
 
 blueprint = Blueprint("user_administration", __name__)
+
+
+@blueprint.post("/auth/register")
+@define_operation("register", {201: UserResponse}, errors=(409, 429), is_public=True)
+@limit_registrations
+def register_user(json: RegisterRequest) -> tuple[UserResponse, int]:
+    """Create an account that awaits approval."""
+    return UserResponse.model_validate(registration.register_user(registration=json)), 201
 
 
 @blueprint.get("/users")

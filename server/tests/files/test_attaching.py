@@ -2,8 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from flareline.files.models import Attachment
-from flareline.reports.models import Report
+from flareline.report_records.attachments import Attachment
+from flareline.report_records.models import Report
 from tests.api_calls import build_report, fetch_report, post_update, upload_file
 from tests.concurrency import run_concurrently
 from tests.database import count_rows, subtract_time

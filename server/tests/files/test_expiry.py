@@ -2,8 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from flareline.files.models import Attachment
 from flareline.files.service import delete_expired_uploads
+from flareline.report_records.attachments import Attachment
 from tests.api_calls import file_report, upload_file
 from tests.database import count_rows, subtract_time
 from tests.files.stored_files import is_stored

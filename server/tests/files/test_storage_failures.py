@@ -5,7 +5,7 @@ from unittest.mock import Mock
 import pytest
 
 from flareline.database import db
-from flareline.files.models import Attachment
+from flareline.report_records.attachments import Attachment
 from tests.api_calls import post_file, upload_file
 from tests.applications import create_app_from_environment, create_client
 from tests.database import count_rows

@@ -1,7 +1,7 @@
 import pytest
 from werkzeug.http import parse_options_header
 
-from flareline.files.models import Attachment
+from flareline.report_records.attachments import Attachment
 from tests.api_calls import post_file, upload_file
 from tests.database import count_rows
 from tests.responses import get_error, get_invalid_fields

@@ -4,7 +4,7 @@ import pytest
 
 from flareline.notifications.escalation import escalate_overdue_reports
 from flareline.notifications.models import LastEscalation
-from flareline.reports.models import Report
+from flareline.report_records.models import Report
 from tests.api_calls import post_acknowledgement
 from tests.concurrency import run_concurrently
 from tests.database import subtract_time

@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from flareline.notifications.models import Channel, Notification
-from flareline.reports.models import Report
+from flareline.report_records.models import Report
 from tests.api_calls import build_registration, file_report, post_route, post_update
 from tests.database import count_rows, factory_session
 from tests.factories import ReportFactory, UserFactory

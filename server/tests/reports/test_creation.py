@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 
 from flareline.database import get_current_time
-from flareline.reports.models import Report
+from flareline.report_records.models import Report
 from tests.api_calls import build_report
 from tests.database import count_rows
 from tests.responses import get_invalid_fields

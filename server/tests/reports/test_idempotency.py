@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from flareline.reports.models import Report, ReportUpdate
+from flareline.report_records.models import Report, ReportUpdate
 from tests.api_calls import build_report, post_update, upload_file
 from tests.concurrency import run_concurrently
 from tests.database import count_rows

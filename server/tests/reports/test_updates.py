@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from flareline.reports.models import ReportStatus, ReportUpdate
+from flareline.report_records.models import ReportStatus, ReportUpdate
 from tests.api_calls import fetch_report, post_update
 from tests.concurrency import run_concurrently
 from tests.database import count_rows

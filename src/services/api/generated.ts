@@ -1,9 +1,6 @@
 import { baseApi as api } from './baseApi'
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
-    register: build.mutation<RegisterApiResponse, RegisterApiArg>({
-      query: (queryArg) => ({ url: `/auth/register`, method: 'POST', body: queryArg.registerRequest }),
-    }),
     login: build.mutation<LoginApiResponse, LoginApiArg>({
       query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.loginRequest }),
     }),
@@ -18,6 +15,9 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
       query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.updateProfileRequest }),
+    }),
+    register: build.mutation<RegisterApiResponse, RegisterApiArg>({
+      query: (queryArg) => ({ url: `/auth/register`, method: 'POST', body: queryArg.registerRequest }),
     }),
     listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
       query: (queryArg) => ({
@@ -241,10 +241,6 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 })
 export { injectedRtkApi as generatedApi }
-export type RegisterApiResponse = /** status 201 Created */ UserResponse
-export type RegisterApiArg = {
-  registerRequest: RegisterRequest
-}
 export type LoginApiResponse = /** status 200 OK */ LoginResponse
 export type LoginApiArg = {
   loginRequest: LoginRequest
@@ -258,6 +254,10 @@ export type GetMeApiArg = void
 export type UpdateProfileApiResponse = /** status 200 OK */ UserResponse
 export type UpdateProfileApiArg = {
   updateProfileRequest: UpdateProfileRequest
+}
+export type RegisterApiResponse = /** status 201 Created */ UserResponse
+export type RegisterApiArg = {
+  registerRequest: RegisterRequest
 }
 export type ListUsersApiResponse = /** status 200 OK */ UserPage
 export type ListUsersApiArg = {
@@ -440,6 +440,11 @@ export type UserResponse = {
   isEmailConfirmed: boolean
   lastActiveAt: string | null
 }
+export type LoginResponse = {
+  accessToken: string
+  refreshToken: string
+  user: UserResponse
+}
 export type ErrorCode =
   | 'invalid_credentials'
   | 'unauthorized'
@@ -477,19 +482,6 @@ export type ErrorResponse = {
     [key: string]: string
   }
 }
-export type RegisterRequest = {
-  fullName: string
-  email: string
-  password: string
-  companyName: string
-  supplierCode?: string | null
-  phoneNumber?: string | null
-}
-export type LoginResponse = {
-  accessToken: string
-  refreshToken: string
-  user: UserResponse
-}
 export type LoginRequest = {
   email: string
   password: string
@@ -500,6 +492,14 @@ export type TokenPairResponse = {
 }
 export type UpdateProfileRequest = {
   fullName?: string
+  phoneNumber?: string | null
+}
+export type RegisterRequest = {
+  fullName: string
+  email: string
+  password: string
+  companyName: string
+  supplierCode?: string | null
   phoneNumber?: string | null
 }
 export type UserPage = {

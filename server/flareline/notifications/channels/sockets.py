@@ -12,7 +12,7 @@ from flareline.database import db
 from flareline.notifications.channels.outcome import Outcome
 from flareline.notifications.models import Notification
 from flareline.notifications.payloads import restore_payload
-from flareline.reports.access import build_reader_condition
+from flareline.report_records.access import build_reader_condition
 from flareline.users.models import User
 
 

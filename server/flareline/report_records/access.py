@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select, true
 
-from flareline.reports.models import Report
+from flareline.report_records.models import Report
 from flareline.users.models import STAFF_ROLES, User
 
 

@@ -1,6 +1,6 @@
 """The words that notifications and exports use for a report's values."""
 
-from flareline.reports.models import ProductionStatus, ReportStatus, ReportType
+from flareline.report_records.models import ProductionStatus, ReportStatus, ReportType
 
 REPORT_TYPE_LABELS = {
     ReportType.FIRE: "Fire",

@@ -18,7 +18,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from flareline.database import Record
-from flareline.files.models import Attachment
+from flareline.report_records.attachments import Attachment
 from flareline.search import UNICODE_COLLATION, build_search_text, fold_case
 from flareline.users.models import User
 
