@@ -2,20 +2,21 @@ from datetime import timedelta
 
 from factory import LazyAttribute, LazyFunction, SelfAttribute, Sequence, SubFactory
 from factory.alchemy import SQLAlchemyModelFactory
-from sqlalchemy.orm import scoped_session, sessionmaker
 from werkzeug.security import generate_password_hash
 
 from flareline.auth.models import UserSession
 from flareline.database import get_current_time
 from flareline.notification_routes.models import NotificationRoute, RouteEvent
-from flareline.reports.models import Report, ReportStatus, ReportType
+from flareline.report_records.models import Report, ReportStatus, ReportType
 from flareline.users.models import Role, User, UserStatus
+from tests.database import factory_session
 
 PASSWORD = "correct horse battery"
 NEW_PASSWORD = "another horse staple"
 
-# Separate from the application's session, so that tests see only committed rows.
-factory_session = scoped_session(sessionmaker(expire_on_commit=False))
+
+def generate_fast_hash(password):
+    return generate_password_hash(password, method="pbkdf2:sha256:1")
 
 
 class BaseFactory(SQLAlchemyModelFactory):
@@ -30,7 +31,7 @@ class UserFactory(BaseFactory):
         model = User
 
     email = Sequence(lambda index: f"user{index}@example.com")
-    password_hash = generate_password_hash(PASSWORD, method="pbkdf2:sha256:1")
+    password_hash = generate_fast_hash(PASSWORD)
     full_name = Sequence(lambda index: f"User {index}")
     company_name = "Acme Castings"
     status = UserStatus.ACTIVE

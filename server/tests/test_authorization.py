@@ -5,15 +5,18 @@ from io import BytesIO
 import pytest
 
 from flareline.users.models import UserStatus
+from tests.api_calls import build_registration, build_report, upload_file
+from tests.applications import create_client
 from tests.factories import PASSWORD, NotificationRouteFactory, UserFactory
-from tests.helpers import build_registration, build_report, create_client, upload_file
 from tests.sample_files import PDF_CONTENT
 
 CALLERS = ("anonymous", "disabled", "supplier", "other_supplier", "monitor", "admin")
 
+# The columns follow CALLERS. The formatter would remove their alignment.
 # fmt: off
 EXPECTED_STATUSES = {
     "GET /health":                                 (200, 200, 200, 200, 200, 200),
+    "GET /status":                                 (200, 200, 200, 200, 200, 200),
     "POST /auth/register":                         (201, 201, 201, 201, 201, 201),
     "POST /auth/login":                            (200, 200, 200, 200, 200, 200),
     "POST /auth/refresh":                          (401, 403, 200, 200, 200, 200),

@@ -1,16 +1,13 @@
 """Converts every exception into an ErrorResponse."""
 
-import time
-
 from flask import Flask, Response, current_app, request
-from flask_limiter import RateLimitExceeded
+from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException, MethodNotAllowed, RequestEntityTooLarge
 
 from flareline.api.schemas import ErrorResponse
 from flareline.errors import HTTP_STATUS_BY_CODE, ApiError, ErrorCode
-from flareline.rate_limits import limiter
 
 CODE_BY_FRAMEWORK_STATUS: dict[int | None, ErrorCode] = {
     404: ErrorCode.NOT_FOUND,
@@ -24,9 +21,9 @@ def register_error_handlers(app: Flask) -> None:
     # Flask logs an unhandled exception and passes it to this handler as InternalServerError.
     app.register_error_handler(HTTPException, handle_http_exception)
     app.register_error_handler(RequestEntityTooLarge, handle_oversized_body)
-    app.register_error_handler(RateLimitExceeded, handle_rate_limit)
     app.register_error_handler(OperationalError, handle_database_outage)
     app.register_error_handler(PoolTimeoutError, handle_database_outage)
+    app.register_error_handler(ValidationError, handle_serialization_failure)
 
 
 def handle_api_error(error: ApiError) -> Response:
@@ -48,13 +45,19 @@ def handle_oversized_body(_error: RequestEntityTooLarge) -> Response:
     return handle_api_error(ApiError(code, f"The request body is limited to {request.max_content_length} bytes"))
 
 
-def handle_rate_limit(error: RateLimitExceeded) -> Response:
-    response = handle_api_error(ApiError(ErrorCode.RATE_LIMITED, f"The limit of {error.description} is exceeded"))
-    if exceeded_limit := limiter.current_limit:
-        response.retry_after = max(1, exceeded_limit.reset_at - int(time.time()))
-    return response
+def handle_storage_failure(error: OSError) -> Response:
+    current_app.logger.error("The file storage failed", exc_info=error)
+    return handle_api_error(ApiError(ErrorCode.SERVICE_UNAVAILABLE, f"The file storage failed: {error.strerror}"))
 
 
 def handle_database_outage(error: Exception) -> Response:
     current_app.logger.error("The database is unavailable", exc_info=error)
     return handle_api_error(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable"))
+
+
+def handle_serialization_failure(error: ValidationError) -> Response:
+    # pydantic catches the exception of a lazily loaded attribute, and keeps only its name and message.
+    causes = [item["ctx"]["error"] for item in error.errors() if item["type"] == "get_attribute_error"]
+    if any(cause.startswith((OperationalError.__name__, PoolTimeoutError.__name__)) for cause in causes):
+        return handle_database_outage(error)
+    raise error

@@ -1,23 +1,24 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, select, update
+from sqlalchemy import ColumnElement, Select, bindparam, delete, func, select, update
 
 from flareline.auth.models import UserSession
 from flareline.auth.passwords import verify_password
 from flareline.auth.tokens import SESSION_LIFETIME, TokenClaims
-from flareline.database import db, get_current_time
-from flareline.email_codes.models import EmailCode
+from flareline.database import db, get_current_time, release_connection
 from flareline.errors import ApiError, ErrorCode
 from flareline.users.models import User, UserStatus
 
 ACTIVITY_WRITE_INTERVAL = timedelta(minutes=5)
+# A constant, so that each request does not build it again.
+SELECT_SESSION = select(UserSession).where(UserSession.id == bindparam("session_id"))
 
 
 def create_session(*, email: str, password: str) -> UserSession:
     password_hash = db.session.scalar(select(User.password_hash).where(User.email == email))
-    # Return the connection to the pool while the hash is computed, so that a burst of sign-ins cannot exhaust it.
-    db.session.commit()
+    # A burst of sign-ins would otherwise exhaust the pool while their hashes are computed.
+    release_connection()
     if not verify_password(password, password_hash):
         raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
 
@@ -36,7 +37,7 @@ def create_session(*, email: str, password: str) -> UserSession:
 
 def authenticate_session(*, claims: TokenClaims) -> UserSession:
     """Load the session of a verified token. An inactive account is reported ahead of a revoked session."""
-    session = db.session.get(UserSession, claims.session_id)
+    session = db.session.scalar(SELECT_SESSION, {"session_id": claims.session_id})
     user = session.user if session else db.session.get(User, claims.user_id)
     if user is not None and user.deleted_at is None:
         _validate_active(user)
@@ -56,14 +57,14 @@ def revoke_session(*, session_id: UUID) -> None:
     db.session.commit()
 
 
-def revoke_access(*, user_id: UUID, except_session_id: UUID | None = None) -> None:
-    """Delete the user's sessions and emailed codes in the caller's transaction."""
+def revoke_user_sessions(*, user_id: UUID, except_session_id: UUID | None = None) -> None:
+    """Delete the user's sessions in the caller's transaction."""
     db.session.execute(delete(UserSession).where(UserSession.user_id == user_id, UserSession.id != except_session_id))
-    db.session.execute(delete(EmailCode).where(EmailCode.user_id == user_id))
 
 
 def build_unexpired_condition() -> ColumnElement[bool]:
-    return UserSession.last_used_at >= get_current_time() - SESSION_LIFETIME
+    # The database's clock, so that a cached statement can include this condition.
+    return UserSession.last_used_at >= func.now() - SESSION_LIFETIME
 
 
 def select_active_session_ids() -> Select[UUID]:

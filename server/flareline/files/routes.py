@@ -5,17 +5,20 @@ from flask import Blueprint, request
 from werkzeug.utils import secure_filename
 from werkzeug.wsgi import FileWrapper
 
+from flareline.api.error_handlers import handle_storage_failure
 from flareline.api.operations import define_operation
 from flareline.auth.guards import get_current_user, require_role
+from flareline.auth.rate_limits import limit_uploads
 from flareline.files import service
 from flareline.files.schemas import AttachmentResponse, DownloadFileQuery, UploadFileRequest
-from flareline.rate_limits import limit_uploads
 from flareline.users.models import Role
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 DOWNLOAD_CHUNK_BYTES = 64 * 1024
 
 blueprint = Blueprint("files", __name__)
+# Also covers the temporary file in which Werkzeug buffers a large request body.
+blueprint.register_error_handler(OSError, handle_storage_failure)
 
 
 @blueprint.before_request

@@ -5,9 +5,11 @@ from typing import IO, Protocol
 from flask import Flask, current_app
 
 from flareline.concurrency import run_in_thread
+from flareline.files.s3_storage import S3Storage
+from flareline.settings import Settings
 
 
-class FileStorage(Protocol):
+class Storage(Protocol):
     """Stores bytes under keys that the server generates. Methods raise OSError on failure."""
 
     def save_file(self, key: str, content: bytes) -> None:
@@ -38,12 +40,13 @@ class DiskStorage:
         return self._root_directory / key[:2] / key
 
 
-def register_storage(app: Flask, storage: FileStorage) -> None:
-    app.extensions["file_storage"] = storage
+def register_storage(app: Flask, settings: Settings) -> None:
+    directory = settings.upload_directory
+    app.extensions["file_storage"] = DiskStorage(directory) if directory else S3Storage(settings)
 
 
-def get_storage() -> FileStorage:
-    storage: FileStorage = current_app.extensions["file_storage"]
+def get_storage() -> Storage:
+    storage: Storage = current_app.extensions["file_storage"]
     return storage
 
 

@@ -1,20 +1,11 @@
-from datetime import datetime
+from sqlalchemy import ColumnElement
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_
-
-from flareline.reports.access import build_read_condition
-from flareline.reports.models import Report, ReportStatus
+from flareline.report_records.access import build_read_condition
+from flareline.report_records.models import Report, ReportStatus
+from flareline.report_records.overdue import IS_UNACKNOWLEDGED
 from flareline.reports.schemas import ReportSelection
 from flareline.search import fold_case, match_substring
-from flareline.settings import get_settings
 from flareline.users.models import User
-
-IS_UNACKNOWLEDGED = Report.acknowledged_at.is_(None)
-
-
-def build_overdue_condition(time: SQLColumnExpression[datetime]) -> ColumnElement[bool]:
-    """Match the unacknowledged reports whose escalation delay had elapsed at time."""
-    return and_(IS_UNACKNOWLEDGED, Report.created_at <= time - get_settings().escalation_delay)
 
 
 def build_filter_conditions(*, reader: User, query: ReportSelection) -> list[ColumnElement[bool]]:

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from flareline.api.pagination import Page, paginate_records
+from flareline.api.pagination import Page, SortOrder, paginate_records
 from flareline.database import db, get_current_time
 from flareline.errors import ApiError, ErrorCode, InvalidFieldsError
 from flareline.files.service import attach_uploads
@@ -16,10 +16,10 @@ from flareline.notifications.routing import (
     notify_update_posted,
 )
 from flareline.notifications.service import request_delivery
-from flareline.reports.access import build_read_condition
+from flareline.report_records.access import build_read_condition
+from flareline.report_records.models import Report, ReportStatus, ReportUpdate, UpdateKind
 from flareline.reports.filters import build_filter_conditions
 from flareline.reports.idempotency import find_repeated_report, find_repeated_update
-from flareline.reports.models import Report, ReportStatus, ReportUpdate, UpdateKind
 from flareline.reports.schemas import (
     CreateReplyRequest,
     CreateReportRequest,
@@ -31,6 +31,7 @@ from flareline.reports.transitions import validate_transition
 from flareline.users.models import User
 
 INITIAL_ACTION = "Report filed"
+RECENT_SEARCH_PERIOD = timedelta(days=14)
 FUTURE_TOLERANCE = timedelta(minutes=5)
 
 
@@ -41,15 +42,16 @@ def create_report(*, supplier: User, content: CreateReportRequest) -> tuple[Repo
 
     now = get_current_time()
     _validate_occurred_at(content.occurred_at, latest_time=now + FUTURE_TOLERANCE)
-    initial_update = ReportUpdate(
-        kind=UpdateKind.FILING,
-        author_id=supplier.id,
-        author_name=supplier.full_name,
+    initial_update = _build_update(
+        UpdateKind.FILING,
+        report_id=content.id,
+        author=supplier,
         to_status=ReportStatus.OPEN,
         action=INITIAL_ACTION,
         has_injuries=content.has_injuries,
         production_status=content.production_status,
         created_at=now,
+        attachments=[],
     )
     report = Report(
         id=content.id,
@@ -67,6 +69,9 @@ def create_report(*, supplier: User, content: CreateReportRequest) -> tuple[Repo
         updated_at=now,
         updates=[initial_update],
     )
+    if not content.attachment_paths:
+        # Saves the query that would load the empty collection for the response.
+        report.attachments = []
     db.session.add(report)
     db.session.flush()
     attach_uploads(paths=content.attachment_paths, uploader=supplier, report_id=report.id)
@@ -172,6 +177,12 @@ def get_report(*, report_id: UUID, reader: User, for_update: bool = False) -> Re
 
 def list_reports(*, reader: User, query: ReportListQuery) -> Page[Report]:
     conditions = build_filter_conditions(reader=reader, query=query)
+    if query.q and query.order == SortOrder.NEWEST:
+        # PostgreSQL reads every match of a common term that it takes for rare. Recent reports fill that term's page.
+        is_recent = Report.created_at > get_current_time() - RECENT_SEARCH_PERIOD
+        recent_page = paginate_records(Report, conditions=[*conditions, is_recent], query=query)
+        if recent_page.next_cursor:
+            return recent_page
     return paginate_records(Report, conditions=conditions, query=query, order=query.order)
 
 

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select, text, update
+from sqlalchemy import select, text
 
 from flareline.email_codes.codes import (
     FAILURE_WINDOW,
@@ -12,17 +12,12 @@ from flareline.email_codes.codes import (
 from flareline.email_codes.models import CodeFailure, EmailCode
 from flareline.email_codes.service import delete_expired_codes
 from flareline.notifications.models import Notification
-from tests.factories import NEW_PASSWORD, PASSWORD, UserFactory, factory_session
-from tests.helpers import (
-    count_rows,
-    create_client_at,
-    extract_code,
-    get_error,
-    get_invalid_fields,
-    get_sorted_statuses,
-    post_login,
-    run_concurrently,
-)
+from tests.api_calls import post_login
+from tests.applications import create_client_at
+from tests.concurrency import run_concurrently
+from tests.database import count_rows, factory_session, subtract_time
+from tests.factories import NEW_PASSWORD, PASSWORD, UserFactory
+from tests.responses import extract_code, get_error, get_invalid_fields, get_sorted_statuses
 
 RESET_PATH = "/auth/password-reset"
 CONFIRMATION_PATH = "/auth/email-confirmation"
@@ -41,11 +36,6 @@ def post_code(client, user, code, path=RESET_PATH, new_password=NEW_PASSWORD):
 def post_wrong_codes(client, user, count=MAX_FAILURES_PER_CODE_AND_ADDRESS):
     for _ in range(count):
         assert get_error(post_code(client, user, "0")) == INVALID_CODE
-
-
-def subtract_time(column, duration):
-    factory_session.execute(update(column.class_).values({column: column - duration}))
-    factory_session.commit()
 
 
 @pytest.fixture
@@ -110,7 +100,7 @@ def test_code_is_accepted_as_typed(anonymous_client, supplier, code, digits):
 
 
 def test_code_works_once_under_concurrent_requests(anonymous_client, supplier, code):
-    responses = run_concurrently([lambda: post_code(anonymous_client, supplier, code)] * 3)
+    responses = run_concurrently([lambda: post_code(anonymous_client, supplier, code)] * 3, last_table="email_codes")
 
     assert get_sorted_statuses(responses) == [204, 422, 422]
 
@@ -146,6 +136,13 @@ def test_password_change_revokes_the_code(supplier_client, supplier, code):
     assert get_error(post_code(supplier_client, supplier, code)) == INVALID_CODE
 
 
+def test_enabling_an_account_does_not_restore_its_code(admin_client, supplier, code):
+    for status in ("disabled", "active"):
+        admin_client.patch(f"/users/{supplier.id}", json={"status": status})
+
+    assert get_error(post_code(admin_client, supplier, code)) == INVALID_CODE
+
+
 def test_short_password_does_not_consume_the_code(anonymous_client, supplier, code):
     assert get_invalid_fields(post_code(anonymous_client, supplier, code, new_password="short")) == ["newPassword"]
     assert post_code(anonymous_client, supplier, code).status_code == 204
@@ -160,7 +157,7 @@ def test_address_has_5_attempts_for_a_code(anonymous_client, supplier, code, fai
 
 @pytest.mark.usefixtures("code")
 def test_concurrent_guesses_get_no_extra_attempts(anonymous_client, supplier):
-    run_concurrently([lambda: post_code(anonymous_client, supplier, "0")] * 8)
+    run_concurrently([lambda: post_code(anonymous_client, supplier, "0")] * 8, last_table="code_failures")
 
     assert count_rows(CodeFailure) == MAX_FAILURES_PER_CODE_AND_ADDRESS
 

@@ -1,8 +1,10 @@
 import pytest
 
 from flareline.users.models import UserStatus
+from tests.api_calls import build_registration, post_login
+from tests.applications import create_client
 from tests.factories import UserFactory
-from tests.helpers import build_registration, create_client, get_error, post_login
+from tests.responses import get_error
 
 
 def test_login_returns_an_access_token_for_the_user(app, anonymous_client, supplier):
@@ -48,3 +50,15 @@ def test_unknown_email_gets_the_response_of_a_wrong_password(anonymous_client, s
     expected_body = post_login(anonymous_client, supplier.email, "wrong").json
 
     assert post_login(anonymous_client, "unknown@example.com").json == expected_body
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_error"),
+    [({"password_hash": "replaced"}, (401, "invalid_credentials")), ({"status": "disabled"}, (403, "access_denied"))],
+)
+def test_change_during_the_password_check_prevents_the_session(
+    anonymous_client, supplier, change_user_before, changes, expected_error
+):
+    change_user_before("flareline.auth.service.verify_password", supplier, **changes)
+
+    assert get_error(post_login(anonymous_client, supplier.email)) == expected_error

@@ -2,18 +2,13 @@ from datetime import timedelta
 
 import pytest
 
-from flareline.files.models import Attachment
-from flareline.reports.models import Report
-from tests.factories import ReportFactory, factory_session
-from tests.helpers import (
-    build_report,
-    count_rows,
-    get_error,
-    get_sorted_statuses,
-    post_update,
-    run_concurrently,
-    upload_file,
-)
+from flareline.report_records.attachments import Attachment
+from flareline.report_records.models import Report
+from tests.api_calls import build_report, fetch_report, post_update, upload_file
+from tests.concurrency import run_concurrently
+from tests.database import count_rows, subtract_time
+from tests.factories import ReportFactory
+from tests.responses import get_error, get_sorted_statuses
 
 
 def post_report(client, paths):
@@ -38,7 +33,7 @@ def test_update_files_appear_on_the_update_only(monitor_client):
 
     post_update(monitor_client, report, note="Recovery plan", attachmentPaths=paths)
 
-    body = monitor_client.get(f"/reports/{report.id}").json
+    body = fetch_report(monitor_client, report)
     assert (get_paths(body), get_paths(body["updates"][0])) == ([], paths)
 
 
@@ -66,7 +61,7 @@ def test_upload_of_another_user_cannot_be_attached(supplier_client, other_suppli
 def test_upload_is_attached_to_only_one_of_concurrent_reports(supplier_client):
     path = upload_file(supplier_client)
 
-    responses = run_concurrently([lambda: post_report(supplier_client, [path])] * 4)
+    responses = run_concurrently([lambda: post_report(supplier_client, [path])] * 4, last_table="notifications")
 
     assert get_sorted_statuses(responses) == [201, 404, 404, 404]
 
@@ -74,8 +69,7 @@ def test_upload_is_attached_to_only_one_of_concurrent_reports(supplier_client):
 @pytest.mark.parametrize(("age", "expected_status"), [(timedelta(days=6, hours=23), 201), (timedelta(days=7), 404)])
 def test_unattached_upload_expires_after_7_days(supplier_client, age, expected_status):
     path = upload_file(supplier_client)
-    factory_session.get(Attachment, path).created_at -= age
-    factory_session.commit()
+    subtract_time(Attachment.created_at, age)
 
     assert post_report(supplier_client, [path]).status_code == expected_status
 
@@ -97,4 +91,4 @@ def test_unavailable_path_changes_no_status(monitor_client):
 
     post_update(monitor_client, report, toStatus="closed", attachmentPaths=["unknown"])
 
-    assert monitor_client.get(f"/reports/{report.id}").json["status"] == "open"
+    assert fetch_report(monitor_client, report)["status"] == "open"

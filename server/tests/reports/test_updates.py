@@ -2,13 +2,12 @@ from functools import partial
 
 import pytest
 
-from flareline.reports.models import ReportStatus, ReportUpdate
+from flareline.report_records.models import ReportStatus, ReportUpdate
+from tests.api_calls import fetch_report, post_update
+from tests.concurrency import run_concurrently
+from tests.database import count_rows
 from tests.factories import AcknowledgedReportFactory, ReportFactory, UserFactory
-from tests.helpers import count_rows, get_error, get_invalid_fields, get_sorted_statuses, post_update, run_concurrently
-
-
-def fetch_report(client, report):
-    return client.get(f"/reports/{report.id}").json
+from tests.responses import get_error, get_invalid_fields, get_sorted_statuses
 
 
 @pytest.mark.parametrize(
@@ -87,7 +86,9 @@ def test_only_one_of_concurrent_transitions_succeeds(sign_in):
     report = ReportFactory()
     clients = [sign_in(monitor) for monitor in UserFactory.create_batch(5, role="monitor")]
 
-    responses = run_concurrently([partial(post_update, client, report, toStatus="closed") for client in clients])
+    responses = run_concurrently(
+        [partial(post_update, client, report, toStatus="closed") for client in clients], last_table="notifications"
+    )
 
     assert get_sorted_statuses(responses) == [201] + [409] * 4
 

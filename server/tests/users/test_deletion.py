@@ -3,17 +3,11 @@ from functools import partial
 import pytest
 from sqlalchemy import text
 
-from tests.factories import PASSWORD, NotificationRouteFactory, UserFactory, factory_session
-from tests.helpers import (
-    build_registration,
-    file_report,
-    get_error,
-    get_item_ids,
-    get_sorted_statuses,
-    post_login,
-    run_concurrently,
-    upload_file,
-)
+from tests.api_calls import build_registration, file_report, post_login, upload_file
+from tests.concurrency import run_concurrently
+from tests.database import factory_session
+from tests.factories import PASSWORD, NotificationRouteFactory, UserFactory
+from tests.responses import get_error, get_item_ids, get_sorted_statuses
 
 
 def delete_account(client, password=PASSWORD):
@@ -88,6 +82,8 @@ def test_last_admin_cannot_be_deleted(admin_client, admin):
 
 
 def test_concurrent_deletions_leave_one_admin(sign_in):
-    responses = run_concurrently([partial(delete_account, sign_in(UserFactory(role="admin"))) for _ in range(2)])
+    responses = run_concurrently(
+        [partial(delete_account, sign_in(UserFactory(role="admin"))) for _ in range(2)], last_table="email_codes"
+    )
 
     assert get_sorted_statuses(responses) == [204, 409]

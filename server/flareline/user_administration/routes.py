@@ -4,27 +4,29 @@ from flask import Blueprint
 
 from flareline.api.operations import define_operation
 from flareline.auth.guards import get_current_user, require_role
-from flareline.users import service
-from flareline.users.models import Role
-from flareline.users.schemas import (
+from flareline.auth.rate_limits import limit_registrations
+from flareline.user_administration import registration, service
+from flareline.user_administration.schemas import (
     ApproveUserRequest,
     RejectUserRequest,
     UpdateUserRequest,
     UserCountsResponse,
     UserListQuery,
     UserPage,
-    UserResponse,
 )
+from flareline.users import service as user_service
+from flareline.users.models import Role
+from flareline.users.schemas import RegisterRequest, UserResponse
 
-blueprint = Blueprint("users", __name__)
+blueprint = Blueprint("user_administration", __name__)
 
 
-@blueprint.get("/me")
-@require_role(*Role)
-@define_operation("getMe", {200: UserResponse})
-def get_me() -> UserResponse:
-    """Get the caller's account."""
-    return UserResponse.model_validate(get_current_user())
+@blueprint.post("/auth/register")
+@define_operation("register", {201: UserResponse}, errors=(409, 429), is_public=True)
+@limit_registrations
+def register_user(json: RegisterRequest) -> tuple[UserResponse, int]:
+    """Create an account that awaits approval."""
+    return UserResponse.model_validate(registration.register_user(registration=json)), 201
 
 
 @blueprint.get("/users")
@@ -48,7 +50,7 @@ def get_user_counts() -> UserCountsResponse:
 @define_operation("getUser", {200: UserResponse}, errors=(404,))
 def get_user(user_id: UUID) -> UserResponse:
     """Get an account."""
-    return UserResponse.model_validate(service.get_user(user_id=user_id))
+    return UserResponse.model_validate(user_service.get_user(user_id=user_id))
 
 
 @blueprint.post("/users/<uuid:user_id>/approve")
@@ -56,7 +58,7 @@ def get_user(user_id: UUID) -> UserResponse:
 @define_operation("approveUser", {200: UserResponse}, errors=(404, 409))
 def approve_user(user_id: UUID, json: ApproveUserRequest) -> UserResponse:
     """Activate a pending or rejected account with a role."""
-    user = service.approve_user(user_id=user_id, role=json.role, approver=get_current_user())
+    user = service.approve_user(user_id=user_id, role=json.role, actor=get_current_user())
     return UserResponse.model_validate(user)
 
 
