@@ -3,22 +3,22 @@ import type { KeyValueStore } from '@/services/device/keyValueStore'
 export type StoredValue<Value> = {
   /** Resolves to null for a missing or unreadable value, because a storage failure must not prevent a report. */
   load: () => Promise<Value | null>
+  loadOrThrow: () => Promise<Value | null>
   save: (value: Value) => Promise<void>
   remove: () => Promise<void>
 }
 
 /** `key` names the format version. A change to `Value` that old data cannot satisfy needs a migration. */
 export function createStoredValue<Value>(store: KeyValueStore, key: string): StoredValue<Value> {
+  async function loadOrThrow(): Promise<Value | null> {
+    const json = await store.getItem(key)
+    // Only `save` writes this key, so the stored JSON has this type.
+    return json === null ? null : (JSON.parse(json) as Value)
+  }
+
   return {
-    async load() {
-      try {
-        const json = await store.getItem(key)
-        // Only `save` writes this key, so the stored JSON has this type.
-        return json === null ? null : (JSON.parse(json) as Value)
-      } catch {
-        return null
-      }
-    },
+    load: () => loadOrThrow().catch(() => null),
+    loadOrThrow,
     save: (value) => store.setItem(key, JSON.stringify(value)),
     remove: () => store.removeItem(key),
   }

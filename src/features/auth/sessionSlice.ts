@@ -21,7 +21,8 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionStarted: (_state, { payload }: PayloadAction<{ user: User; drafts: Draft[] }>) => ({
+    /** `drafts` is null when the stored drafts could not be read. */
+    sessionStarted: (_state, { payload }: PayloadAction<{ user: User; drafts: Draft[] | null }>) => ({
       isRestoring: false,
       user: payload.user,
       endError: null,

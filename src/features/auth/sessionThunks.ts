@@ -72,7 +72,13 @@ export function saveUser(user: User): AppThunk {
 
 function startSession(user: User, tokens: TokenPair): AppThunk {
   return async (dispatch, _getState, { storage, apiClient }) => {
-    const drafts = (await storage.getDrafts(user.id).load()) ?? []
+    const drafts = await storage
+      .getDrafts(user.id)
+      .loadOrThrow()
+      .then(
+        (storedDrafts) => storedDrafts ?? [],
+        () => null,
+      )
     apiClient.setTokens(tokens)
     dispatch(sessionStarted({ user, drafts }))
   }

@@ -7,9 +7,7 @@ import { recoverInterruptedPick } from './pickAttachments'
 
 export function addDraftListeners(startListening: StartListening): void {
   startListening({
-    // Saving on sessionStarted would overwrite stored drafts that failed to load.
-    predicate: (action, state, previousState) =>
-      !sessionStarted.match(action) && selectDrafts(state) !== selectDrafts(previousState),
+    predicate: (_action, state, previousState) => selectDrafts(state) !== selectDrafts(previousState),
     effect: (_action, { dispatch }) => dispatch(saveDrafts()),
   })
 
@@ -17,7 +15,7 @@ export function addDraftListeners(startListening: StartListening): void {
     actionCreator: sessionStarted,
     effect: async ({ payload }, { dispatch }) => {
       await dispatch(recoverInterruptedPick())
-      for (const { id } of payload.drafts) dispatch(draftActions.draftClosed({ draftId: id }))
+      for (const { id } of payload.drafts ?? []) dispatch(draftActions.draftClosed({ draftId: id }))
     },
   })
 

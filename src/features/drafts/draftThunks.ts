@@ -1,14 +1,21 @@
 import { selectUser } from '@/features/auth/sessionSlice'
 import type { AppThunk } from '@/store/createStore'
 
-import { draftActions, selectAttachments, selectDrafts } from './draftsSlice'
+import { draftActions, selectAttachments, selectDrafts, selectHasLoadFailed } from './draftsSlice'
 
 export function saveDrafts(): AppThunk {
   return async (dispatch, getState, { storage }) => {
     const user = selectUser(getState())
     if (user === null) return
+    const storedDrafts = storage.getDrafts(user.id)
     try {
-      await storage.getDrafts(user.id).save(selectDrafts(getState()))
+      if (selectHasLoadFailed(getState())) {
+        // Saving without the drafts that could not be read at launch would overwrite them.
+        const recoveredDrafts = (await storedDrafts.loadOrThrow()) ?? []
+        if (selectUser(getState())?.id !== user.id) return
+        dispatch(draftActions.draftsRecovered(recoveredDrafts))
+      }
+      await storedDrafts.save(selectDrafts(getState()))
       dispatch(draftActions.saveFinished({ hasFailed: false }))
     } catch {
       dispatch(draftActions.saveFinished({ hasFailed: true }))

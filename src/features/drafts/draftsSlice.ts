@@ -7,12 +7,13 @@ import type { Draft, DraftAttachment } from '@/storage/draft'
 type DraftsState = {
   /** The signed-in user's unsent reports and updates. */
   items: Draft[]
+  hasLoadFailed: boolean
   hasSaveFailed: boolean
 }
 
 type DraftAction<Payload = object> = PayloadAction<{ draftId: string } & Payload>
 
-const initialState: DraftsState = { items: [], hasSaveFailed: false }
+const initialState: DraftsState = { items: [], hasLoadFailed: false, hasSaveFailed: false }
 const NO_ATTACHMENTS: DraftAttachment[] = []
 
 function findDraft(state: DraftsState, draftId: string): Draft | undefined {
@@ -112,13 +113,21 @@ export const draftsSlice = createSlice({
         .find(({ localPath }) => localPath === payload.localPath)
       if (attachment) attachment.uploadedPath = payload.uploadedPath
     },
+    draftsRecovered(state, { payload }: PayloadAction<Draft[]>) {
+      if (state.hasLoadFailed) state.items.push(...payload)
+      state.hasLoadFailed = false
+    },
     saveFinished(state, { payload }: PayloadAction<{ hasFailed: boolean }>) {
       state.hasSaveFailed = payload.hasFailed
     },
   },
   extraReducers: (builder) => {
     builder
-      .addCase(sessionStarted, (_state, { payload }) => ({ ...initialState, items: payload.drafts }))
+      .addCase(sessionStarted, (_state, { payload }) => ({
+        ...initialState,
+        items: payload.drafts ?? [],
+        hasLoadFailed: payload.drafts === null,
+      }))
       .addCase(sessionEnded, () => initialState)
   },
   selectors: {
@@ -144,6 +153,7 @@ export const draftsSlice = createSlice({
       state.items
         .filter((draft) => draft.isEdited && (!reportId || (draft.kind !== 'report' && draft.reportId === reportId)))
         .map(({ id }) => id),
+    selectHasLoadFailed: (state) => state.hasLoadFailed,
     selectHasSaveFailed: (state) => state.hasSaveFailed,
   },
 })
@@ -157,5 +167,6 @@ export const {
   selectUpdateDraft,
   selectReplyDraft,
   selectUnsentDraftIds,
+  selectHasLoadFailed,
   selectHasSaveFailed,
 } = draftsSlice.selectors

@@ -33,6 +33,7 @@ export function addOutboxListeners(startListening: StartListening): void {
       sessionStarted,
       isRetryTrigger,
       draftActions.draftQueued,
+      draftActions.draftsRecovered,
       draftActions.attachmentsMoved,
       draftActions.recordReceived,
     ),
