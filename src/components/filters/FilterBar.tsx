@@ -11,7 +11,7 @@ export type ActiveFilter = { label: string; onRemove: () => void }
 
 type Props = {
   searchField: ReactNode
-  /** The most used filters, as chips that are always at hand. */
+  /** The most used filters, which are always at hand. */
   quickFilter: ReactNode
   /** The filters in effect that `quickFilter` does not show. */
   activeFilters: ActiveFilter[]
@@ -21,9 +21,9 @@ type Props = {
 export function FilterBar({ searchField, quickFilter, activeFilters, onOpenFilters }: Props): ReactNode {
   const { isCompact } = useWindowLayout()
   return (
-    <View className={clsx('w-full max-w-readable self-center', isCompact ? 'pt-2' : 'pt-4')}>
+    <View className={isCompact ? 'max-w-full self-center pt-2' : 'w-full max-w-readable self-center pt-4'}>
       <View className={isCompact ? 'flex-row items-center' : 'gap-2'}>
-        <View className={clsx('flex-row gap-2', isCompact ? 'w-72 pl-4' : 'px-4')}>
+        <View className={clsx('flex-row gap-2', isCompact ? 'w-64 pl-4' : 'px-4')}>
           <View className="flex-1">{searchField}</View>
           <Pressable
             role="button"
@@ -38,9 +38,9 @@ export function FilterBar({ searchField, quickFilter, activeFilters, onOpenFilte
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="px-4"
+          contentContainerClassName="grow px-4"
         >
-          <View className={clsx('gap-x-2', isCompact && 'flex-row')}>{quickFilter}</View>
+          <View className={isCompact ? 'flex-row items-center gap-2' : 'grow gap-1'}>{quickFilter}</View>
         </ScrollView>
       </View>
       <View className="flex-row flex-wrap gap-x-2 px-4">

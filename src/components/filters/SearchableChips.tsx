@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { Text } from 'react-native'
+import { ScrollView, Text } from 'react-native'
 
 import type { Page } from '@/services/api/types'
 
@@ -35,12 +35,15 @@ export function SearchableChips<Item>({
     <Field label={label} hint={query.isFetching ? 'Searching…' : moreResultsHint}>
       <SearchField {...searchProps} />
       <ErrorBanner error={query.error} action={{ label: 'Retry', onPress: query.refetch }} />
-      <FilterChips
-        label={label}
-        options={options}
-        value={selectedOption?.value}
-        onChange={(value) => onChange(options.find((option) => option.value === value))}
-      />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        <FilterChips
+          isSingleLine
+          label={label}
+          options={options}
+          value={selectedOption?.value}
+          onChange={(value) => onChange(options.find((option) => option.value === value))}
+        />
+      </ScrollView>
       {query.data?.items.length === 0 && <Text className="text-caption text-textMuted">Nothing found.</Text>}
     </Field>
   )

@@ -11,7 +11,7 @@ export function Chip({ label, isSelected, trailingIcon, ...pressableProps }: Pro
     <Pressable aria-label={label} className="min-h-11 max-w-full justify-center active:opacity-75" {...pressableProps}>
       <View
         className={clsx(
-          'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 py-1',
+          'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1',
           isSelected ? 'border-brand bg-brand' : 'border-borderStrong bg-surface',
         )}
       >

@@ -5,7 +5,7 @@ import { FilterChips } from '@/components/filters/FilterChips'
 import { SearchField } from '@/components/filters/SearchField'
 import { TYPE_APPEARANCES } from '@/features/reports/appearances'
 
-import { TriageChips } from './TriageChips'
+import { TriageToggles } from './TriageToggles'
 import { DERIVED_STATUS_OPTIONS, STATUS_OPTIONS, type FilterProps } from '../filterOptions'
 import { IncidentFilterSheet } from './IncidentFilterSheet'
 
@@ -23,6 +23,7 @@ export function IncidentFilterBar({ filters, onChange }: FilterProps): ReactNode
         }
         quickFilter={
           <>
+            <TriageToggles filters={filters} onChange={onChange} />
             <FilterChips
               isSingleLine
               label="Status"
@@ -30,7 +31,6 @@ export function IncidentFilterBar({ filters, onChange }: FilterProps): ReactNode
               value={filters.status}
               onChange={(status) => onChange({ ...filters, status })}
             />
-            <TriageChips filters={filters} onChange={onChange} />
           </>
         }
         activeFilters={listActiveFilters({ filters, onChange })}

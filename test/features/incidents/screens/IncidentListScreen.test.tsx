@@ -37,14 +37,14 @@ it('reaches the unacknowledged injuries, oldest first, in two taps from the Dash
   expectListParams({ isUnacknowledged: true, hasInjuries: true, order: 'oldest' })
 })
 
-describe('triage chip', () => {
+describe('triage toggle', () => {
   beforeEach(() => pressControl('tab', 'Incidents'))
 
   it.each([
     ['Unacknowledged', { isUnacknowledged: true, order: 'oldest' }],
     ['Injuries', { hasInjuries: true }],
-    ['Production stopped', { productionStatus: 'stopped' }],
-    ['Assigned to me', { isAssignedToMe: true }],
+    ['Stopped', { productionStatus: 'stopped' }],
+    ['Mine', { isAssignedToMe: true }],
   ])('"%s" requests %j', async (label, expectedParams) => {
     await pressControl('checkbox', label)
 
