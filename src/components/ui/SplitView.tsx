@@ -12,11 +12,21 @@ import { StateMessage } from './StateMessage'
 
 export type Selection = { selectedId: string | null; selectItem: (id: string) => void; clearSelection: () => void }
 
-/** Selects in place where list and detail fit side by side, and otherwise calls `openDetailScreen`. */
-export function useSelection(openDetailScreen: (id: string) => void): Selection {
+/**
+ * Selects in place where list and detail fit side by side, and otherwise calls `openDetailScreen`.
+ * A new `filters` object clears a selection that would cover the filtered list.
+ */
+export function useSelection(openDetailScreen: (id: string) => void, filters?: object): Selection {
   const { isSplit } = useWindowLayout()
   const [selectedId, setSelectedId] = useState<string | null>(null)
   const clearSelection = useCallback(() => setSelectedId(null), [])
+  const [previousFilters, setPreviousFilters] = useState(filters)
+
+  if (filters !== previousFilters) {
+    setPreviousFilters(filters)
+    if (!isSplit) clearSelection()
+  }
+
   return { selectedId, selectItem: isSplit ? setSelectedId : openDetailScreen, clearSelection }
 }
 

@@ -49,3 +49,27 @@ describe('a detail that covers its list after a rotation', () => {
     expect(screen.queryByText('Timeline')).not.toBeOnTheScreen()
   })
 })
+
+describe('a selection in Incidents, after a rotation on the Dashboard', () => {
+  beforeEach(async () => {
+    const fixture = await createSignedInFixture({ role: 'monitor' })
+    addReport(fixture)
+    await renderApp(fixture)
+    await pressButton(/^Open:/)
+    await pressButton(/INC-1001/)
+    await pressControl('tab', 'Dashboard')
+    await setWindowSize(WINDOW_SIZES.tabletPortrait)
+  })
+
+  it('does not cover the list that a tile opens', async () => {
+    await pressButton(/^Open:/)
+
+    expect(screen.queryByText('Timeline')).not.toBeOnTheScreen()
+  })
+
+  it('is kept when its tab is reopened', async () => {
+    await pressControl('tab', 'Incidents')
+
+    expect(screen.getByText('Timeline')).toBeOnTheScreen()
+  })
+})

@@ -19,7 +19,7 @@ export function IncidentListScreen({ navigation, route }: TabScreenProps<'Incide
   const hasFilters = Object.values(filters).some(Boolean)
   const query = useReportList(filters)
   return (
-    <ReportSplitView>
+    <ReportSplitView filters={route.params?.filters}>
       {(renderCard) => (
         <Screen title="Incidents" trailing={<ExportButton filters={filters} />}>
           <IncidentFilterBar filters={filters} onChange={setFilters} />

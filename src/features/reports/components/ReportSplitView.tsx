@@ -6,16 +6,20 @@ import type { ReportSummary } from '@/services/api/types'
 
 import { ReportCard } from './ReportCard'
 import { ReportDetail } from './ReportDetail'
+import type { ReportFilters } from '../reportFilters'
 
 type Props = {
+  /** Compared by reference. See `useSelection`. */
+  filters?: ReportFilters
   /** Renders the list. A card from `renderCard` opens its report in the way that suits the window. */
   children: (renderCard: (report: ReportSummary) => ReactNode) => ReactNode
 }
 
-export function ReportSplitView({ children }: Props): ReactNode {
+export function ReportSplitView({ filters, children }: Props): ReactNode {
   const navigation = useNavigation()
   const selection = useSelection(
     useCallback((reportId) => navigation.navigate('ReportDetail', { reportId }), [navigation]),
+    filters,
   )
   return (
     <SplitView
