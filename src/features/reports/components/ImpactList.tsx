@@ -1,10 +1,18 @@
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 
+import { lowercaseFirstLetter } from '@/utils/text'
+
 import type { ImpactItem } from '../impact'
 
-export function ImpactList({ items }: { items: ImpactItem[] }): ReactNode {
-  if (items.length === 0) return null
+type Props = {
+  items: ImpactItem[]
+  /** The unanswered questions, which share one line. */
+  unknownLabels?: string[]
+}
+
+export function ImpactList({ items, unknownLabels = [] }: Props): ReactNode {
+  if (items.length === 0 && unknownLabels.length === 0) return null
   return (
     <View className="gap-1.5 rounded-xl border border-border bg-surfaceMuted px-3 py-2.5">
       {items.map(({ label, value }) => (
@@ -13,6 +21,12 @@ export function ImpactList({ items }: { items: ImpactItem[] }): ReactNode {
           <Text className="max-w-full text-secondary font-semibold text-textPrimary">{value}</Text>
         </View>
       ))}
+      {unknownLabels.length > 0 && (
+        <Text className="text-caption text-textMuted">
+          <Text className="font-bold">Unknown: </Text>
+          {unknownLabels.map(lowercaseFirstLetter).join(', ')}
+        </Text>
+      )}
     </View>
   )
 }

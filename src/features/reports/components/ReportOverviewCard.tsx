@@ -11,12 +11,16 @@ import { useDateTimeFormat } from '@/hooks/useDateTimeFormat'
 import type { Report } from '@/services/api/types'
 
 import { ImpactList } from './ImpactList'
-import { listImpact } from '../impact'
+import { listImpact, listImpactChanges } from '../impact'
 import { ReportHeading } from './ReportHeading'
 
 export function ReportOverviewCard({ report }: { report: Report }): ReactNode {
   const { formatDateTime } = useDateTimeFormat()
   const phoneNumber = isStaff(useCurrentUser()) ? report.supplierPhoneNumber : null
+  const answeredItems = listImpactChanges(report)
+  const unknownLabels = listImpact(report)
+    .map(({ label }) => label)
+    .filter((label) => !answeredItems.some((item) => item.label === label))
   return (
     <Card className="gap-3">
       <ReportHeading report={report} subtitle={report.companyName} />
@@ -29,7 +33,7 @@ export function ReportOverviewCard({ report }: { report: Report }): ReactNode {
         <IconText icon="person-outline" text={`Reported by ${report.supplierName}`} />
       </View>
       <AttachmentList attachments={report.attachments} />
-      <ImpactList items={listImpact(report)} />
+      <ImpactList items={answeredItems} unknownLabels={unknownLabels} />
       {phoneNumber !== null && <CallButton label="Call the reporter" phoneNumber={phoneNumber} />}
     </Card>
   )

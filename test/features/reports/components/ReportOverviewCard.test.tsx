@@ -13,15 +13,22 @@ async function openReport(role: User['role'], overrides: Partial<Report>) {
 }
 
 it.each([
-  [{ hasInjuries: null }, 'Anyone hurt', 'Unknown'],
   [{ hasInjuries: false }, 'Anyone hurt', 'No'],
   [{ hasInjuries: true }, 'Anyone hurt', 'Yes'],
-  [{ stockCoverDays: null }, 'Stock cover', 'Unknown'],
   [{ stockCoverDays: 0 }, 'Stock cover', '0 days'],
 ])('shows %j as "%s: %s"', async (impact, label, expectedValue) => {
   await openReport('monitor', impact)
 
   expect(screen.getByText(label).parent).toHaveTextContent(label + expectedValue)
+})
+
+it.each([
+  [{}, 'Unknown: anyone hurt, production, expected recovery, affected parts, stock cover'],
+  [{ hasInjuries: false, stockCoverDays: 0 }, 'Unknown: production, expected recovery, affected parts'],
+])('lists the questions that %j leaves unanswered', async (impact, expectedText) => {
+  await openReport('monitor', impact)
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })
 
 describe('Call the reporter', () => {
