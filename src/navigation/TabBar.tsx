@@ -82,6 +82,7 @@ function TabButton({ label, icon, badge, isSelected, onPress }: TabButtonProps):
       </View>
       <Text
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
         className={clsx('text-pill', isSelected ? 'font-bold text-brandText' : 'font-medium text-textMuted')}
       >

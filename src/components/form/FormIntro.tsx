@@ -1,14 +1,21 @@
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 
+import { useWindowLayout } from '@/theme/useWindowLayout'
+
 import type { IconName } from '../ui/Icon'
 import { IconBadge } from '../ui/IconBadge'
 
 export function FormIntro({ icon, title, message }: { icon: IconName; title: string; message: string }): ReactNode {
+  const { isCompact } = useWindowLayout()
   return (
-    <View className="gap-2 py-2">
-      <IconBadge icon={icon} tone="error" size={56} />
-      <Text role="heading" className="mt-2 text-title font-bold text-textPrimary">
+    <View className="gap-2">
+      {!isCompact && (
+        <View className="py-2">
+          <IconBadge icon={icon} tone="error" size={56} />
+        </View>
+      )}
+      <Text role="heading" className="text-title font-bold text-textPrimary">
         {title}
       </Text>
       <Text className="text-body text-textSecondary">{message}</Text>

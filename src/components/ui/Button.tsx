@@ -49,7 +49,7 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-[50px] flex-row items-center justify-center gap-2 overflow-hidden rounded-2xl px-4 py-2 active:opacity-75',
+        'min-h-[50px] max-w-full flex-row items-center justify-center gap-2 overflow-hidden rounded-2xl px-4 py-2 active:opacity-75',
         style.className,
         className,
       )}

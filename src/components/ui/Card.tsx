@@ -34,7 +34,7 @@ export function PressableCard({
       className={clsx(
         CARD_CLASS_NAME,
         'active:opacity-75',
-        isSelected ? 'border-brandText' : 'border-border',
+        isSelected ? 'border-2 border-brandText p-[15px]' : 'border-border',
         className,
       )}
       style={SHADOWS.card}

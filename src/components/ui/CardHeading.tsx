@@ -4,6 +4,8 @@ import { Text, View } from 'react-native'
 type Props = {
   leading: ReactNode
   title: string
+  /** Omit to show the whole title. */
+  titleLineCount?: number
   subtitle: string
   /** Omit to show the whole subtitle. */
   subtitleLineCount?: number
@@ -11,13 +13,22 @@ type Props = {
 }
 
 /** `trailing` moves under the title when both do not fit, so neither is truncated. */
-export function CardHeading({ leading, title, subtitle, subtitleLineCount, trailing }: Props): ReactNode {
+export function CardHeading({
+  leading,
+  title,
+  titleLineCount,
+  subtitle,
+  subtitleLineCount,
+  trailing,
+}: Props): ReactNode {
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-start gap-3">
       {leading}
-      <View className="flex-1">
+      <View className="min-h-11 flex-1 justify-center">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text className="max-w-full text-heading font-bold text-textPrimary">{title}</Text>
+          <Text numberOfLines={titleLineCount} className="max-w-full text-heading font-bold text-textPrimary">
+            {title}
+          </Text>
           {trailing}
         </View>
         {subtitle !== '' && (

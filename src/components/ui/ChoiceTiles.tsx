@@ -20,7 +20,7 @@ export function ChoiceTiles<Value>({ label, choices, value, onChange }: Props<Va
           aria-checked={choice.value === value}
           onPress={() => onChange(choice.value)}
           className={clsx(
-            'min-w-[92px] max-w-full grow items-center justify-center gap-1 rounded-2xl active:opacity-75',
+            'min-w-16 max-w-full grow items-center justify-center gap-1 rounded-2xl active:opacity-75',
             choice.value === value
               ? 'border-2 border-brandText bg-brandTint p-[9px]'
               : 'border border-borderStrong bg-surface p-2.5',

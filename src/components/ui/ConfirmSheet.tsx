@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 
 import { Button } from './Button'
+import { DecisionButtons } from './DecisionButtons'
 import { Sheet } from './Sheet'
 
 type Props = {
@@ -29,10 +29,16 @@ export function ConfirmSheet({
   return (
     <Sheet {...sheetProps}>
       {children}
-      <View className="gap-1">
-        <Button label={confirmLabel} isLoading={isLoading} isDisabled={isConfirmDisabled} onPress={onConfirm} />
-        <Button label={cancelLabel} variant="plain" onPress={sheetProps.onClose} />
-      </View>
+      <DecisionButtons>
+        <Button
+          label={confirmLabel}
+          isLoading={isLoading}
+          isDisabled={isConfirmDisabled}
+          onPress={onConfirm}
+          className="grow"
+        />
+        <Button label={cancelLabel} variant="plain" onPress={sheetProps.onClose} className="grow" />
+      </DecisionButtons>
     </Sheet>
   )
 }

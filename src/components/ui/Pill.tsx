@@ -13,11 +13,11 @@ export function Pill({ label, icon, tone }: Appearance): ReactNode {
   const colors = useColors()
   return (
     <View
-      className="flex-row items-center gap-1 rounded-full px-2.5 py-1"
+      className="max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1"
       style={{ backgroundColor: colors[`${tone}Fill`] }}
     >
       <Icon name={icon} size={14} color={`${tone}Text`} />
-      <Text className="text-pill font-bold" style={{ color: colors[`${tone}Text`] }}>
+      <Text className="shrink text-pill font-bold" style={{ color: colors[`${tone}Text`] }}>
         {label}
       </Text>
     </View>

@@ -43,7 +43,13 @@ export function ScreenHeader({ title, overline, leading, trailing, onBack, onClo
               {overline}
             </Text>
           )}
-          <Text role="heading" maxFontSizeMultiplier={1.4} className="text-title font-bold text-onBrand">
+          <Text
+            role="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.4}
+            className="text-title font-bold text-onBrand"
+          >
             {title}
           </Text>
         </View>

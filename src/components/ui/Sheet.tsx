@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { clsx } from 'clsx'
 import type { ReactNode } from 'react'
 import { Modal, Pressable, Text, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -63,7 +64,7 @@ function SheetContent({ title, message, trailing, isDismissible = true, onClose,
         enableContentPanningGesture={false}
         onClose={onClose}
         topInset={insets.top + 8}
-        handleComponent={SheetHandle}
+        handleComponent={isDismissible ? SheetHandle : null}
         backgroundComponent={null}
         style={{
           marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2),
@@ -73,7 +74,7 @@ function SheetContent({ title, message, trailing, isDismissible = true, onClose,
         }}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View className="gap-4 px-5" style={{ paddingBottom: insets.bottom + 16 }}>
+          <View className={clsx('gap-4 px-5', !isDismissible && 'pt-6')} style={{ paddingBottom: insets.bottom + 16 }}>
             <View className="gap-1">
               <View className="flex-row items-center gap-2">
                 <Text role="heading" className="flex-1 text-title font-bold text-textPrimary">

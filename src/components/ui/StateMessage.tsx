@@ -1,7 +1,9 @@
+import { clsx } from 'clsx'
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 
 import type { Tone } from '@/theme/tokens'
+import { useWindowLayout } from '@/theme/useWindowLayout'
 
 import { Button } from './Button'
 import type { IconName } from './Icon'
@@ -11,9 +13,13 @@ import type { Action } from './TextButton'
 type Props = { icon: IconName; tone?: Tone; title: string; message?: string; action?: Action }
 
 export function StateMessage({ icon, tone = 'neutral', title, message, action }: Props): ReactNode {
+  const { isCompact } = useWindowLayout()
   return (
-    <View className="grow items-center justify-center gap-3 px-4 py-10">
-      <IconBadge icon={icon} tone={tone} size={80} shape="circle" />
+    <View
+      aria-live="polite"
+      className={clsx('grow items-center justify-center px-4', isCompact ? 'gap-2 py-2' : 'gap-3 py-10')}
+    >
+      <IconBadge icon={icon} tone={tone} size={isCompact ? 56 : 80} shape="circle" />
       <Text role="heading" className="max-w-full text-center text-heading font-bold text-textPrimary">
         {title}
       </Text>

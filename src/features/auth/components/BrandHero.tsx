@@ -15,10 +15,11 @@ const FULL_HERO_MIN_WINDOW_HEIGHT = 700
 export function BrandHero(): ReactNode {
   const insets = useSafeAreaInsets()
   const isFullSize = useWindowDimensions().height >= FULL_HERO_MIN_WINDOW_HEIGHT
+  const logoSize = isFullSize ? 52 : 36
   return (
     <View className="overflow-hidden bg-brandTint" style={{ paddingTop: insets.top }}>
       <StatusBar style="auto" />
-      <View className={clsx('items-center justify-center gap-4 px-6', isFullSize ? 'pb-9 pt-16' : 'flex-row py-4')}>
+      <View className={clsx('items-center justify-center gap-4 px-6', isFullSize ? 'pb-9 pt-16' : 'flex-row py-2.5')}>
         <View className="items-center justify-center">
           {RING_DIAMETERS.map((diameter) => (
             <View
@@ -27,16 +28,24 @@ export function BrandHero(): ReactNode {
               style={{ width: diameter, height: diameter }}
             />
           ))}
-          <View className="h-20 w-20 items-center justify-center overflow-hidden rounded-3xl" style={SHADOWS.brand}>
+          <View
+            className={clsx(
+              'items-center justify-center overflow-hidden',
+              isFullSize ? 'h-20 w-20 rounded-3xl' : 'h-14 w-14 rounded-2xl',
+            )}
+            style={SHADOWS.brand}
+          >
             <BrandGradient />
-            <Image source={logo} alt="" style={{ width: 52, height: 52 }} />
+            <Image source={logo} alt="" style={{ width: logoSize, height: logoSize }} />
           </View>
         </View>
         <View className={clsx('shrink', isFullSize && 'items-center')}>
           <Text role="heading" maxFontSizeMultiplier={1.2} className="text-wordmark font-bold text-textPrimary">
             Flareline
           </Text>
-          <Text className="text-secondary text-textSecondary">One line from your site to the monitoring team</Text>
+          <Text className={clsx('text-secondary text-textSecondary', isFullSize && 'text-center')}>
+            One line from your site to the monitoring team
+          </Text>
         </View>
       </View>
     </View>

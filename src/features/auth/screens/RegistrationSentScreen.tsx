@@ -1,28 +1,25 @@
-import { clsx } from 'clsx'
 import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import { Text } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
+import { DecisionButtons } from '@/components/ui/DecisionButtons'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenFooter } from '@/components/ui/ScreenFooter'
 import { ScrollContent } from '@/components/ui/ScrollContent'
 import { StateMessage } from '@/components/ui/StateMessage'
 import type { AuthScreenProps } from '@/navigation/types'
-import { useWindowLayout } from '@/theme/useWindowLayout'
 
 import { ConfirmEmailButton } from '../components/ConfirmEmailButton'
 
 export function RegistrationSentScreen({ navigation, route }: AuthScreenProps<'RegistrationSent'>): ReactNode {
   const { email } = route.params
-  const { isCompact } = useWindowLayout()
   const footer = (
     <ScreenFooter>
       <Text className="text-center text-caption text-textMuted">Show the administrator that the address is yours.</Text>
-
-      <View className={clsx('gap-2', isCompact && 'flex-row-reverse')}>
+      <DecisionButtons>
         <ConfirmEmailButton email={email} />
         <Button label="Back to sign-in" variant="plain" onPress={() => navigation.popToTop()} className="grow" />
-      </View>
+      </DecisionButtons>
     </ScreenFooter>
   )
   return (

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx'
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 
@@ -7,6 +8,7 @@ import type { Appearance } from '@/components/ui/Pill'
 import { STATUS_APPEARANCES } from '@/features/reports/appearances'
 import type { StatusFilter } from '@/features/reports/reportFilters'
 import type { DashboardCounts } from '@/services/api/types'
+import { useWindowLayout } from '@/theme/useWindowLayout'
 
 type Tile = Appearance & { countName: 'open' | 'inProgress' | 'closedToday' | 'totalActive'; status: StatusFilter }
 
@@ -21,6 +23,8 @@ type Props = { counts: DashboardCounts | undefined; onPress: (status: StatusFilt
 
 /** An unknown count is a dash, because a zero would read as "no emergencies". */
 export function CountTiles({ counts, onPress }: Props): ReactNode {
+  const { isNarrow, isWide } = useWindowLayout()
+  const columnClassName = isWide ? 'basis-[20%]' : 'basis-[40%]'
   return (
     <View className="flex-row flex-wrap gap-3">
       {TILES.map(({ label, icon, tone, countName, status }) => (
@@ -28,7 +32,7 @@ export function CountTiles({ counts, onPress }: Props): ReactNode {
           key={countName}
           accessibilityLabel={`${label}: ${counts?.[countName] ?? 'unknown'}`}
           onPress={() => onPress(status)}
-          className="grow basis-[40%] flex-row items-center gap-2 py-3 pl-3 pr-1"
+          className={clsx('grow flex-row items-center gap-2 py-3 pl-3 pr-1', isNarrow ? 'w-full' : columnClassName)}
         >
           <IconBadge icon={icon} tone={tone} size={36} shape="circle" />
           <View className="flex-1">

@@ -20,6 +20,8 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
   const now = useNow()
   const query = useOfflineCache('dashboard', dashboardApi.useGetDashboardQuery(undefined, POLLING_OPTIONS))
   const isLive = useAppSelector(selectIsOnline) && query.isSuccess && query.error === undefined
+  // On a small screen, tiles without counts would push the error out of view.
+  const hasLoadFailed = query.currentData === undefined && query.error !== undefined
   const overviewButton = (
     <IconButton icon="stats-chart" label="Overview" color="onBrand" onPress={() => navigation.navigate('Overview')} />
   )
@@ -30,7 +32,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
           <QueryList
             query={query}
             items={query.currentData?.latestReports}
-            header={<DashboardHeader counts={query.currentData?.counts} isLive={isLive} />}
+            header={hasLoadFailed ? undefined : <DashboardHeader counts={query.currentData?.counts} isLive={isLive} />}
             renderItem={renderCard}
             emptyState={NO_INCIDENTS_STATE}
             {...INCIDENT_LOAD_ERROR}

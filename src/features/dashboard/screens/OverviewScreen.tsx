@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen'
 import { ScrollContent } from '@/components/ui/ScrollContent'
 import { useOfflineCache } from '@/features/offline/useOfflineCache'
 import type { AppScreenProps } from '@/navigation/types'
+import { useWindowLayout } from '@/theme/useWindowLayout'
 import { formatDuration, getTimeZone } from '@/utils/time'
 
 import { WeeklyIncidentsCard } from '../components/WeeklyIncidentsCard'
@@ -22,7 +23,7 @@ export function OverviewScreen({ navigation }: AppScreenProps<'Overview'>): Reac
       <ScrollContent>
         {overview ? (
           <>
-            <View className="flex-row gap-3">
+            <View className="flex-row flex-wrap gap-3">
               <MedianCard label="Median time to acknowledge" seconds={overview.medianSecondsToAcknowledge} />
               <MedianCard label="Median time to close" seconds={overview.medianSecondsToClose} />
             </View>
@@ -37,8 +38,9 @@ export function OverviewScreen({ navigation }: AppScreenProps<'Overview'>): Reac
 }
 
 function MedianCard({ label, seconds }: { label: string; seconds: number | null }): ReactNode {
+  const { isNarrow } = useWindowLayout()
   return (
-    <Card className="flex-1">
+    <Card className={isNarrow ? 'w-full' : 'flex-1'}>
       <View accessible>
         <Text className="text-count font-bold text-textPrimary">
           {seconds === null ? '–' : formatDuration(seconds)}

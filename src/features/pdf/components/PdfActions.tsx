@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 
 import { ErrorBanner } from '@/components/feedback/ErrorBanner'
 import { Button } from '@/components/ui/Button'
+import { ButtonRow } from '@/components/ui/ButtonRow'
 import { ScreenFooter } from '@/components/ui/ScreenFooter'
 import { useFileOpener } from '@/features/attachments/useFileOpener'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
@@ -16,7 +16,7 @@ export function PdfActions({ file }: { file: LocalFile }): ReactNode {
   return (
     <ScreenFooter>
       <ErrorBanner error={error} />
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         <Button label="Open" variant="secondary" className="grow" onPress={() => run(() => openFile(file))} />
         <Button
           label="Print"
@@ -30,7 +30,7 @@ export function PdfActions({ file }: { file: LocalFile }): ReactNode {
           className="grow"
           onPress={() => run(() => fileViewer.shareFile(file))}
         />
-      </View>
+      </ButtonRow>
       {noViewerSheet}
     </ScreenFooter>
   )

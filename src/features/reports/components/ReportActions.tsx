@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 
 import { ErrorBanner } from '@/components/feedback/ErrorBanner'
 import { Button } from '@/components/ui/Button'
+import { ButtonRow } from '@/components/ui/ButtonRow'
 import { ScreenFooter } from '@/components/ui/ScreenFooter'
 import { isStaff } from '@/features/auth/roles'
 import { useCurrentUser } from '@/features/auth/useCurrentUser'
@@ -48,7 +48,7 @@ function StaffActions({ report }: { report: Report }): ReactNode {
   return (
     <>
       <ErrorBanner error={acknowledge.error} />
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         {/* Not where Acknowledge was, so that a tap just after a colleague's does not take the report from them. */}
         {!isClosed && isAssigned && assigneeId !== user.id && (
           <Button label="Take over" variant="secondary" {...acknowledgeProps} />
@@ -63,7 +63,7 @@ function StaffActions({ report }: { report: Report }): ReactNode {
         {isClosed && (
           <Button label="Generate PDF" onPress={() => navigation.navigate('PdfPreview', { report })} className="grow" />
         )}
-      </View>
+      </ButtonRow>
     </>
   )
 }

@@ -25,7 +25,11 @@ export function PostUpdateScreen({ navigation, route }: AppScreenProps<'PostUpda
       {report ? (
         <>
           <Card>
-            <ReportHeading report={report} subtitle={joinDetails(report.reference, report.companyName)} />
+            <ReportHeading
+              report={report}
+              subtitle={joinDetails(report.reference, report.companyName)}
+              subtitleLineCount={1}
+            />
           </Card>
           <StatusChangeField control={control} report={report} />
         </>

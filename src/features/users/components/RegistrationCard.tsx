@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import { Avatar } from '@/components/ui/Avatar'
 import { Button } from '@/components/ui/Button'
+import { ButtonRow } from '@/components/ui/ButtonRow'
 import { Card } from '@/components/ui/Card'
 import { CardHeading } from '@/components/ui/CardHeading'
 import { IconText } from '@/components/ui/IconText'
@@ -31,21 +32,21 @@ export function RegistrationCard({ user, onApprove, onReject }: Props): ReactNod
           <EmailStatusPill isConfirmed={user.isEmailConfirmed} />
         </View>
       </View>
-      <View className="flex-row gap-2">
+      <ButtonRow>
         <Button
           label="Reject"
           accessibilityLabel={`Reject ${fullName}`}
           variant="secondary"
           onPress={() => onReject(user)}
-          className="flex-1"
+          className="grow"
         />
         <Button
           label="Approve"
           accessibilityLabel={`Approve ${fullName}`}
           onPress={() => onApprove(user)}
-          className="flex-1"
+          className="grow"
         />
-      </View>
+      </ButtonRow>
     </Card>
   )
 }

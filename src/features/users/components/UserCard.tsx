@@ -19,6 +19,7 @@ export function UserCard({ user, isSelected, onPress }: Props): ReactNode {
       <CardHeading
         leading={<Avatar fullName={user.fullName} />}
         title={user.fullName}
+        titleLineCount={2}
         subtitle={user.companyName}
         subtitleLineCount={1}
         trailing={<Pill {...USER_STATUS_APPEARANCES[user.status]} />}
