@@ -9,5 +9,5 @@ type Props = Pick<BannerProps, 'title' | 'action'> & { error: unknown }
 /** Renders nothing without an error. */
 export function ErrorBanner({ error, ...bannerProps }: Props): ReactNode {
   if (!error) return null
-  return <Banner tone="error" icon="alert-circle" message={getErrorMessage(error)} {...bannerProps} />
+  return <Banner isAnnounced tone="error" icon="alert-circle" message={getErrorMessage(error)} {...bannerProps} />
 }

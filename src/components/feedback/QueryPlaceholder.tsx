@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { getErrorMessage } from '@/services/AppError'
 
@@ -12,7 +14,11 @@ type Props = { query: QueryState; errorTitle: string; errorNote?: string }
 /** Stands for a query that has no data: skeletons while it loads, and a retry after it fails. */
 export function QueryPlaceholder({ query, errorTitle, errorNote = '' }: Props): ReactNode {
   const retry = useAsyncAction(query.refetch)
-  if (query.error === undefined || retry.isRunning) return <SkeletonCards />
+  const isFocused = useIsFocused()
+  const hasFailed = query.error !== undefined && !retry.isRunning
+  useAnnouncement(hasFailed && isFocused ? errorTitle : null)
+
+  if (!hasFailed) return <SkeletonCards />
   return (
     <StateMessage
       icon="cloud-offline-outline"

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
@@ -11,6 +12,7 @@ import { Banner } from '../ui/Banner'
 
 /** Sits above the scrolling content, so that stale data is never on screen without it. */
 export function StaleDataBanner({ query }: { query: QueryState }): ReactNode {
+  const isFocused = useIsFocused()
   const isOnline = useAppSelector(selectIsOnline)
   const clockOffsetMs = useAppSelector(selectClockOffsetMs)
   const { formatDateTime } = useDateTimeFormat()
@@ -22,6 +24,7 @@ export function StaleDataBanner({ query }: { query: QueryState }): ReactNode {
   return (
     <View className="w-full max-w-readable self-center px-4 pt-3">
       <Banner
+        isAnnounced={isFocused}
         tone="warning"
         icon="cloud-offline"
         title={isUnreachable ? 'Offline' : 'Couldn’t refresh'}

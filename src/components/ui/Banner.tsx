@@ -1,29 +1,47 @@
+import { clsx } from 'clsx'
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import type { Tone } from '@/theme/tokens'
 import { useColors } from '@/theme/useColors'
+import { useWindowLayout } from '@/theme/useWindowLayout'
 
 import { Icon, type IconName } from './Icon'
 import { TextButton, type Action } from './TextButton'
 
-export type BannerProps = { tone: Tone; icon: IconName; title?: string; message: string; action?: Action }
+export type BannerProps = {
+  tone: Tone
+  icon: IconName
+  title?: string
+  message: string
+  action?: Action
+  /** Set for an error or an outcome, and not for a banner that is part of the screen's content. */
+  isAnnounced?: boolean
+}
 
-export function Banner({ tone, icon, title, message, action }: BannerProps): ReactNode {
+export function Banner({ tone, icon, title, message, action, isAnnounced = false }: BannerProps): ReactNode {
   const colors = useColors()
+  const { isNarrow } = useWindowLayout()
+  const prefix = title === undefined ? '' : `${title}. `
+  useAnnouncement(isAnnounced ? prefix + message : null)
   return (
     <View
       role="alert"
       aria-live="polite"
-      className="flex-row items-center gap-2.5 rounded-xl px-3"
+      className="flex-row flex-wrap items-center gap-x-2.5 rounded-xl px-3"
       style={{ backgroundColor: colors[`${tone}Fill`] }}
     >
       <Icon name={icon} color={`${tone}Text`} />
       <Text className="flex-1 py-2.5 text-secondary" style={{ color: colors[`${tone}Text`] }}>
-        {title !== undefined && <Text className="font-bold">{title}. </Text>}
+        <Text className="font-bold">{prefix}</Text>
         {message}
       </Text>
-      {action && <TextButton {...action} color={`${tone}Text`} />}
+      {action && (
+        <View className={clsx(isNarrow && 'w-full items-end')}>
+          <TextButton {...action} color={`${tone}Text`} />
+        </View>
+      )}
     </View>
   )
 }

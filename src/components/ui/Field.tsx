@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 
+import { useAnnouncement } from '@/hooks/useAnnouncement'
+
 import { Icon } from './Icon'
 
 export type FieldProps = { label: string; hint?: string; error?: string; children: ReactNode }
@@ -8,9 +10,9 @@ export type FieldProps = { label: string; hint?: string; error?: string; childre
 export function Field({ label, hint, error, children }: FieldProps): ReactNode {
   return (
     <View className="gap-2">
-      <View className="flex-row items-end justify-between gap-2">
-        <Text className="shrink text-secondary font-bold text-textPrimary">{label}</Text>
-        {hint !== undefined && <Text className="text-caption text-textMuted">{hint}</Text>}
+      <View className="flex-row flex-wrap items-end justify-between gap-x-2">
+        <Text className="max-w-full text-secondary font-bold text-textPrimary">{label}</Text>
+        {hint !== undefined && <Text className="max-w-full text-caption text-textMuted">{hint}</Text>}
       </View>
       {children}
       {error !== undefined && <FieldError message={error} />}
@@ -19,6 +21,7 @@ export function Field({ label, hint, error, children }: FieldProps): ReactNode {
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  useAnnouncement(message)
   return (
     <View role="alert" aria-live="polite" className="flex-row gap-1.5">
       <Icon name="alert-circle" size={17} color="errorText" />

@@ -7,9 +7,13 @@ import { getErrorMessage, type AppErrorData } from '@/services/AppError'
 export function SignInErrorBanner({ error }: { error: AppErrorData | null }): ReactNode {
   switch (error?.code) {
     case 'awaiting_approval':
-      return <Banner tone="warning" icon="time" title="Awaiting approval" message={getErrorMessage(error)} />
+      return (
+        <Banner isAnnounced tone="warning" icon="time" title="Awaiting approval" message={getErrorMessage(error)} />
+      )
     case 'access_denied':
-      return <Banner tone="error" icon="lock-closed" title="Access denied" message={getErrorMessage(error)} />
+      return (
+        <Banner isAnnounced tone="error" icon="lock-closed" title="Access denied" message={getErrorMessage(error)} />
+      )
     default:
       return <ErrorBanner error={error} />
   }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react'
 import { Text, View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -24,17 +24,32 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>): 
   const insets = useSafeAreaInsets()
   const { isCompact } = useWindowLayout()
   const { control, error, isSubmitting, submit, setFocus, getValues } = useSignInForm()
+  const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null)
+  const formOffsetRef = useRef(0)
+
+  useEffect(() => {
+    // The error is above the fields, so a small screen may have scrolled past it to reach the button.
+    if (error !== null) scrollViewRef.current?.scrollTo({ y: formOffsetRef.current })
+  }, [error])
+
   return (
     <View className="flex-1 bg-surface">
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        disableScrollOnKeyboardHide
         bottomOffset={isCompact ? 16 : BUTTON_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
       >
         <BrandHero />
-        <View className="w-full max-w-md grow gap-4 self-center p-6">
+        <View
+          className="w-full max-w-md grow gap-4 self-center p-6"
+          onLayout={({ nativeEvent }) => {
+            formOffsetRef.current = nativeEvent.layout.y - insets.top
+          }}
+        >
           {route.params && error === null && (
-            <Banner tone="success" icon="checkmark-circle" message={route.params.notice} />
+            <Banner isAnnounced tone="success" icon="checkmark-circle" message={route.params.notice} />
           )}
           <SignInErrorBanner error={error} />
           {error?.code === 'awaiting_approval' && (

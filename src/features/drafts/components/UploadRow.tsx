@@ -4,7 +4,8 @@ import { Text } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Icon } from '@/components/ui/Icon'
 import { ProgressBar } from '@/components/ui/ProgressBar'
-import { getErrorMessage, isRetryableError } from '@/services/AppError'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
+import { getErrorMessage, isRetryableError, type AppErrorData } from '@/services/AppError'
 import type { DraftAttachment } from '@/storage/draft'
 import { useAppDispatch } from '@/store/hooks'
 import { formatFileSize } from '@/utils/text'
@@ -41,9 +42,7 @@ export function UploadRow({ draftId, attachment, upload }: Props): ReactNode {
     )
     return (
       <DraftAttachmentRow attachment={attachment} trailing={button}>
-        <Text role="alert" className="text-caption text-errorText">
-          {upload.error.code === 'network_error' ? 'Connection lost' : getErrorMessage(upload.error)}
-        </Text>
+        <UploadError fileName={fileName} error={upload.error} />
       </DraftAttachmentRow>
     )
   }
@@ -58,5 +57,15 @@ export function UploadRow({ draftId, attachment, upload }: Props): ReactNode {
         {isUploaded ? 'Uploaded' : 'Waiting'} · {formatFileSize(sizeBytes)}
       </Text>
     </DraftAttachmentRow>
+  )
+}
+
+function UploadError({ fileName, error }: { fileName: string; error: AppErrorData }): ReactNode {
+  const message = error.code === 'network_error' ? 'Connection lost' : getErrorMessage(error)
+  useAnnouncement(`${fileName}: ${message}`)
+  return (
+    <Text role="alert" aria-live="polite" className="text-caption text-errorText">
+      {message}
+    </Text>
   )
 }

@@ -72,6 +72,7 @@ export function NotificationSettings(): ReactNode {
       </RowGroup>
       {warning && (
         <Banner
+          isAnnounced
           tone="warning"
           icon="notifications-off"
           message={warning}

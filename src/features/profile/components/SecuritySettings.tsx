@@ -12,7 +12,7 @@ export function SecuritySettings(): ReactNode {
   return (
     <>
       {step === 'passwordChanged' && (
-        <Banner tone="success" icon="checkmark-circle" message="Your password has been changed." />
+        <Banner isAnnounced tone="success" icon="checkmark-circle" message="Your password has been changed." />
       )}
       <RowGroup>
         <DetailRow icon="key-outline" label="Change password" onPress={() => setStep('changingPassword')} />
