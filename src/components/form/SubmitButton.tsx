@@ -1,24 +1,25 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 
 import type { SubmitState } from './useSubmitForm'
 import { ErrorBanner } from '../feedback/ErrorBanner'
 import { Button } from '../ui/Button'
+import { ButtonRow } from '../ui/ButtonRow'
 
 type Props = {
   form: SubmitState
   label: string
   isDisabled?: boolean
-  /** Further buttons in the same row. */
-  children?: ReactNode
+  leading?: ReactNode
+  trailing?: ReactNode
 }
 
-/** The form's primary button, under the error of its last attempt. */
-export function SubmitButton({ form, label, isDisabled, children }: Props): ReactNode {
+/** The form's primary button, under the error of its last attempt. `leading` and `trailing` share its row. */
+export function SubmitButton({ form, label, isDisabled, leading, trailing }: Props): ReactNode {
   return (
     <>
       <ErrorBanner error={form.error} />
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
+        {leading}
         <Button
           className="grow"
           label={label}
@@ -26,8 +27,8 @@ export function SubmitButton({ form, label, isDisabled, children }: Props): Reac
           isDisabled={isDisabled}
           onPress={form.submit}
         />
-        {children}
-      </View>
+        {trailing}
+      </ButtonRow>
     </>
   )
 }

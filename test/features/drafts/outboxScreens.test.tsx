@@ -70,7 +70,7 @@ describe('a plain Submit', () => {
     await pressButton('Submit')
 
     expect(queryButton(QUEUE_LABEL)).toBeOnTheScreen()
-    expect(queryButton(CALL_LABEL)).toBeOnTheScreen()
+    expect(queryButton('Call the team')).toBeOnTheScreen()
   })
 
   it('is shown as received when the list has it despite a lost response', async () => {
@@ -122,6 +122,13 @@ describe('a queued report', () => {
 
     expect(screen.getByLabelText('Description')).toHaveDisplayValue(DESCRIPTION)
     expect(fixture.api.database.reports).toEqual([])
+  })
+
+  it('says that it no longer sends by itself after Edit and Close', async () => {
+    await pressButton('Edit')
+    await pressButton('Close')
+
+    expect(screen.getByText(/won’t send by itself/)).toBeOnTheScreen()
   })
 
   it('is not sent after it is discarded', async () => {

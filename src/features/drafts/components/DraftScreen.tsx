@@ -13,7 +13,7 @@ import { useAppSelector } from '@/store/hooks'
 
 import { selectHasSaveFailed } from '../draftsSlice'
 import type { DraftForm } from '../useDraftForm'
-import { AlreadySentSheet } from './AlreadySentSheet'
+import { AlreadySentNotice } from './AlreadySentNotice'
 import { AttachmentsField } from './AttachmentsField'
 import { UploadSheet } from './UploadSheet'
 
@@ -23,7 +23,7 @@ type Props<Values extends Draft['values']> = {
   form: DraftForm<Values>
   /** Offers the outbox while the server is unreachable. */
   canQueue?: boolean
-  /** Shown above the fields while the server is unreachable. */
+  /** Shown beside the submit button while the server is unreachable. */
   offlineActions?: ReactNode
   /** Shown after the attachments. */
   optionalFields?: ReactNode
@@ -46,28 +46,37 @@ export function DraftScreen<Values extends Draft['values']>({
   const { draftId, attachmentPicker } = form
   // On a weak signal, the device reports a network although its requests fail.
   const isServerUnreachable = !isOnline || (form.error !== null && isRetryableError(form.error))
+  const isSendDisabled = !isOnline || attachmentPicker.isRunning
+
+  const queueButton = (
+    <Button
+      label="Send when back online"
+      variant={isOnline ? 'secondary' : 'primary'}
+      isDisabled={attachmentPicker.isRunning}
+      onPress={form.queue}
+      className="grow"
+    />
+  )
+  // The notice is not a sheet, because iOS can fail to present a Modal while UploadSheet's is being dismissed.
+  const footer =
+    form.error?.code === 'content_mismatch' ? (
+      <AlreadySentNotice draftId={draftId} isSendDisabled={isSendDisabled} />
+    ) : (
+      <SubmitButton
+        form={form}
+        label={submitLabel}
+        isDisabled={isSendDisabled}
+        leading={isServerUnreachable && offlineActions}
+        trailing={isServerUnreachable && canQueue && queueButton}
+      />
+    )
+
   return (
     <FormProvider {...form}>
-      <FormScreen
-        title={title}
-        onClose={() => navigation.goBack()}
-        isLocked={form.isSubmitting}
-        footer={
-          <SubmitButton form={form} label={submitLabel} isDisabled={!isOnline || attachmentPicker.isRunning}>
-            {canQueue && isServerUnreachable && (
-              <Button
-                label="Send when back online"
-                variant={isOnline ? 'secondary' : 'primary'}
-                isDisabled={attachmentPicker.isRunning}
-                onPress={form.queue}
-                className="grow"
-              />
-            )}
-          </SubmitButton>
-        }
-      >
+      <FormScreen title={title} onClose={() => navigation.goBack()} isLocked={form.isSubmitting} footer={footer}>
         {hasSaveFailed && (
           <Banner
+            isAnnounced
             tone="error"
             icon="alert-circle"
             title="Draft not saved"
@@ -76,22 +85,18 @@ export function DraftScreen<Values extends Draft['values']>({
         )}
         {!isOnline && !hasSaveFailed && (
           <Banner
+            isAnnounced
             tone="warning"
             icon="cloud-offline"
             title="Offline"
             message="Your draft is saved on this device and has not been sent."
           />
         )}
-        {isServerUnreachable && offlineActions}
         {children}
         <AttachmentsField draftId={draftId} picker={attachmentPicker} />
         {optionalFields}
       </FormScreen>
-      {form.error?.code === 'content_mismatch' ? (
-        <AlreadySentSheet draftId={draftId} />
-      ) : (
-        <UploadSheet draftId={draftId} />
-      )}
+      <UploadSheet draftId={draftId} />
     </FormProvider>
   )
 }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react'
 import { Text, View } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
+import { ButtonRow } from '@/components/ui/ButtonRow'
 import { Card } from '@/components/ui/Card'
 import { CardHeading } from '@/components/ui/CardHeading'
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet'
@@ -53,26 +54,29 @@ export function UnsentDraftCard({ draftId, kind, status, summary, message, onEdi
         title={isFollowUp ? 'Files to follow' : label}
         subtitle={summary}
       />
-      <Text className="text-secondary text-textPrimary">{message}</Text>
+      <Text className="text-secondary text-textPrimary">
+        {message}
+        {status === 'draft' && <Text className="font-bold"> This draft won’t send by itself.</Text>}
+      </Text>
       <View className="gap-2">
         {isQueued && <DeferAttachmentsButton draftId={draftId} />}
         {status === 'unconfirmed' && <Button label="Send now" onPress={() => dispatch(queueDraft(draftId))} />}
-        <View className="flex-row gap-2">
+        <ButtonRow>
           <Button
             label="Discard"
             variant="secondary"
             isDisabled={isLocked}
             onPress={() => setIsConfirmingDiscard(true)}
-            className="flex-1"
+            className="grow"
           />
           <Button
             label={needsEditing ? 'Continue' : 'Edit'}
             variant={needsEditing ? 'primary' : 'secondary'}
             isDisabled={isLocked}
             onPress={onEdit}
-            className="flex-1"
+            className="grow"
           />
-        </View>
+        </ButtonRow>
         {children}
       </View>
       {isConfirmingDiscard && (
