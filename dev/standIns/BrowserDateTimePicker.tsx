@@ -29,6 +29,7 @@ export function BrowserDateTimePicker({
           borderRadius: 16,
           border: `1px solid ${colors.borderStrong}`,
           background: colors.surface,
+          color: colors.textPrimary,
           colorScheme: 'light dark',
         }}
       />
