@@ -12,7 +12,7 @@ const GUNICORN_COMMAND = 'gunicorn --log-level warning --keep-alive 0 --graceful
 const WORKER_COMMAND = 'celery --quiet --app flareline.worker worker --beat'
 
 /** Ofcom reserves 020 7946 0xxx for fiction. */
-export const DUTY_PHONE_NUMBER = '+44 20 7946 0999'
+const DUTY_PHONE_NUMBER = '+44 20 7946 0999'
 
 /** What differs between the backends of the preview, the phone and the end-to-end tests. */
 export type BackendConfig = {

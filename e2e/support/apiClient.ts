@@ -12,7 +12,6 @@ import type {
   LoginRequest,
   LoginResponse,
   RegisterRequest,
-  RejectUserRequest,
   ReportPage,
   ReportResponse,
   Role,
@@ -52,10 +51,6 @@ export class ApiClient {
     const data: ApproveUserRequest = { role }
     await this.sendAdminRequest(`/users/${user.id}/approve`, { data })
     return this.logIn(user)
-  }
-
-  rejectUser(user: UserResponse, data: RejectUserRequest = {}): Promise<UserResponse> {
-    return this.sendAdminRequest(`/users/${user.id}/reject`, { data })
   }
 
   updateUser(user: UserResponse, data: UpdateUserRequest): Promise<UserResponse> {

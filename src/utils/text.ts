@@ -1,3 +1,6 @@
+// These are written before the consonant that they follow in speech, so they are never an initial.
+const THAI_LEADING_VOWEL = /^[เแโใไ]/
+
 export function countCodePoints(text: string): number {
   return [...text].length
 }
@@ -6,7 +9,7 @@ export function getInitials(fullName: string): string {
   const initials = fullName
     .trim()
     .split(/\s+/)
-    .map((word) => [...word][0])
+    .map((word) => [...word.replace(THAI_LEADING_VOWEL, '')][0])
   const firstAndLast = initials.length > 1 ? [initials[0], initials.at(-1)] : initials
   return firstAndLast.join('').toUpperCase()
 }

@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { clsx } from 'clsx'
 import { useState, type ReactNode } from 'react'
 import { Modal, Pressable, Text, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -66,7 +67,7 @@ function SheetContent({ title, message, trailing, isDismissible = true, onClose,
         onClose={onClose}
         // With topInset, a full-height sheet has position 0, which BottomSheet ignores when its container shrinks.
         maxDynamicContentSize={containerHeight - insets.top - 8}
-        handleComponent={SheetHandle}
+        handleComponent={isDismissible ? SheetHandle : null}
         backgroundComponent={null}
         style={{
           marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2),
@@ -76,7 +77,7 @@ function SheetContent({ title, message, trailing, isDismissible = true, onClose,
         }}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View className="gap-4 px-5" style={{ paddingBottom: insets.bottom + 16 }}>
+          <View className={clsx('gap-4 px-5', !isDismissible && 'pt-6')} style={{ paddingBottom: insets.bottom + 16 }}>
             <View className="gap-1">
               <View className="flex-row items-center gap-2">
                 <Text role="heading" className="flex-1 text-title font-bold text-textPrimary">
