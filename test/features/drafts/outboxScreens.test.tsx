@@ -70,7 +70,7 @@ describe('a plain Submit', () => {
     await pressButton('Submit')
 
     expect(queryButton(QUEUE_LABEL)).toBeOnTheScreen()
-    expect(queryButton('Call the team')).toBeOnTheScreen()
+    expect(queryButton('Call the monitoring team')).toBeOnTheScreen()
   })
 
   it('is shown as received when the list has it despite a lost response', async () => {

@@ -22,7 +22,7 @@ export function NewReportScreen({ navigation, route }: AppScreenProps<'NewReport
       form={form}
       optionalFields={<ImpactFields />}
       canQueue
-      offlineActions={<DutyPhoneButton label="Call the team" className="grow" />}
+      offlineActions={<DutyPhoneButton className="grow" />}
     >
       <ChoiceField control={control} name="type" label="What happened?" choices={TYPE_CHOICES} />
       <OccurredAtField control={control} />
