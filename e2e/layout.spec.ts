@@ -33,7 +33,7 @@ test('scrolling the Incident List loads the next page', async ({ api, phone }) =
 test('Sign-in scrolls its error into view in a short window', async ({ openDevice }) => {
   const phone = await openDevice({ viewport: { width: 568, height: 320 } })
   await phone.fillFields({ Email: 'nobody@example.com', Password: 'wrong password' })
-  await phone.getButton(/^Call the/).scrollIntoViewIfNeeded()
+  await phone.getButton('Call the monitoring team').scrollIntoViewIfNeeded()
 
   await phone.tapButton('Sign in')
 
@@ -48,7 +48,7 @@ test('the duty phone is in view after a failed Submit on a small phone', async (
 
   await phone.tapButton('Submit')
 
-  await expect(phone.getButton('Call the monitoring team')).toBeInViewport({ ratio: 1 })
+  await expect(phone.getButton('Call the team')).toBeInViewport({ ratio: 1 })
 })
 
 test('the last triage toggle is in view on a small phone', async ({ api, openDevice }) => {
