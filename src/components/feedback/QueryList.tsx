@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list'
+import { clsx } from 'clsx'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { QueryPlaceholder } from './QueryPlaceholder'
 import type { QueryState } from './queryState'
 import { StaleDataBanner } from './StaleDataBanner'
+import { SkeletonCards } from '../ui/SkeletonCards'
 import { useRefreshControl } from '../ui/useRefreshControl'
 
 const ROW_CLASS_NAME = 'w-full max-w-readable self-center px-4 pb-3'
@@ -49,13 +51,22 @@ export function QueryList<Item extends { id: string }>({
         ListHeaderComponent={header && <View className={ROW_CLASS_NAME}>{header}</View>}
         ListFooterComponent={footer && <View className={ROW_CLASS_NAME}>{footer}</View>}
         ListEmptyComponent={
-          <View className={ROW_CLASS_NAME}>
-            {items ? emptyState : <QueryPlaceholder query={query} errorTitle={errorTitle} errorNote={errorNote} />}
+          <View className={clsx(ROW_CLASS_NAME, 'grow')}>
+            {items ? (
+              emptyState
+            ) : (
+              <QueryPlaceholder
+                query={query}
+                skeleton={<SkeletonCards count={3} />}
+                errorTitle={errorTitle}
+                errorNote={errorNote}
+              />
+            )}
           </View>
         }
         // By default a row inserted at the top would stay out of view.
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingTop: topInset, paddingBottom: 4 + bottomInset }}
+        contentContainerStyle={{ flexGrow: 1, paddingTop: topInset, paddingBottom: 4 + bottomInset }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

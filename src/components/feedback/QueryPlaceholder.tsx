@@ -6,19 +6,18 @@ import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { getErrorMessage } from '@/services/AppError'
 
 import type { QueryState } from './queryState'
-import { SkeletonCards } from '../ui/SkeletonCards'
 import { StateMessage } from '../ui/StateMessage'
 
-type Props = { query: QueryState; errorTitle: string; errorNote?: string }
+type Props = { query: QueryState; skeleton: ReactNode; errorTitle: string; errorNote?: string }
 
-/** Stands for a query that has no data: skeletons while it loads, and a retry after it fails. */
-export function QueryPlaceholder({ query, errorTitle, errorNote = '' }: Props): ReactNode {
+/** Stands for a query that has no data: a skeleton while it loads, and a retry after it fails. */
+export function QueryPlaceholder({ query, skeleton, errorTitle, errorNote = '' }: Props): ReactNode {
   const retry = useAsyncAction(query.refetch)
   const isFocused = useIsFocused()
   const hasFailed = query.error !== undefined && !retry.isRunning
   useAnnouncement(hasFailed && isFocused ? errorTitle : null)
 
-  if (!hasFailed) return <SkeletonCards />
+  if (!hasFailed) return skeleton
   return (
     <StateMessage
       icon="cloud-offline-outline"

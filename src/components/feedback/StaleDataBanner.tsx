@@ -23,15 +23,17 @@ export function StaleDataBanner({ query }: { query: QueryState }): ReactNode {
 
   const isUnreachable = !isOnline || getErrorCode(query.error) === 'network_error'
   return (
-    <View className="w-full max-w-readable self-center px-4 pt-3">
-      <Banner
-        isAnnounced={isFocused}
-        tone="warning"
-        icon="cloud-offline"
-        title={isUnreachable ? 'Offline' : 'Couldn’t refresh'}
-        message={`Last updated: ${formatDateTime(query.fulfilledTimeStamp + clockOffsetMs)}`}
-        action={isOnline ? { label: 'Retry', onPress: query.refetch } : undefined}
-      />
+    <View className="bg-warningFill">
+      <View className="w-full max-w-readable self-center px-1">
+        <Banner
+          isAnnounced={isFocused}
+          tone="warning"
+          icon="cloud-offline"
+          title={isUnreachable ? 'Offline' : 'Couldn’t refresh'}
+          message={`Last updated: ${formatDateTime(query.fulfilledTimeStamp + clockOffsetMs)}`}
+          action={isOnline ? { label: 'Retry', onPress: query.refetch } : undefined}
+        />
+      </View>
     </View>
   )
 }

@@ -15,10 +15,7 @@ type Props = { icon: IconName; tone?: Tone; title: string; message?: string; act
 export function StateMessage({ icon, tone = 'neutral', title, message, action }: Props): ReactNode {
   const { isCompact } = useWindowLayout()
   return (
-    <View
-      aria-live="polite"
-      className={clsx('grow items-center justify-center px-4', isCompact ? 'gap-2 py-2' : 'gap-3 py-10')}
-    >
+    <View aria-live="polite" className={clsx('grow items-center justify-center', isCompact ? 'gap-2' : 'gap-3')}>
       <IconBadge icon={icon} tone={tone} size={isCompact ? 56 : 80} shape="circle" />
       <Text role="heading" className="max-w-full text-center text-heading font-bold text-textPrimary">
         {title}

@@ -1,6 +1,4 @@
 import { clsx } from 'clsx'
-import { format } from 'date-fns/format'
-import { parseISO } from 'date-fns/parseISO'
 import type { ReactNode } from 'react'
 import { Pressable, Text, View } from 'react-native'
 
@@ -9,15 +7,9 @@ import type { OverviewWeek } from '@/services/api/generated'
 import { useColors } from '@/theme/useColors'
 import { formatCount } from '@/utils/text'
 
+import { countIncidents, formatWeekStart } from '../overviewWeeks'
+
 type Props = { weeks: OverviewWeek[]; selectedWeekStart: string | null; onSelect: (weekStart: string | null) => void }
-
-export function formatWeekStart(weekStart: string): string {
-  return format(parseISO(weekStart), 'd MMM')
-}
-
-function countIncidents(week: OverviewWeek): number {
-  return REPORT_TYPES.reduce((total, type) => total + week[type], 0)
-}
 
 /** One horizontal bar a week, newest first, so that each is a full-size touch target on a phone. */
 export function WeeklyChart({ weeks, selectedWeekStart, onSelect }: Props): ReactNode {

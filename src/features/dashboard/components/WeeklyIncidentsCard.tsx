@@ -7,7 +7,8 @@ import { SectionTitle } from '@/components/ui/SectionTitle'
 import { TYPE_CHOICES } from '@/features/reports/appearances'
 import type { OverviewWeek } from '@/services/api/generated'
 
-import { formatWeekStart, WeeklyChart } from './WeeklyChart'
+import { WeeklyChart } from './WeeklyChart'
+import { formatWeekStart } from '../overviewWeeks'
 
 export function WeeklyIncidentsCard({ weeks }: { weeks: OverviewWeek[] }): ReactNode {
   const [selectedWeekStart, setSelectedWeekStart] = useState<string | null>(null)

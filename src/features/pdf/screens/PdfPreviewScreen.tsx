@@ -7,6 +7,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent'
 import type { AppScreenProps } from '@/navigation/types'
 import { useServices } from '@/services/AppServices'
 
+import { DocumentSkeleton } from '../components/DocumentSkeleton'
 import { PdfActions } from '../components/PdfActions'
 import { useGetReportPdfQuery } from '../pdfApi'
 
@@ -29,7 +30,7 @@ export function PdfPreviewScreen({ navigation, route }: AppScreenProps<'PdfPrevi
           {query.isFetching && (
             <Banner tone="info" icon="document-text" message="Preparing the document and its photos…" />
           )}
-          <QueryPlaceholder query={query} errorTitle="Couldn’t create the PDF" />
+          <QueryPlaceholder query={query} skeleton={<DocumentSkeleton />} errorTitle="Couldn’t create the PDF" />
         </ScrollContent>
       )}
     </Screen>

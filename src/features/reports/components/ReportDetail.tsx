@@ -11,6 +11,7 @@ import { getErrorCode } from '@/services/AppError'
 import { useReport } from '../useReportQueries'
 import { ReportActions } from './ReportActions'
 import { ReportContent } from './ReportContent'
+import { ReportSkeleton } from './ReportSkeleton'
 
 /** A whole screen on phones, and the detail pane on tablets. */
 export function ReportDetail({ reportId, onBack }: { reportId: string; onBack?: () => void }): ReactNode {
@@ -40,7 +41,7 @@ export function ReportDetail({ reportId, onBack }: { reportId: string; onBack?: 
         {report ? (
           <ReportContent report={report} />
         ) : (
-          <QueryPlaceholder query={query} errorTitle="Couldn’t load this report" />
+          <QueryPlaceholder query={query} skeleton={<ReportSkeleton />} errorTitle="Couldn’t load this report" />
         )}
       </ScrollContent>
     </Screen>

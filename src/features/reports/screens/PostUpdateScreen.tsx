@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form'
 import { QueryPlaceholder } from '@/components/feedback/QueryPlaceholder'
 import { TextInputField } from '@/components/form/TextInputField'
 import { Card } from '@/components/ui/Card'
+import { SkeletonCards } from '@/components/ui/SkeletonCards'
 import { DraftScreen } from '@/features/drafts/components/DraftScreen'
 import type { AppScreenProps } from '@/navigation/types'
 import { joinDetails } from '@/utils/text'
@@ -34,7 +35,7 @@ export function PostUpdateScreen({ navigation, route }: AppScreenProps<'PostUpda
           <StatusChangeField control={control} report={report} />
         </>
       ) : (
-        <QueryPlaceholder query={query} errorTitle="Couldn’t load this report" />
+        <QueryPlaceholder query={query} skeleton={<SkeletonCards count={1} />} errorTitle="Couldn’t load this report" />
       )}
       <TextInputField
         control={control}

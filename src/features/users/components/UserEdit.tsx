@@ -12,6 +12,7 @@ import { USER_STATUS_APPEARANCES } from '../userStatuses'
 import { useUser } from '../useUserQueries'
 import { AccountDetails } from './AccountDetails'
 import { AccountStatusActions } from './AccountStatusActions'
+import { UserSkeleton } from './UserSkeleton'
 
 /** A whole screen on phones, and the detail pane on tablets. */
 export function UserEdit({ userId, onBack }: { userId: string; onBack?: () => void }): ReactNode {
@@ -29,7 +30,7 @@ export function UserEdit({ userId, onBack }: { userId: string; onBack?: () => vo
             <UserHistory userId={userId} />
           </>
         ) : (
-          <QueryPlaceholder query={query} errorTitle="Couldn’t load this user" />
+          <QueryPlaceholder query={query} skeleton={<UserSkeleton />} errorTitle="Couldn’t load this user" />
         )}
       </ScrollContent>
     </Screen>

@@ -6,6 +6,7 @@ import { QueryPlaceholder } from '@/components/feedback/QueryPlaceholder'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { SectionTitle } from '@/components/ui/SectionTitle'
+import { SkeletonCards } from '@/components/ui/SkeletonCards'
 import { useDateTimeFormat } from '@/hooks/useDateTimeFormat'
 import type { AuditEntryResponse } from '@/services/api/generated'
 import { joinDetails } from '@/utils/text'
@@ -16,7 +17,10 @@ import { usersApi } from '../usersApi'
 export function UserHistory({ userId }: { userId: string }): ReactNode {
   const query = usersApi.useListAuditEntryPagesInfiniteQuery(userId)
   const entries = query.currentData?.pages.flatMap(({ items }) => items)
-  if (entries === undefined) return <QueryPlaceholder query={query} errorTitle="Couldn’t load the history" />
+  if (entries === undefined)
+    return (
+      <QueryPlaceholder query={query} skeleton={<SkeletonCards count={1} />} errorTitle="Couldn’t load the history" />
+    )
   return (
     <Card className="gap-3">
       <SectionTitle title="History" />

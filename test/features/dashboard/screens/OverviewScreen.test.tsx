@@ -55,3 +55,13 @@ it("requests the weeks in the device's time zone", async () => {
 
   expect(fixture.api.getLastParams('GET /dashboard/overview')).toEqual({ timeZone: 'America/Detroit' })
 })
+
+it('shows an empty state when no week has an incident', async () => {
+  fixture.api.database.overview.weeks = [
+    { weekStart: '2027-01-04', fire: 0, flood: 0, stoppage: 0, safety: 0, other: 0 },
+  ]
+
+  await openOverview()
+
+  expect(screen.getByRole('heading', { name: 'No incidents in the last 12 weeks' })).toBeOnTheScreen()
+})
