@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures'
+import { SAMPLE_FILES } from './support/sampleFiles'
 import { PAGE_SIZE } from '../src/services/api/pagination'
 
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 }
@@ -49,6 +50,20 @@ test('the duty phone is in view after a failed Submit on a small phone', async (
   await phone.tapButton('Submit')
 
   await expect(phone.getButton('Call the team')).toBeInViewport({ ratio: 1 })
+})
+
+test('the report can be sent ahead of ten files without scrolling on a small phone', async ({ api, openDevice }) => {
+  const phone = await openDevice({ user: await api.createUser('supplier'), viewport: SMALL_PHONE_VIEWPORT })
+  await phone.draftFireReport()
+  await phone.pickFile(
+    'Document',
+    Array.from({ length: 10 }, () => SAMPLE_FILES.pdf.path),
+  )
+  await phone.page.route('**/files', (route) => route.abort())
+
+  await phone.tapButton('Submit')
+
+  await expect(phone.getButton('Send report now, files follow')).toBeInViewport({ ratio: 1 })
 })
 
 test('the last triage toggle is in view on a small phone', async ({ api, openDevice }) => {

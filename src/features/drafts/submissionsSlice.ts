@@ -68,3 +68,7 @@ export function isUploadPhase(phase: Submission['phase']): boolean {
 export function isRunningPhase(phase: Submission['phase']): boolean {
   return phase === 'uploading' || phase === 'creating'
 }
+
+export function countFailedUploads(uploads: Submission['uploads']): number {
+  return Object.values(uploads).filter((upload) => upload?.status === 'failed').length
+}

@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks'
 
 import { selectDraft } from '../draftsSlice'
 import { sendWithDeferredAttachments } from '../outbox'
-import { isUploadPhase, selectSubmission } from '../submissionsSlice'
+import { countFailedUploads, isUploadPhase, selectSubmission } from '../submissionsSlice'
 
 const SLOW_UPLOAD_DELAY_MS = 3000
 
@@ -21,9 +21,7 @@ export function DeferAttachmentsButton({ draftId }: Props): ReactNode {
 
 function DelayedButton({ draftId }: Props): ReactNode {
   const dispatch = useAppDispatch()
-  const hasFailedUpload = useAppSelector((state) =>
-    Object.values(selectSubmission(state, draftId).uploads).some((upload) => upload?.status === 'failed'),
-  )
+  const hasFailedUpload = useAppSelector((state) => countFailedUploads(selectSubmission(state, draftId).uploads) > 0)
   const [isSlow, setIsSlow] = useState(false)
 
   useEffect(() => {
