@@ -26,6 +26,11 @@ export function AssignmentBanner({ report }: { report: Report }): ReactNode {
   if (isStaff(user))
     return <Banner tone="error" icon="notifications" title="Not acknowledged" message="Nobody has this yet." />
   return (
-    <Banner tone="success" icon="checkmark-circle" title="Sent" message="Waiting for the team to acknowledge it." />
+    <Banner
+      tone="success"
+      icon="checkmark-circle"
+      title="Report sent"
+      message="Waiting for the team to acknowledge it."
+    />
   )
 }

@@ -26,7 +26,7 @@ export const ReportCard = memo(function ReportCard({ report, isSelected, onPress
         subtitleLineCount={1}
       />
       {isStaffView ? (
-        <ReportFlags report={report} />
+        <ReportFlags report={report} showsAcknowledgement />
       ) : (
         <Text numberOfLines={2} className="text-secondary text-textPrimary">
           {report.description}

@@ -6,9 +6,11 @@ import type { ReportSummary } from '@/services/api/types'
 
 import { PRODUCTION_APPEARANCES } from '../impact'
 
-export function ReportFlags({ report }: { report: ReportSummary }): ReactNode {
+type Props = { report: ReportSummary; showsAcknowledgement?: boolean }
+
+export function ReportFlags({ report, showsAcknowledgement = false }: Props): ReactNode {
   const isStopped = report.productionStatus === 'stopped'
-  const isUnacknowledged = report.acknowledgedAt === null
+  const isUnacknowledged = showsAcknowledgement && report.acknowledgedAt === null
   if (!report.hasInjuries && !isStopped && !isUnacknowledged) return null
   return (
     <View className="flex-row flex-wrap gap-1.5">

@@ -12,6 +12,7 @@ import type { Report } from '@/services/api/types'
 
 import { ImpactList } from './ImpactList'
 import { listImpact, listImpactChanges } from '../impact'
+import { ReportFlags } from './ReportFlags'
 import { ReportHeading } from './ReportHeading'
 
 export function ReportOverviewCard({ report }: { report: Report }): ReactNode {
@@ -24,6 +25,7 @@ export function ReportOverviewCard({ report }: { report: Report }): ReactNode {
   return (
     <Card className="gap-3">
       <ReportHeading report={report} subtitle={report.companyName} />
+      <ReportFlags report={report} />
       <Text selectable className="text-body text-textPrimary">
         {report.description}
       </Text>
@@ -32,9 +34,9 @@ export function ReportOverviewCard({ report }: { report: Report }): ReactNode {
         <IconText icon="time-outline" text={formatDateTime(report.occurredAt)} />
         <IconText icon="person-outline" text={`Reported by ${report.supplierName}`} />
       </View>
+      {phoneNumber !== null && <CallButton label="Call the reporter" phoneNumber={phoneNumber} />}
       <AttachmentList attachments={report.attachments} />
       <ImpactList items={answeredItems} unknownLabels={unknownLabels} />
-      {phoneNumber !== null && <CallButton label="Call the reporter" phoneNumber={phoneNumber} />}
     </Card>
   )
 }

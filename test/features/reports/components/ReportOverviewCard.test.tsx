@@ -31,6 +31,15 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })
 
+it.each([
+  [{ hasInjuries: true }, 'Injuries'],
+  [{ productionStatus: 'stopped' }, 'Production stopped'],
+] as const)('flags %j as "%s"', async (impact, expectedFlag) => {
+  await openReport('monitor', impact)
+
+  expect(screen.getByText(expectedFlag)).toBeOnTheScreen()
+})
+
 describe('Call the reporter', () => {
   it("dials the reporter's number", async () => {
     const { device } = await openReport('monitor', { supplierPhoneNumber: '+66 2 555 0142' })
