@@ -73,7 +73,12 @@ function TabButton({ label, icon, badge, isSelected, onPress }: TabButtonProps):
           <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={isSelected ? 'brandText' : 'textMuted'} />
         )}
         {badge !== undefined && (
-          <View className="absolute -top-1 right-0 min-w-[18px] items-center rounded-full bg-brand px-1 py-px">
+          <View
+            className={clsx(
+              'absolute -top-1 min-w-[18px] items-center rounded-full bg-brand px-1 py-px',
+              isCompact ? '-right-1.5' : 'right-0',
+            )}
+          >
             <Text allowFontScaling={false} className="text-pill font-bold text-onBrand">
               {badge}
             </Text>

@@ -13,6 +13,7 @@ type Props = { label: string; phoneNumber: string; className?: string }
 /** Shows the number on a device that cannot make calls, such as a tablet. */
 export function CallButton({ label, phoneNumber, className }: Props): ReactNode {
   const { links } = useServices()
+  const nonBreakingNumber = phoneNumber.replaceAll(' ', '\u00A0')
   const call = useAsyncAction(() => links.openUrl(createTelUrl(phoneNumber)))
   return (
     <>
@@ -22,7 +23,7 @@ export function CallButton({ label, phoneNumber, className }: Props): ReactNode 
             isAnnounced
             tone="info"
             icon="call"
-            message={`The call didn’t start. Dial ${phoneNumber} on a phone.`}
+            message={`The call didn’t start. Dial ${nonBreakingNumber} on a phone.`}
           />
         </View>
       )}

@@ -1,9 +1,10 @@
 import { clsx } from 'clsx'
 import type { ReactNode } from 'react'
-import { Pressable, ScrollView, View } from 'react-native'
+import { Pressable, View } from 'react-native'
 
 import { useWindowLayout } from '@/theme/useWindowLayout'
 
+import { HorizontalScroll } from './HorizontalScroll'
 import { Chip } from '../ui/Chip'
 import { Icon } from '../ui/Icon'
 
@@ -21,7 +22,7 @@ type Props = {
 export function FilterBar({ searchField, quickFilter, activeFilters, onOpenFilters }: Props): ReactNode {
   const { isCompact } = useWindowLayout()
   return (
-    <View className={isCompact ? 'max-w-full self-center pt-2' : 'w-full max-w-readable self-center pt-4'}>
+    <View className={isCompact ? 'max-w-full self-center pb-1 pt-2' : 'w-full max-w-readable self-center pb-1 pt-4'}>
       <View className={isCompact ? 'flex-row items-center' : 'gap-2'}>
         <View className={clsx('flex-row gap-2', isCompact ? 'w-64 pl-4' : 'px-4')}>
           <View className="flex-1">{searchField}</View>
@@ -34,16 +35,11 @@ export function FilterBar({ searchField, quickFilter, activeFilters, onOpenFilte
             <Icon name="options-outline" size={22} color="textPrimary" />
           </Pressable>
         </View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="grow px-4"
-        >
+        <HorizontalScroll contentClassName="grow px-4">
           <View className={isCompact ? 'flex-row items-center gap-2' : 'grow gap-1'}>{quickFilter}</View>
-        </ScrollView>
+        </HorizontalScroll>
       </View>
-      <View className="flex-row flex-wrap gap-x-2 px-4">
+      <HorizontalScroll contentClassName="gap-2 px-4">
         {activeFilters.map(({ label, onRemove }, index) => (
           <Chip
             key={index}
@@ -55,7 +51,7 @@ export function FilterBar({ searchField, quickFilter, activeFilters, onOpenFilte
             onPress={onRemove}
           />
         ))}
-      </View>
+      </HorizontalScroll>
     </View>
   )
 }

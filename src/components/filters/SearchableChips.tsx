@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react'
-import { ScrollView, Text } from 'react-native'
+import { Text, View } from 'react-native'
 
 import type { Page } from '@/services/api/types'
 
 import { FilterChips, type FilterOption } from './FilterChips'
+import { HorizontalScroll } from './HorizontalScroll'
 import { SearchField, type SearchFieldProps } from './SearchField'
 import { ErrorBanner } from '../feedback/ErrorBanner'
 import type { QueryState } from '../feedback/queryState'
@@ -35,15 +36,18 @@ export function SearchableChips<Item>({
     <Field label={label} hint={query.isFetching ? 'Searching…' : moreResultsHint}>
       <SearchField {...searchProps} />
       <ErrorBanner error={query.error} action={{ label: 'Retry', onPress: query.refetch }} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-        <FilterChips
-          isSingleLine
-          label={label}
-          options={options}
-          value={selectedOption?.value}
-          onChange={(value) => onChange(options.find((option) => option.value === value))}
-        />
-      </ScrollView>
+      {/* The margin cancels the sheet's padding, so that the chips scroll to its edges. */}
+      <View className="-mx-5">
+        <HorizontalScroll contentClassName="px-5">
+          <FilterChips
+            isSingleLine
+            label={label}
+            options={options}
+            value={selectedOption?.value}
+            onChange={(value) => onChange(options.find((option) => option.value === value))}
+          />
+        </HorizontalScroll>
+      </View>
       {query.data?.items.length === 0 && <Text className="text-caption text-textMuted">Nothing found.</Text>}
     </Field>
   )

@@ -7,10 +7,10 @@ import type { IconName } from '../ui/Icon'
 import { IconBadge } from '../ui/IconBadge'
 
 export function FormIntro({ icon, title, message }: { icon: IconName; title: string; message: string }): ReactNode {
-  const { isCompact } = useWindowLayout()
+  const { isCompact, isNarrow } = useWindowLayout()
   return (
     <View className="gap-2">
-      {!isCompact && (
+      {!isCompact && !isNarrow && (
         <View className="py-2">
           <IconBadge icon={icon} tone="error" size={56} />
         </View>

@@ -1,11 +1,9 @@
-import { clsx } from 'clsx'
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import type { Tone } from '@/theme/tokens'
 import { useColors } from '@/theme/useColors'
-import { useWindowLayout } from '@/theme/useWindowLayout'
 
 import { Icon, type IconName } from './Icon'
 import { TextButton, type Action } from './TextButton'
@@ -20,9 +18,9 @@ export type BannerProps = {
   isAnnounced?: boolean
 }
 
+/** The action moves under the message when it would leave the message too narrow. */
 export function Banner({ tone, icon, title, message, action, isAnnounced = false }: BannerProps): ReactNode {
   const colors = useColors()
-  const { isNarrow } = useWindowLayout()
   const prefix = title === undefined ? '' : `${title}. `
   useAnnouncement(isAnnounced ? prefix + message : null)
   return (
@@ -33,12 +31,12 @@ export function Banner({ tone, icon, title, message, action, isAnnounced = false
       style={{ backgroundColor: colors[`${tone}Fill`] }}
     >
       <Icon name={icon} color={`${tone}Text`} />
-      <Text className="flex-1 py-2.5 text-secondary" style={{ color: colors[`${tone}Text`] }}>
+      <Text className="grow basis-40 py-2.5 text-secondary" style={{ color: colors[`${tone}Text`] }}>
         <Text className="font-bold">{prefix}</Text>
         {message}
       </Text>
       {action && (
-        <View className={clsx(isNarrow && 'w-full items-end')}>
+        <View className="ml-auto">
           <TextButton {...action} color={`${tone}Text`} />
         </View>
       )}

@@ -24,8 +24,8 @@ export function CardHeading({
   return (
     <View className="flex-row items-start gap-3">
       {leading}
-      <View className="min-h-11 flex-1 justify-center">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="min-h-11 flex-1 justify-center gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
           <Text numberOfLines={titleLineCount} className="max-w-full text-heading font-bold text-textPrimary">
             {title}
           </Text>

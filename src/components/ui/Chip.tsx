@@ -8,17 +8,18 @@ type Props = PressableProps & { label: string; isSelected: boolean; trailingIcon
 
 export function Chip({ label, isSelected, trailingIcon, ...pressableProps }: Props): ReactNode {
   return (
-    <Pressable aria-label={label} className="min-h-11 max-w-full justify-center active:opacity-75" {...pressableProps}>
+    <Pressable
+      aria-label={label}
+      className="min-h-11 max-w-full justify-center py-1 active:opacity-75"
+      {...pressableProps}
+    >
       <View
         className={clsx(
-          'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1',
+          'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-3xl border px-3 py-1',
           isSelected ? 'border-brand bg-brand' : 'border-borderStrong bg-surface',
         )}
       >
-        <Text
-          numberOfLines={1}
-          className={clsx('shrink text-secondary font-semibold', isSelected ? 'text-onBrand' : 'text-textPrimary')}
-        >
+        <Text className={clsx('shrink text-secondary font-semibold', isSelected ? 'text-onBrand' : 'text-textPrimary')}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={isSelected ? 'onBrand' : 'textMuted'} />}

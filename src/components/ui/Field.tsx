@@ -3,7 +3,7 @@ import { Text, View } from 'react-native'
 
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 
-import { Icon } from './Icon'
+import { FirstLineIcon } from './FirstLineIcon'
 
 export type FieldProps = { label: string; hint?: string; error?: string; children: ReactNode }
 
@@ -24,7 +24,7 @@ export function FieldError({ message }: { message: string }): ReactNode {
   useAnnouncement(message)
   return (
     <View role="alert" aria-live="polite" className="flex-row gap-1.5">
-      <Icon name="alert-circle" size={17} color="errorText" />
+      <FirstLineIcon name="alert-circle" color="errorText" />
       <Text className="flex-1 text-caption text-errorText">{message}</Text>
     </View>
   )

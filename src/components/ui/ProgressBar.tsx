@@ -13,7 +13,7 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       aria-valuenow={percent}
       className="flex-row items-center gap-2"
     >
-      <View className="h-1.5 flex-1 overflow-hidden rounded-full bg-neutralFill">
+      <View className="h-1.5 flex-1 overflow-hidden rounded-full bg-borderStrong">
         <View className="h-full rounded-full bg-brand" style={{ width: `${percent}%` }} />
       </View>
       <Text className="min-w-9 text-right text-caption text-textMuted">{percent}%</Text>

@@ -50,20 +50,22 @@ export function DocumentRow({ attachment }: { attachment: Attachment }): ReactNo
         accessibilityHint={errorMessage}
         aria-busy={isRunning}
         onPress={() => run()}
-        className="flex-row items-center gap-3 rounded-xl border border-border bg-surfaceMuted p-2.5 active:opacity-75"
+        className="gap-2 rounded-xl border border-border bg-surfaceMuted p-2.5 active:opacity-75"
       >
-        <IconBadge icon={icon} tone={tone} size={36} />
-        <View className="flex-1">
-          <Text numberOfLines={2} className="text-secondary font-semibold text-textPrimary">
-            {fileName}
-          </Text>
-          {isRunning && <ProgressBar label={`Downloading ${fileName}`} fraction={downloadedFraction} />}
-          {errorMessage && <FieldError message={errorMessage} />}
-          {!isRunning && !error && (
-            <Text className="text-caption text-textMuted">{joinDetails(label, formatFileSize(sizeBytes))}</Text>
-          )}
+        <View className="flex-row items-center gap-3">
+          <IconBadge icon={icon} tone={tone} size={36} />
+          <View className="flex-1">
+            <Text numberOfLines={2} className="text-secondary font-semibold text-textPrimary">
+              {fileName}
+            </Text>
+            {isRunning && <ProgressBar label={`Downloading ${fileName}`} fraction={downloadedFraction} />}
+            {!isRunning && !error && (
+              <Text className="text-caption text-textMuted">{joinDetails(label, formatFileSize(sizeBytes))}</Text>
+            )}
+          </View>
+          <Icon name={error ? 'refresh' : 'open-outline'} size={18} />
         </View>
-        <Icon name={error ? 'refresh' : 'open-outline'} size={18} />
+        {errorMessage && <FieldError message={errorMessage} />}
       </Pressable>
       {noViewerSheet}
     </>

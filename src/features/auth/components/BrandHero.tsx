@@ -11,13 +11,18 @@ import logo from '../../../../assets/logo.png'
 
 const RING_DIAMETERS = [180, 300, 430]
 const FULL_HERO_MIN_WINDOW_HEIGHT = 700
+const FULL_HERO_HEIGHT_FRACTION = 0.32
 
 export function BrandHero(): ReactNode {
   const insets = useSafeAreaInsets()
-  const isFullSize = useWindowDimensions().height >= FULL_HERO_MIN_WINDOW_HEIGHT
+  const { height } = useWindowDimensions()
+  const isFullSize = height >= FULL_HERO_MIN_WINDOW_HEIGHT
   const logoSize = isFullSize ? 52 : 36
   return (
-    <View className="overflow-hidden bg-brandTint" style={{ paddingTop: insets.top }}>
+    <View
+      className="justify-center overflow-hidden bg-brandTint"
+      style={{ paddingTop: insets.top, minHeight: isFullSize ? height * FULL_HERO_HEIGHT_FRACTION : 0 }}
+    >
       <StatusBar style="auto" />
       <View className={clsx('items-center justify-center gap-4 px-6', isFullSize ? 'pb-9 pt-16' : 'flex-row py-2.5')}>
         <View className="items-center justify-center">
@@ -43,7 +48,10 @@ export function BrandHero(): ReactNode {
           <Text role="heading" maxFontSizeMultiplier={1.2} className="text-wordmark font-bold text-textPrimary">
             Flareline
           </Text>
-          <Text className={clsx('text-secondary text-textSecondary', isFullSize && 'text-center')}>
+          <Text
+            maxFontSizeMultiplier={1.2}
+            className={clsx('text-secondary text-textSecondary', isFullSize && 'text-center')}
+          >
             One line from your site to the monitoring team
           </Text>
         </View>

@@ -9,10 +9,11 @@ import type { DraftAttachment } from '@/storage/draft'
 
 type Props = { attachment: DraftAttachment; trailing?: ReactNode; children: ReactNode }
 
+/** A wide `trailing` moves to a line of its own. */
 export function DraftAttachmentRow({ attachment, trailing, children }: Props): ReactNode {
   const { data: uri } = useGetDraftFileUriQuery(attachment.kind === 'image' ? attachment.localPath : skipToken)
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
       {uri ? (
         <Image
           source={{ uri }}
@@ -22,7 +23,7 @@ export function DraftAttachmentRow({ attachment, trailing, children }: Props): R
       ) : (
         <IconBadge {...KIND_APPEARANCES[attachment.kind]} />
       )}
-      <View className="flex-1">
+      <View className="grow basis-32">
         <Text numberOfLines={1} ellipsizeMode="middle" className="text-body font-semibold text-textPrimary">
           {attachment.fileName}
         </Text>

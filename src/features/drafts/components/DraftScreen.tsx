@@ -25,8 +25,7 @@ type Props<Values extends Draft['values']> = {
   canQueue?: boolean
   /** Shown beside the submit button while the server is unreachable. */
   offlineActions?: ReactNode
-  /** Shown after the attachments. */
-  optionalFields?: ReactNode
+  afterAttachments?: ReactNode
   children: ReactNode
 }
 
@@ -37,7 +36,7 @@ export function DraftScreen<Values extends Draft['values']>({
   form,
   canQueue = false,
   offlineActions,
-  optionalFields,
+  afterAttachments,
   children,
 }: Props<Values>): ReactNode {
   const navigation = useNavigation()
@@ -94,7 +93,7 @@ export function DraftScreen<Values extends Draft['values']>({
         )}
         {children}
         <AttachmentsField draftId={draftId} picker={attachmentPicker} />
-        {optionalFields}
+        {afterAttachments}
       </FormScreen>
       <UploadSheet draftId={draftId} />
     </FormProvider>

@@ -24,7 +24,7 @@ export function ReportSplitView({ filters, children }: Props): ReactNode {
   return (
     <SplitView
       selection={selection}
-      placeholderTitle="Select a report to read it here"
+      placeholderTitle="No report selected"
       renderDetail={(reportId, onBack) => <ReportDetail reportId={reportId} onBack={onBack} />}
     >
       {children((report) => (

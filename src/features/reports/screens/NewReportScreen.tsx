@@ -20,7 +20,7 @@ export function NewReportScreen({ navigation, route }: AppScreenProps<'NewReport
       title="New Report"
       submitLabel="Submit"
       form={form}
-      optionalFields={<ImpactFields />}
+      afterAttachments={<ImpactFields />}
       canQueue
       offlineActions={<DutyPhoneButton className="grow" />}
     >

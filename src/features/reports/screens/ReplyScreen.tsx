@@ -36,6 +36,7 @@ export function ReplyScreen({ navigation, route }: AppScreenProps<'Reply'>): Rea
     if (hasNoteError && (hasDetails || hasAttachments)) void trigger('note')
   }, [hasAttachments, hasDetails, hasNoteError, trigger])
 
+  const missingFileError = hasNoteError && <FieldError message="Add a file to send." />
   const impactFields = (
     <>
       <ImpactFields />
@@ -67,7 +68,7 @@ export function ReplyScreen({ navigation, route }: AppScreenProps<'Reply'>): Rea
       title={showsDetails ? 'Reply' : 'Add Files'}
       submitLabel={showsDetails ? 'Send reply' : 'Send files'}
       form={isConflictResolved ? { ...form, error: null } : form}
-      optionalFields={showsDetails && impactFields}
+      afterAttachments={showsDetails ? impactFields : missingFileError}
     >
       {report && (
         <Card>
@@ -82,7 +83,6 @@ export function ReplyScreen({ navigation, route }: AppScreenProps<'Reply'>): Rea
           action={hasDetails ? { label: 'Clear the rest', onPress: () => form.reset(EMPTY_REPLY_VALUES) } : undefined}
         />
       )}
-      {!showsDetails && hasNoteError && <FieldError message="Add a file to send." />}
       {showsDetails && (
         <TextInputField
           control={control}

@@ -19,7 +19,7 @@ export function UserListScreen({ navigation }: TabScreenProps<'Users'>): ReactNo
   return (
     <SplitView
       selection={selection}
-      placeholderTitle="Select a user to edit them here"
+      placeholderTitle="No user selected"
       renderDetail={(userId, onBack) => <UserEdit userId={userId} onBack={onBack} />}
     >
       <Screen title="Users">
