@@ -1,9 +1,10 @@
 from flask import Blueprint
 
+from flareline.api.client_address import get_client_address
 from flareline.api.operations import define_operation
-from flareline.auth import service
+from flareline.auth import login, service
 from flareline.auth.guards import get_current_user, require_role
-from flareline.auth.rate_limits import limit_failed_logins, limit_logins
+from flareline.auth.rate_limits import limit_logins
 from flareline.auth.schemas import LoginRequest, LoginResponse, TokenPairResponse
 from flareline.auth.tokens import create_token_pair, read_bearer_token
 from flareline.users.models import Role
@@ -15,10 +16,9 @@ blueprint = Blueprint("auth", __name__)
 @blueprint.post("/auth/login")
 @define_operation("login", {200: LoginResponse}, errors=(401, 403, 429), is_public=True)
 @limit_logins
-@limit_failed_logins
 def create_session(json: LoginRequest) -> LoginResponse:
     """Start a session."""
-    session = service.create_session(email=json.email, password=json.password)
+    session = login.create_session(email=json.email, password=json.password, client_address=get_client_address())
     tokens = create_token_pair(session)
     return LoginResponse(
         access_token=tokens.access_token,

@@ -4,9 +4,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, bindparam, delete, func, select, update
 
 from flareline.auth.models import UserSession
-from flareline.auth.passwords import verify_password
 from flareline.auth.tokens import SESSION_LIFETIME, TokenClaims
-from flareline.database import db, get_current_time, release_connection
+from flareline.database import db, get_current_time
 from flareline.errors import ApiError, ErrorCode
 from flareline.users.models import User, UserStatus
 
@@ -15,32 +14,12 @@ ACTIVITY_WRITE_INTERVAL = timedelta(minutes=5)
 SELECT_SESSION = select(UserSession).where(UserSession.id == bindparam("session_id"))
 
 
-def create_session(*, email: str, password: str) -> UserSession:
-    password_hash = db.session.scalar(select(User.password_hash).where(User.email == email))
-    # A burst of sign-ins would otherwise exhaust the pool while their hashes are computed.
-    release_connection()
-    if not verify_password(password, password_hash):
-        raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
-
-    # The lock orders this sign-in with a concurrent deactivation or password change, which deletes sessions.
-    statement = select(User).where(User.email == email, User.password_hash == password_hash)
-    user = db.session.scalar(statement.with_for_update(key_share=True))
-    if user is None:
-        raise ApiError(ErrorCode.INVALID_CREDENTIALS, "A concurrent request changed the credentials")
-    _validate_active(user)
-    user.last_active_at = get_current_time()
-    session = UserSession(user=user)
-    db.session.add(session)
-    db.session.commit()
-    return session
-
-
 def authenticate_session(*, claims: TokenClaims) -> UserSession:
     """Load the session of a verified token. An inactive account is reported ahead of a revoked session."""
     session = db.session.scalar(SELECT_SESSION, {"session_id": claims.session_id})
     user = session.user if session else db.session.get(User, claims.user_id)
     if user is not None and user.deleted_at is None:
-        _validate_active(user)
+        validate_active(user)
     if session is None or session.last_used_at + SESSION_LIFETIME < get_current_time():
         raise ApiError(ErrorCode.UNAUTHORIZED, "The session is revoked or expired")
     _record_activity(session.user)
@@ -72,14 +51,14 @@ def select_active_session_ids() -> Select[UUID]:
     return select(UserSession.id).join(User).where(User.status == UserStatus.ACTIVE, build_unexpired_condition())
 
 
+def validate_active(user: User) -> None:
+    if user.status != UserStatus.ACTIVE:
+        code = ErrorCode.AWAITING_APPROVAL if user.status == UserStatus.PENDING else ErrorCode.ACCESS_DENIED
+        raise ApiError(code, f"The account has status={user.status}")
+
+
 def _record_activity(user: User) -> None:
     now = get_current_time()
     if user.last_active_at is None or now - user.last_active_at >= ACTIVITY_WRITE_INTERVAL:
         user.last_active_at = now
         db.session.commit()
-
-
-def _validate_active(user: User) -> None:
-    if user.status != UserStatus.ACTIVE:
-        code = ErrorCode.AWAITING_APPROVAL if user.status == UserStatus.PENDING else ErrorCode.ACCESS_DENIED
-        raise ApiError(code, f"The account has status={user.status}")

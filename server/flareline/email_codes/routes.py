@@ -13,11 +13,10 @@ blueprint = Blueprint("email_codes", __name__)
 @blueprint.post("/auth/password-reset")
 @define_operation("requestPasswordReset", {204: None}, errors=(429,), is_public=True)
 @limit_code_calls
-@limit_code_emails
 @limit_code_emails_per_address
 def request_password_reset(json: EmailCodeRequest) -> tuple[str, int]:
     """Email a reset code. The response is the same whether or not the account exists."""
-    service.request_code(email=json.email, purpose=CodePurpose.PASSWORD_RESET, client_address=get_client_address())
+    _request_code(json.email, CodePurpose.PASSWORD_RESET)
     return "", 204
 
 
@@ -35,11 +34,10 @@ def confirm_password_reset(json: ConfirmPasswordResetRequest) -> tuple[str, int]
 @blueprint.post("/auth/email-confirmation")
 @define_operation("requestEmailConfirmation", {204: None}, errors=(429,), is_public=True)
 @limit_code_calls
-@limit_code_emails
 @limit_code_emails_per_address
 def request_email_confirmation(json: EmailCodeRequest) -> tuple[str, int]:
     """Email a confirmation code. The response is the same whether or not the account exists."""
-    service.request_code(email=json.email, purpose=CodePurpose.EMAIL_CONFIRMATION, client_address=get_client_address())
+    _request_code(json.email, CodePurpose.EMAIL_CONFIRMATION)
     return "", 204
 
 
@@ -50,3 +48,8 @@ def confirm_email(json: ConfirmEmailRequest) -> tuple[str, int]:
     """Confirm an account's email address with a confirmation code."""
     service.confirm_email(email=json.email, code=json.code, client_address=get_client_address())
     return "", 204
+
+
+def _request_code(email: str, purpose: CodePurpose) -> None:
+    with limit_code_emails:
+        service.request_code(email=email, purpose=purpose, client_address=get_client_address())

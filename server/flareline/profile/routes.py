@@ -2,7 +2,6 @@ from flask import Blueprint
 
 from flareline.api.operations import define_operation
 from flareline.auth.guards import get_current_session, get_current_user, require_role
-from flareline.auth.rate_limits import limit_wrong_passwords
 from flareline.profile import service
 from flareline.profile.schemas import ChangePasswordRequest, DeleteAccountRequest, UpdateProfileRequest
 from flareline.users.models import Role
@@ -22,7 +21,6 @@ def update_profile(json: UpdateProfileRequest) -> UserResponse:
 @blueprint.post("/me/password")
 @require_role(*Role)
 @define_operation("changePassword", {204: None}, errors=(429,))
-@limit_wrong_passwords
 def change_password(json: ChangePasswordRequest) -> tuple[str, int]:
     """Change the caller's password, and revoke their other sessions."""
     service.change_password(
@@ -34,7 +32,6 @@ def change_password(json: ChangePasswordRequest) -> tuple[str, int]:
 @blueprint.post("/me/deletion")
 @require_role(*Role)
 @define_operation("deleteAccount", {204: None}, errors=(409, 429))
-@limit_wrong_passwords
 def delete_account(json: DeleteAccountRequest) -> tuple[str, int]:
     """Remove the caller's contact details and access. Their reports and updates stay."""
     service.delete_account(user=get_current_user(), password=json.password)

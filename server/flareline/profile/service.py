@@ -1,7 +1,8 @@
 from sqlalchemy import update
 
 from flareline.auth.models import UserSession
-from flareline.auth.passwords import hash_password, verify_password
+from flareline.auth.passwords import hash_password
+from flareline.auth.rate_limits import verify_password_within_limit
 from flareline.auth.service import revoke_user_sessions
 from flareline.database import db
 from flareline.email_codes.codes import revoke_codes
@@ -42,5 +43,5 @@ def delete_account(*, user: User, password: str) -> None:
 
 
 def _validate_password(user: User, password: str) -> None:
-    if not verify_password(password, user.password_hash):
+    if not verify_password_within_limit(password, user.password_hash, limit_key=str(user.id)):
         raise ApiError(ErrorCode.WRONG_PASSWORD, "The current password is incorrect")

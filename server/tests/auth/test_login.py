@@ -59,6 +59,6 @@ def test_unknown_email_gets_the_response_of_a_wrong_password(anonymous_client, s
 def test_change_during_the_password_check_prevents_the_session(
     anonymous_client, supplier, change_user_before, changes, expected_error
 ):
-    change_user_before("flareline.auth.service.verify_password", supplier, **changes)
+    change_user_before("flareline.auth.rate_limits.verify_password", supplier, **changes)
 
     assert get_error(post_login(anonymous_client, supplier.email)) == expected_error
