@@ -30,22 +30,21 @@ processing_semaphore = BoundedSemaphore(2)
 
 def upload_file(*, uploader: User, file_name: str, stream: IO[bytes]) -> Attachment:
     file_name = _sanitize_file_name(file_name)
-    path = str(uuid4())
     with processing_semaphore:
         processed_file = run_in_thread(process_file, _read_content(stream), file_name)
-        # The bytes are stored before the row, so that a crash cannot leave a row without its file.
-        _store_file(path, processed_file)
-
-    attachment = Attachment(
-        path=path,
-        file_name=file_name,
-        mime_type=processed_file.mime_type,
-        size_bytes=len(processed_file.content),
-        kind=processed_file.kind,
-        uploader_id=uploader.id,
-    )
-    db.session.add(attachment)
-    db.session.commit()
+        attachment = Attachment(
+            path=str(uuid4()),
+            file_name=file_name,
+            mime_type=processed_file.mime_type,
+            size_bytes=len(processed_file.content),
+            kind=processed_file.kind,
+            uploader_id=uploader.id,
+        )
+        # The row is committed before the bytes are stored, so that expiry deletes whatever a crash leaves. It cannot be
+        # attached without its bytes, because its random path is returned only after they are stored.
+        db.session.add(attachment)
+        db.session.commit()
+        _store_file(attachment.path, processed_file)
     return attachment
 
 
@@ -124,7 +123,7 @@ def _store_file(path: str, processed_file: ProcessedFile) -> None:
             storage.save_file(_get_thumbnail_key(path), processed_file.thumbnail)
         storage.save_file(path, processed_file.content)
     except OSError:
-        # No row will refer to path, so expiry would never delete what was already stored.
+        # The storage may be full, so its space is freed without waiting for expiry.
         with suppress(OSError):
             _delete_file(path)
         raise

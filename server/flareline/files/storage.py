@@ -19,7 +19,7 @@ class Storage(Protocol):
         """Open the stored content for reading. The caller closes it."""
 
     def delete_file(self, key: str) -> None:
-        """Delete the stored content, if there is any."""
+        """Delete the stored content and whatever an interrupted save left, if there is any."""
 
 
 class DiskStorage:
@@ -33,7 +33,9 @@ class DiskStorage:
         return self._get_path(key).open("rb")
 
     def delete_file(self, key: str) -> None:
-        self._get_path(key).unlink(missing_ok=True)
+        path = self._get_path(key)
+        _get_temporary_path(path).unlink(missing_ok=True)
+        path.unlink(missing_ok=True)
 
     def _get_path(self, key: str) -> Path:
         # Keys are random, so their prefixes spread the files evenly over subdirectories.
@@ -52,7 +54,7 @@ def get_storage() -> Storage:
 
 def _write_atomically(path: Path, content: bytes) -> None:
     path.parent.mkdir(parents=True, exist_ok=True)
-    temporary_path = path.with_name(f"{path.name}.partial")
+    temporary_path = _get_temporary_path(path)
     try:
         temporary_path.write_bytes(content)
         _flush_to_disk(temporary_path)
@@ -60,6 +62,10 @@ def _write_atomically(path: Path, content: bytes) -> None:
     finally:
         temporary_path.unlink(missing_ok=True)
     _flush_to_disk(path.parent)
+
+
+def _get_temporary_path(path: Path) -> Path:
+    return path.with_name(f"{path.name}.partial")
 
 
 def _flush_to_disk(path: Path) -> None:

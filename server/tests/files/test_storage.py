@@ -47,3 +47,13 @@ def test_deletion_keeps_a_key_with_the_same_prefix(storage, storage_key):
     storage.delete_file(storage_key)
 
     assert is_stored(storage, f"{storage_key}.thumbnail")
+
+
+def test_deletion_removes_the_partial_file_of_a_crashed_write(disk_storage, storage_key, tmp_path):
+    partial_path = tmp_path / storage_key[:2] / f"{storage_key}.partial"
+    partial_path.parent.mkdir()
+    partial_path.write_bytes(b"cont")
+
+    disk_storage.delete_file(storage_key)
+
+    assert not partial_path.exists()
