@@ -1,12 +1,12 @@
 from pathlib import Path
 
 from flask import Flask
-from flask_cors import CORS
 from flask_jwt_extended import JWTManager
 from flask_mail import Mail
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from flareline.api.cors import register_cors
 from flareline.api.error_handlers import register_error_handlers
 from flareline.api.request_ids import add_request_id_header
 from flareline.auth.rate_limits import register_rate_limits
@@ -44,9 +44,8 @@ def create_app(settings: Settings | None = None, *, max_database_connections: in
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     JWTManager(app)
     Mail(app)
-    if settings.cors_origins:
-        CORS(app, origins=settings.cors_origins, expose_headers=["Content-Disposition", "Date", "Retry-After"])
 
+    register_cors(app, settings.cors_origins)
     register_settings(app, settings)
     register_rate_limits(app, settings)
     register_task_queue(app, settings)

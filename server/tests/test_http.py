@@ -90,6 +90,15 @@ def test_allowed_origin_can_read_the_headers_that_the_app_uses(anonymous_client)
     assert response.headers["Access-Control-Expose-Headers"] == "Content-Disposition, Date, Retry-After"
 
 
+@pytest.mark.parametrize("path", ["/reports", "/reports/abc"])
+def test_preflight_succeeds_for_any_path(anonymous_client, path):
+    headers = {"Origin": "https://app.example.com", "Access-Control-Request-Method": "GET"}
+
+    response = anonymous_client.options(path, headers=headers)
+
+    assert (response.status_code, response.access_control_allow_origin) == (200, "https://app.example.com")
+
+
 def test_other_origin_is_not_allowed(anonymous_client):
     response = anonymous_client.get("/health", headers={"Origin": "https://other.example.com"})
 
