@@ -1,4 +1,10 @@
-import { LIMITS } from '@/config/limits'
+import {
+  ATTACHMENT_MAX_BYTES,
+  EXPORT_MAX_ROWS,
+  IMAGE_MAX_EDGE,
+  LIMITS,
+  OCCURRED_AT_MAX_FUTURE_MINUTES,
+} from '@/config/limits'
 
 import openApi from '../../server/openapi.json'
 
@@ -12,7 +18,7 @@ const {
 } = openApi.components.schemas
 const { searchTermMaxLength, ...bodyLimits } = LIMITS
 
-it("equals the limits in the server's OpenAPI file", () => {
+it("equals the field limits in the server's OpenAPI file", () => {
   expect(bodyLimits).toEqual({
     fullNameMaxLength: RegisterRequest.properties.fullName.maxLength,
     emailMaxLength: RegisterRequest.properties.email.maxLength,
@@ -32,6 +38,15 @@ it("equals the limits in the server's OpenAPI file", () => {
     stockCoverMaxDays: CreateReplyRequest.properties.stockCoverDays.anyOf[0]?.maximum,
     attachmentMaxCount: CreateReportRequest.properties.attachmentPaths.maxItems,
   })
+})
+
+it("equals the x-limits in the server's OpenAPI file", () => {
+  expect({
+    attachmentMaxBytes: ATTACHMENT_MAX_BYTES,
+    exportMaxRows: EXPORT_MAX_ROWS,
+    imageMaxEdge: IMAGE_MAX_EDGE,
+    occurredAtMaxFutureMinutes: OCCURRED_AT_MAX_FUTURE_MINUTES,
+  }).toEqual(openApi['x-limits'])
 })
 
 it.each(['/reports', '/users', '/companies'] as const)('equals the search term limit of %s', (path) => {
