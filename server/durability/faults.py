@@ -1,4 +1,4 @@
-"""Each fault returns once the failed part runs again."""
+"""Each fault returns once the failed part runs again. A sleep sets the duration of a fault, and waits for no result."""
 
 import time
 from contextlib import contextmanager

@@ -1,22 +1,29 @@
 """Real workers, on a Redis instance that each test starts for itself."""
 
 import socket
-import time
-from functools import partial
+from threading import Event
 
 import pytest
 import requests
 
 from flareline import create_app
-from flareline.notifications.channels.relay import RELAY_TIMEOUT_SECONDS
 from flareline.notifications.models import Notification
-from flareline.task_queue import REDIS_TIMEOUT_OPTIONS
-from tests.api_calls import build_report, file_report
+from tests.api_calls import file_report
 from tests.applications import create_app_from_environment, create_client
 from tests.concurrency import TIMEOUT_SECONDS, wait_until
 from tests.database import count_rows
 from tests.factories import PASSWORD
 from tests.processes import find_free_port, run_gunicorn, run_redis, run_worker
+
+# More than a worker has threads.
+BLOCKED_PUSH_COUNT = 25
+NO_RELAY_TIMEOUT_OPTION = "--include=tests.notifications.no_relay_timeout"
+
+
+def file_report_and_wait_for_email(client, mail_server):
+    previous_count = len(mail_server.messages)
+    file_report(client)
+    wait_until(lambda: len(mail_server.messages) > previous_count)
 
 
 @pytest.fixture
@@ -53,16 +60,30 @@ def test_report_filed_without_redis_or_a_worker_is_notified_later(
     assert relay.get_tokens() == ["phone"]
 
 
-def test_unresponsive_redis_delays_neither_sign_in_nor_filing(outage_environment, issue_tokens, supplier, redis_port):
-    headers = {"Authorization": f"Bearer {issue_tokens(supplier).access_token}"}
-    # A request that waited for the task queue would exceed this timeout.
-    send_post = partial(requests.post, timeout=REDIS_TIMEOUT_OPTIONS["socket_timeout"])
+def test_sign_in_succeeds_with_an_unresponsive_redis(outage_environment, supplier, redis_port):
+    body = {"email": supplier.email, "password": PASSWORD}
     with socket.create_server(("127.0.0.1", redis_port)), run_gunicorn(outage_environment) as server_url:
-        requests.get(f"{server_url}/health", timeout=TIMEOUT_SECONDS)
-        login_response = send_post(f"{server_url}/auth/login", json={"email": supplier.email, "password": PASSWORD})
-        report_response = send_post(f"{server_url}/reports", json=build_report(), headers=headers)
+        response = requests.post(f"{server_url}/auth/login", json=body, timeout=TIMEOUT_SECONDS)
 
-    assert (login_response.status_code, report_response.status_code) == (200, 201)
+    assert response.status_code == 200
+
+
+def test_filing_does_not_wait_for_the_task_queue(supplier_client, monkeypatch):
+    events = []
+    may_publish = Event()
+
+    def send_task(task_name, args):
+        may_publish.wait(TIMEOUT_SECONDS)
+        events.append("published")
+
+    monkeypatch.setattr(supplier_client.application.extensions["celery"], "send_task", send_task)
+
+    file_report(supplier_client)
+    events.append("responded")
+    may_publish.set()
+
+    wait_until(lambda: "published" in events)
+    assert events == ["responded", "published"]
 
 
 def test_push_of_a_killed_worker_is_sent_again(supplier_client, redis_port, outage_environment, relay):
@@ -80,19 +101,16 @@ def test_push_of_a_killed_worker_is_sent_again(supplier_client, redis_port, outa
     assert relay.get_tokens() == ["phone", "phone"]
 
 
-def test_unresponsive_relay_does_not_delay_email(
+def test_unresponsive_relay_does_not_block_email(
     supplier_client, admin, redis_port, outage_environment, relay, mail_server
 ):
-    report_count = 25
     relay.may_respond.clear()
-    with run_redis(redis_port), run_worker(outage_environment):
-        file_report(supplier_client)
-        wait_until(lambda: relay.messages)
-        started_at = time.monotonic()
-        for _ in range(report_count - 1):
-            file_report(supplier_client)
-        wait_until(lambda: len(mail_server.messages) == report_count)
-        elapsed_seconds = time.monotonic() - started_at
-        relay.may_respond.set()
+    with run_redis(redis_port), run_worker(outage_environment, NO_RELAY_TIMEOUT_OPTION):
+        try:
+            for _ in range(BLOCKED_PUSH_COUNT):
+                file_report_and_wait_for_email(supplier_client, mail_server)
+        finally:
+            # The worker stops only after its requests have ended.
+            relay.may_respond.set()
 
-    assert elapsed_seconds < RELAY_TIMEOUT_SECONDS
+    assert mail_server.get_recipients() == [admin.email] * BLOCKED_PUSH_COUNT
