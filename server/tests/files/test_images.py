@@ -1,7 +1,8 @@
+import struct
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, TiffTags
 from PIL.Image import Transpose
 
 from tests.api_calls import post_file, upload_file
@@ -47,6 +48,23 @@ def test_photo_is_stored_upright(store_image, orientation, query):
 
     assert image.size == (80, 40)
     assert image.convert("L").getpixel((5, 5)) > 200
+
+
+def test_photo_with_a_malformed_exif_tag_is_stored_upright(store_image):
+    header = b"Exif\0\0II*\0" + struct.pack("<IH", 8, 2)
+    orientation_entry = struct.pack("<2H2I", ExifTags.Base.Orientation, TiffTags.SHORT, 1, 6)
+    # The tag's value must be a number.
+    malformed_entry = struct.pack("<2HI4s", ExifTags.Base.YResolution, TiffTags.ASCII, 3, b"72")
+    content = build_image(size=(40, 80), exif=header + orientation_entry + malformed_entry + bytes(4))
+
+    assert store_image(content).size == (80, 40)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
+def test_photo_with_unreadable_exif_is_accepted(supplier_client, image_format):
+    content = build_image(image_format, exif=b"Exif\0\0unreadable")
+
+    assert post_file(supplier_client, content).status_code == 201
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "HEIF"])

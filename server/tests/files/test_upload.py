@@ -29,6 +29,7 @@ REFUSED_FILES = {
     "html-content.pdf": b"<html>%PDF-1.7</html>",
     "gif-content.jpg": build_image("GIF"),
     "truncated.jpg": build_image("JPEG", size=(800, 600))[:1000],
+    "truncated.png": build_image("PNG", size=(800, 600))[:1000],
     "macros.xlsx": build_office_archive("application/vnd.ms-excel.sheet.macroEnabled.main+xml"),
     "truncated.xlsx": build_office_archive()[:-30],
     "oversized-content-types.xlsx": build_office_archive(padding_bytes=3 * MEGABYTE),
