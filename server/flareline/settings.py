@@ -67,6 +67,13 @@ class Settings(BaseSettings):
             raise ValueError("set exactly one of UPLOAD_DIRECTORY and S3_BUCKET")
         return value
 
+    @field_validator("mail_use_ssl")
+    @classmethod
+    def validate_mail_encryption(cls, value: bool, info: ValidationInfo) -> bool:
+        if value and info.data.get("mail_use_tls"):
+            raise ValueError("set at most one of MAIL_USE_TLS and MAIL_USE_SSL")
+        return value
+
     @field_validator("cors_origins", mode="before")
     @classmethod
     def split_origins(cls, value: object) -> object:

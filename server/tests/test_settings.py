@@ -53,6 +53,13 @@ def test_exactly_one_storage_is_required(overrides):
         load_settings()
 
 
+def test_both_kinds_of_mail_encryption_are_refused_together():
+    overrides = {"MAIL_USE_TLS": "true", "MAIL_USE_SSL": "true"}
+
+    with patch.dict(os.environ, overrides), pytest.raises(SystemExit, match="one of MAIL_USE_TLS and MAIL_USE_SSL"):
+        load_settings()
+
+
 def test_plain_postgresql_address_selects_psycopg2(monkeypatch):
     monkeypatch.setenv("DATABASE_URL", "postgresql:///flareline")
 
