@@ -11,7 +11,9 @@ from sqlalchemy.exc import DBAPIError
 def create_database(url: URL) -> None:
     with _connect_to_maintenance_database(url) as connection:
         if not connection.scalar(text("SELECT true FROM pg_database WHERE datname = :name"), {"name": url.database}):
-            connection.exec_driver_sql(f"CREATE DATABASE {_quote_name(connection, url)}")
+            # The migrations need UTF-8, which is not the default of a cluster that was created without a locale.
+            name = _quote_name(connection, url)
+            connection.exec_driver_sql(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0")
 
 
 def drop_database(url: URL) -> None:
