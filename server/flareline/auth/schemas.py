@@ -1,5 +1,6 @@
 from flareline.api.schemas import ResponseSchema, Schema
-from flareline.users.schemas import CurrentPassword, Email, UserResponse
+from flareline.email_addresses import Email
+from flareline.users.schemas import CurrentPassword, UserResponse
 
 
 class LoginRequest(Schema):

@@ -3,7 +3,8 @@ from typing import Annotated
 from pydantic import AfterValidator, Field
 
 from flareline.api.schemas import Schema, Untrimmed
-from flareline.users.schemas import Email, NewPassword
+from flareline.email_addresses import Email
+from flareline.users.schemas import NewPassword
 
 
 def normalize_code(code: str) -> str:

@@ -2,23 +2,16 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from email_validator import validate_email
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from flareline.api.schemas import ResponseSchema, Schema, Trimmed, TrimmedOrNone, Untrimmed
+from flareline.email_addresses import NewEmail
 from flareline.phone_numbers import PhoneNumber
 from flareline.users.models import Role, UserStatus
 
 MAX_PASSWORD_LENGTH = 128
 MAX_COMPANY_NAME_LENGTH = 120
 
-
-def normalize_email(email: str) -> str:
-    # Only the syntax is checked. test_environment also admits the reserved top-level domain "test".
-    return validate_email(email, check_deliverability=False, test_environment=True).normalized.lower()
-
-
-Email = Annotated[str, Field(max_length=254), Trimmed, AfterValidator(normalize_email)]
 FullName = Annotated[str, Field(min_length=1, max_length=100), Trimmed]
 NewPassword = Annotated[str, Field(min_length=8, max_length=MAX_PASSWORD_LENGTH, repr=False), Untrimmed]
 CurrentPassword = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH, repr=False), Untrimmed]
@@ -28,7 +21,7 @@ SupplierCode = Annotated[str | None, Field(max_length=40), TrimmedOrNone]
 
 class RegisterRequest(Schema):
     full_name: FullName
-    email: Email
+    email: NewEmail
     password: NewPassword
     company_name: CompanyName
     supplier_code: SupplierCode = None

@@ -19,6 +19,12 @@ def test_email_is_trimmed_and_case_insensitive(anonymous_client, supplier):
     assert response.json["user"]["id"] == str(supplier.id)
 
 
+def test_stored_email_with_a_non_ascii_local_part_can_sign_in(anonymous_client):
+    user = UserFactory(email="müller@example.com")
+
+    assert post_login(anonymous_client, user.email).status_code == 200
+
+
 @pytest.mark.parametrize(
     ("password", "expected_code"),
     [(" padded password ", "awaiting_approval"), ("padded password", "invalid_credentials")],

@@ -29,6 +29,10 @@ def test_email_is_trimmed_and_lower_cased(anonymous_client):
     assert post_registration(anonymous_client, email=" Mai@Example.COM ").json["email"] == "mai@example.com"
 
 
+def test_email_may_have_an_international_domain(anonymous_client):
+    assert post_registration(anonymous_client, email="mai@müller.example.com").status_code == 201
+
+
 def test_blank_supplier_code_is_stored_as_null(anonymous_client):
     assert post_registration(anonymous_client, supplierCode="  ").json["supplierCode"] is None
 
@@ -52,6 +56,7 @@ def test_concurrent_registrations_create_one_account(anonymous_client):
         ("fullName", "x" * 101),
         ("fullName", 42),
         ("email", "mai.example.com"),
+        ("email", "müller@example.com"),
         ("email", "mai@example.com\r\nBcc: other@example.com"),
         ("password", "x" * 7),
         ("password", "x" * 129),

@@ -69,3 +69,12 @@ def test_deleted_account_gets_no_queued_email(supplier_client, deliver_outbox, m
     deliver_outbox()
 
     assert (mail_server.messages, count_rows(Notification)) == ([], 0)
+
+
+def test_email_goes_to_the_exact_international_domain(anonymous_client, deliver_outbox, mail_server):
+    user = UserFactory(email="mai@straße.example.com")
+    anonymous_client.post("/auth/password-reset", json={"email": user.email})
+
+    deliver_outbox()
+
+    assert mail_server.get_recipients() == ["mai@xn--strae-oqa.example.com"]

@@ -1,5 +1,8 @@
 """Each test starts with one report in the outbox, for a monitor whose device token is "phone"."""
 
+from smtplib import SMTPServerDisconnected
+from unittest.mock import Mock
+
 import pytest
 
 from flareline.devices.models import Device
@@ -134,6 +137,16 @@ def test_refused_email_is_retried(deliver_outbox, mail_server, monitor):
     deliver_outbox()
 
     mail_server.refused_addresses.clear()
+    deliver_outbox()
+
+    assert mail_server.get_recipients() == [monitor.email]
+
+
+@pytest.mark.usefixtures("without_relay")
+def test_accepted_email_is_not_repeated_after_a_failed_quit(deliver_outbox, mail_server, monitor, monkeypatch):
+    monkeypatch.setattr("smtplib.SMTP.quit", Mock(side_effect=SMTPServerDisconnected))
+
+    deliver_outbox()
     deliver_outbox()
 
     assert mail_server.get_recipients() == [monitor.email]

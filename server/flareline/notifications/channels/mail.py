@@ -1,10 +1,12 @@
 from collections.abc import Sequence
+from contextlib import closing, suppress
 from smtplib import SMTP, SMTP_SSL
 from ssl import create_default_context
 
 from flask import current_app
 from flask_mail import Connection, Message
 
+from flareline.email_addresses import encode_email_domain
 from flareline.notifications.channels.outcome import Outcome
 from flareline.notifications.models import Notification, NotificationEvent
 from flareline.settings import get_settings
@@ -29,12 +31,18 @@ class SmtpConnection(Connection):
             host.login(settings.mail_username, settings.mail_password.get_secret_value())
         return host
 
+    def __exit__(self, *exception_info: object) -> None:
+        # A failed QUIT would otherwise count as a failed delivery, and the accepted message would be sent again.
+        if self.host is not None:
+            with closing(self.host), suppress(OSError):
+                self.host.quit()
+
 
 def send_emails(batch: Sequence[Notification]) -> dict[Notification, Outcome]:
     for notification in batch:
         message = Message(
             subject=f"Flareline: {notification.title}",
-            recipients=[notification.user.email],
+            recipients=[encode_email_domain(notification.user.email)],
             body=_build_body(notification),
             extra_headers={"Auto-Submitted": "auto-generated"},
         )
