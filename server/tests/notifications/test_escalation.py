@@ -61,13 +61,20 @@ def test_overdue_reports_share_one_push_and_email_per_person(simulate_minutes, m
     assert sorted(mail_server.get_recipients()) == sorted([monitor.email, admin.email])
 
 
-def test_escalation_is_urgent_and_names_no_report_id(simulate_minutes, relay):
+def test_escalation_is_urgent(simulate_minutes, relay):
     OverdueReportFactory()
 
     simulate_minutes(1)
 
-    [message] = relay.messages
-    assert (message["interruption_level"], message["data"]["body"]["reportId"]) == ("time-sensitive", None)
+    assert [message["interruption_level"] for message in relay.messages] == ["time-sensitive"]
+
+
+def test_escalation_has_no_report_id(simulate_minutes, relay):
+    OverdueReportFactory()
+
+    simulate_minutes(1)
+
+    assert [message["data"]["body"]["reportId"] for message in relay.messages] == [None]
 
 
 def test_invalid_token_causes_no_second_email(simulate_minutes, monitor, relay, mail_server):

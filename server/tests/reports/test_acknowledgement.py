@@ -5,10 +5,14 @@ from tests.concurrency import run_concurrently
 from tests.responses import get_error
 
 
-def test_acknowledging_assigns_the_caller_and_keeps_the_status(monitor_client, monitor, report):
+def test_acknowledging_assigns_the_caller(monitor_client, monitor, report):
     body = post_acknowledgement(monitor_client, report).json
 
-    assert (body["assigneeId"], body["assigneeName"], body["status"]) == (str(monitor.id), monitor.full_name, "open")
+    assert (body["assigneeId"], body["assigneeName"]) == (str(monitor.id), monitor.full_name)
+
+
+def test_acknowledging_keeps_the_status(monitor_client, report):
+    assert post_acknowledgement(monitor_client, report).json["status"] == "open"
 
 
 def test_acknowledgement_is_a_timeline_entry(monitor_client, report):
@@ -65,9 +69,3 @@ def test_first_staff_update_adds_one_entry(monitor_client, report):
     post_update(monitor_client, report, note="Called the site")
 
     assert [entry["kind"] for entry in fetch_report(monitor_client, report)["updates"]] == ["staff_update"]
-
-
-def test_report_has_the_suppliers_current_phone_number(supplier_client, monitor_client, report):
-    supplier_client.patch("/me", json={"phoneNumber": "+447700900111"})
-
-    assert fetch_report(monitor_client, report)["supplierPhoneNumber"] == "+447700900111"

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.api_calls import build_registration, post_login
+from tests.api_calls import build_registration, fetch_report, post_login
 from tests.factories import NEW_PASSWORD, PASSWORD, UserFactory
 from tests.responses import get_error, get_invalid_fields
 
@@ -44,6 +44,12 @@ def test_registration_stores_a_phone_number(anonymous_client):
     response = anonymous_client.post("/auth/register", json=build_registration(phoneNumber="12345"))
 
     assert response.json["phoneNumber"] == "12345"
+
+
+def test_report_has_the_suppliers_current_phone_number(supplier_client, monitor_client, report):
+    supplier_client.patch("/me", json={"phoneNumber": "+447700900111"})
+
+    assert fetch_report(monitor_client, report)["supplierPhoneNumber"] == "+447700900111"
 
 
 def test_new_password_replaces_the_current_password(supplier_client, supplier):
