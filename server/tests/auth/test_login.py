@@ -19,6 +19,12 @@ def test_email_is_trimmed_and_case_insensitive(anonymous_client, supplier):
     assert response.json["user"]["id"] == str(supplier.id)
 
 
+def test_stored_email_with_a_non_ascii_local_part_can_sign_in(anonymous_client):
+    user = UserFactory(email="müller@example.com")
+
+    assert post_login(anonymous_client, user.email).status_code == 200
+
+
 @pytest.mark.parametrize(
     ("password", "expected_code"),
     [(" padded password ", "awaiting_approval"), ("padded password", "invalid_credentials")],
@@ -59,6 +65,6 @@ def test_unknown_email_gets_the_response_of_a_wrong_password(anonymous_client, s
 def test_change_during_the_password_check_prevents_the_session(
     anonymous_client, supplier, change_user_before, changes, expected_error
 ):
-    change_user_before("flareline.auth.service.verify_password", supplier, **changes)
+    change_user_before("flareline.auth.rate_limits.verify_password", supplier, **changes)
 
     assert get_error(post_login(anonymous_client, supplier.email)) == expected_error
