@@ -1,10 +1,13 @@
 import type { NotificationPayload } from '@/services/api/generated'
-import type { PushGateway, PushHandler, PushPermission } from '@/services/device/pushGateway'
+import type { PushChannelId, PushGateway, PushHandler, PushPermission } from '@/services/device/pushGateway'
 
 export type FakePush = PushGateway & {
   permission: PushPermission
   /** The user's answer to the system's permission dialog. */
   permissionAnswer: PushPermission
+  blockedChannelIds: PushChannelId[]
+  isRegistered: boolean
+  recipientId: string | null
   /** The pushes in the notification tray, oldest first. */
   sentPayloads: NotificationPayload[]
   reminderTitle: string | null
@@ -20,6 +23,9 @@ export function createFakePush(token: string): FakePush {
   const fakePush: FakePush = {
     permission: 'granted',
     permissionAnswer: 'granted',
+    blockedChannelIds: [],
+    isRegistered: false,
+    recipientId: null,
     sentPayloads: [],
     reminderTitle: null,
 
@@ -32,11 +38,21 @@ export function createFakePush(token: string): FakePush {
       openHandlers.forEach((handler) => handler(payload))
     },
 
-    getPermission: async () => fakePush.permission,
+    getPermission: async (channelId) =>
+      fakePush.blockedChannelIds.includes(channelId) ? 'denied' : fakePush.permission,
     async requestPermission() {
       fakePush.permission = fakePush.permissionAnswer
     },
-    registerDevice: async () => ({ token, platform: 'android' }),
+    async registerDevice() {
+      fakePush.isRegistered = true
+      return { token, platform: 'android' }
+    },
+    async unregisterDevice() {
+      fakePush.isRegistered = false
+    },
+    setRecipientId(userId) {
+      fakePush.recipientId = userId
+    },
     onReceive(handler) {
       receiveHandlers.add(handler)
       return () => receiveHandlers.delete(handler)

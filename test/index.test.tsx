@@ -17,8 +17,12 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
   dismissAllNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  registerTaskAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }))
 jest.mock('expo-sqlite/kv-store', () => ({ SQLiteStorage: jest.fn(() => ({ clear: jest.fn() })) }))
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: jest.fn() }))
 jest.mock('react-native-webview', () => ({}))
 
 it('launches the production entry to Sign-in', async () => {

@@ -1,5 +1,8 @@
-import { selectUser } from '@/features/auth/sessionSlice'
+import { isStaff } from '@/features/auth/roles'
+import { selectIsRestoring, selectUser } from '@/features/auth/sessionSlice'
 import { generatedApi } from '@/services/api/generated'
+import type { User } from '@/services/api/types'
+import { selectIsOnline } from '@/store/connectivitySlice'
 import type { AppThunk } from '@/store/createStore'
 
 import { pushStatusChanged, type PushStatus } from './notificationsSlice'
@@ -7,16 +10,25 @@ import { pushStatusChanged, type PushStatus } from './notificationsSlice'
 /** Makes the server's record of this device match the user's choice and the system permission. */
 export function syncPushRegistration(): AppThunk {
   return async (dispatch, getState, { storage }) => {
-    const userId = selectUser(getState())?.id
-    if (userId === undefined) return
-    const storedChoice = storage.getIsPushEnabled(userId)
+    const user = selectUser(getState())
+    if (user === null) return
+    const storedChoice = storage.getIsPushEnabled(user.id)
     const isEnabled = await storedChoice.load()
-    const status = await dispatch(applyPushChoice(isEnabled))
+    const status = await dispatch(applyPushChoice(user, isEnabled))
     const isChoiceStale = isEnabled !== (await storedChoice.load())
-    if (selectUser(getState())?.id !== userId) return
+    if (selectUser(getState())?.id !== user.id) return
     // The request for a stale choice may have reached the server after the request for the current one.
     if (isChoiceStale) await dispatch(syncPushRegistration())
     else dispatch(pushStatusChanged(status))
+  }
+}
+
+/** Revoking the session does not recall the pushes that are already queued for its token. */
+export function unregisterSignedOutDevice(): AppThunk {
+  return async (_dispatch, getState, { services }) => {
+    if (selectIsRestoring(getState()) || selectUser(getState()) !== null) return
+    // A failure is retried on foreground, on reconnect and before the next registration.
+    await services.pushGateway.unregisterDevice().catch(() => undefined)
   }
 }
 
@@ -31,11 +43,12 @@ export function setPushEnabled(isEnabled: boolean): AppThunk {
   }
 }
 
-function applyPushChoice(isEnabled: boolean | null): AppThunk<Promise<PushStatus>> {
-  return async (dispatch, _getState, { services }) => {
-    const permission = await services.pushGateway.getPermission()
+function applyPushChoice(user: User, isEnabled: boolean | null): AppThunk<Promise<PushStatus>> {
+  return async (dispatch, getState, { services }) => {
+    const permission = await services.pushGateway.getPermission(isStaff(user) ? 'emergencies' : 'updates')
+    if (selectUser(getState())?.id !== user.id) return 'unknown'
     if (permission === 'undetermined' && isEnabled === null) return 'unasked'
-    if (permission === 'granted' && isEnabled !== false) return dispatch(registerDevice())
+    if (permission === 'granted' && isEnabled !== false) return dispatch(registerDevice(user))
 
     // Without a device, the server sends this user's alerts by email.
     const { error } = await dispatch(generatedApi.endpoints.unregisterDevice.initiate(undefined, { track: false }))
@@ -44,10 +57,14 @@ function applyPushChoice(isEnabled: boolean | null): AppThunk<Promise<PushStatus
   }
 }
 
-function registerDevice(): AppThunk<Promise<PushStatus>> {
-  return async (dispatch, _getState, { services }) => {
+function registerDevice(user: User): AppThunk<Promise<PushStatus>> {
+  return async (dispatch, getState, { services }) => {
+    // While offline, iOS can leave a token request unanswered, and a sign-out's deletion would wait for it.
+    if (!selectIsOnline(getState())) return 'turningOn'
     const registerDeviceRequest = await services.pushGateway.registerDevice().catch(() => null)
     if (registerDeviceRequest === null) return 'unavailable'
+    // A sign-out invalidates this token, so it must not be stored for the next session.
+    if (selectUser(getState())?.id !== user.id) return 'unknown'
     const { error } = await dispatch(
       generatedApi.endpoints.registerDevice.initiate({ registerDeviceRequest }, { track: false }),
     )

@@ -1,16 +1,24 @@
 import * as Notifications from 'expo-notifications'
+import { defineTask } from 'expo-task-manager'
 import { Platform } from 'react-native'
 
+import { deletePushToken, getPushToken, retryTokenDeletion, TOKEN_DELETION_TASK } from './pushToken'
 import type { NotificationPayload, RegisterDeviceRequest } from '../api/generated'
 
 export type PushPermission = 'granted' | 'undetermined' | 'denied'
+export type PushChannelId = 'emergencies' | 'updates'
 export type PushHandler = (payload: NotificationPayload) => void
 
 export type PushGateway = {
-  getPermission: () => Promise<PushPermission>
+  /** Also resolves to `denied` when the user has blocked the Android channel `channelId`. */
+  getPermission: (channelId: PushChannelId) => Promise<PushPermission>
   requestPermission: () => Promise<void>
   /** Registers with the platform's push service. Rejects in a build without the operator's push credentials. */
   registerDevice: () => Promise<RegisterDeviceRequest>
+  /** Invalidates the token, which discards its queued pushes. After a failure, `registerDevice` first repeats this. */
+  unregisterDevice: () => Promise<void>
+  /** In the foreground, the system then presents no push that is addressed to another user. */
+  setRecipientId: (userId: string | null) => void
   /** Calls `handler` for a push that arrives in the foreground. Returns the unsubscribe function. */
   onReceive: (handler: PushHandler) => () => void
   /** Calls `handler` once for each tap, including the one that launched the app. */
@@ -43,6 +51,27 @@ async function createAndroidChannels(): Promise<void> {
   await Notifications.setNotificationChannelAsync('updates', { name: 'Updates', importance: DEFAULT })
 }
 
+async function isChannelBlocked(channelId: PushChannelId): Promise<boolean> {
+  if (Platform.OS !== 'android') return false
+  const channel = await Notifications.getNotificationChannelAsync(channelId)
+  return channel?.importance === Notifications.AndroidImportance.NONE
+}
+
+async function dismissPushes(): Promise<void> {
+  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+    if (request.identifier !== REMINDER_ID) await Notifications.dismissNotificationAsync(request.identifier)
+  }
+}
+
+// Android runs this for each push to a token whose deletion is pending, even while the app is closed.
+defineTask(TOKEN_DELETION_TASK, async () => {
+  await dismissPushes()
+  // After a failure the task stays registered, so the next push retries.
+  await retryTokenDeletion().catch(() => undefined)
+  // Android presents the push concurrently, so the first call may have preceded it.
+  await dismissPushes()
+})
+
 // The app shows its own banner in the foreground. On Android, a sound would bring a second banner with it.
 const FOREGROUND_BEHAVIOR = {
   shouldShowBanner: false,
@@ -51,12 +80,15 @@ const FOREGROUND_BEHAVIOR = {
   shouldSetBadge: false,
 }
 
+const SUPPRESSED_BEHAVIOR = { ...FOREGROUND_BEHAVIOR, shouldShowList: false, shouldPlaySound: false }
+
 export const expoPushGateway: PushGateway = {
-  async getPermission() {
+  async getPermission(channelId) {
     const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync()
+    if (!granted) return canAskAgain ? 'undetermined' : 'denied'
     // On Android 13, `granted` covers only the runtime permission. `status` also covers the app's notification setting.
-    if (granted) return status === Notifications.PermissionStatus.GRANTED ? 'granted' : 'denied'
-    return canAskAgain ? 'undetermined' : 'denied'
+    if (status !== Notifications.PermissionStatus.GRANTED) return 'denied'
+    return (await isChannelBlocked(channelId)) ? 'denied' : 'granted'
   },
 
   async requestPermission() {
@@ -66,13 +98,22 @@ export const expoPushGateway: PushGateway = {
   },
 
   async registerDevice() {
-    await createAndroidChannels()
-    const deviceToken = await Notifications.getDevicePushTokenAsync()
-    return { token: String(deviceToken.data), platform: Platform.OS === 'ios' ? 'ios' : 'android' }
+    const [token] = await Promise.all([getPushToken(), createAndroidChannels()])
+    return { token, platform: Platform.OS === 'ios' ? 'ios' : 'android' }
+  },
+
+  unregisterDevice: deletePushToken,
+
+  setRecipientId(userId) {
+    Notifications.setNotificationHandler({
+      async handleNotification({ request }) {
+        const { data } = request.content
+        return isPayload(data) && data.recipientId !== userId ? SUPPRESSED_BEHAVIOR : FOREGROUND_BEHAVIOR
+      },
+    })
   },
 
   onReceive(handler) {
-    Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR })
     const subscription = Notifications.addNotificationReceivedListener((notification) =>
       forwardPayload(notification, handler),
     )

@@ -38,7 +38,25 @@ it('clears the notification tray at sign-out', () => {
   expect(fixture.device.pushGateway.sentPayloads).toEqual([])
 })
 
+it('leaves foreground pushes without a recipient at sign-out', () => {
+  expect(fixture.device.pushGateway.recipientId).toBeNull()
+})
+
 describe('the next user', () => {
+  it('is registered with the platform', async () => {
+    await signIn(addUser(fixture))
+
+    expect(fixture.device.pushGateway.isRegistered).toBe(true)
+  })
+
+  it('is the recipient of foreground pushes', async () => {
+    const nextUser = addUser(fixture)
+
+    await signIn(nextUser)
+
+    expect(fixture.device.pushGateway.recipientId).toBe(nextUser.id)
+  })
+
   it('owns the push token', async () => {
     const nextUser = addUser(fixture)
 

@@ -7,7 +7,7 @@ import { buildNotification, PUSH_TOKEN } from '../../support/factories'
 
 // An automatic mock would load native modules that the Android preset lacks.
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 'default', HIGH: 'high' },
+  AndroidImportance: { DEFAULT: 'default', HIGH: 'high', NONE: 'none' },
   PermissionStatus: jest.requireActual('expo').PermissionStatus,
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
@@ -15,15 +15,17 @@ jest.mock('expo-notifications', () => ({
   dismissNotificationAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }))
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: async () => false }))
 
 const notifications = jest.mocked(Notifications)
-const payload = buildNotification()
+const payload = buildNotification({ recipientId: 'recipient' })
 const subscription = { remove: jest.fn() }
 const handler = jest.fn()
 
@@ -34,6 +36,10 @@ function buildResponse(data: Record<string, unknown> = payload) {
 
 function emitResponse(response: Notifications.NotificationResponse) {
   notifications.addNotificationResponseReceivedListener.mock.lastCall?.[0](response)
+}
+
+function getForegroundBehavior() {
+  return notifications.setNotificationHandler.mock.lastCall?.[0]?.handleNotification(buildResponse().notification)
 }
 
 beforeEach(() => {
@@ -52,7 +58,7 @@ it.each([
   // The cases omit `expires`, which the gateway does not read.
   notifications.getPermissionsAsync.mockResolvedValueOnce(response as Notifications.NotificationPermissionsStatus)
 
-  expect(await expoPushGateway.getPermission()).toBe(expectedPermission)
+  expect(await expoPushGateway.getPermission('emergencies')).toBe(expectedPermission)
 })
 
 it.each(['requestPermission', 'registerDevice'] as const)('%s creates channels on Android only', async (method) => {
@@ -86,24 +92,44 @@ it('forwards a foreground push', () => {
   expect(handler.mock.calls).toEqual([[payload]])
 })
 
-it('suppresses the system banner in the foreground', async () => {
-  expoPushGateway.onReceive(handler)
+it('lists a foreground push for its recipient without a system banner', async () => {
+  expoPushGateway.setRecipientId('recipient')
 
-  const behavior = await notifications.setNotificationHandler.mock.lastCall?.[0]?.handleNotification(
-    buildResponse().notification,
-  )
-
-  expect(behavior).toMatchObject({ shouldShowBanner: false, shouldPlaySound: Platform.OS === 'ios' })
+  expect(await getForegroundBehavior()).toMatchObject({
+    shouldShowBanner: false,
+    shouldShowList: true,
+    shouldPlaySound: Platform.OS === 'ios',
+  })
 })
 
-it('consumes the launching tap once when it also arrives as an event', () => {
-  notifications.getLastNotificationResponse.mockReturnValueOnce(buildResponse())
-  expoPushGateway.onOpen(handler)
-  expect(notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1)
+it.each([
+  ['another user', 'other'],
+  ['nobody', null],
+])('suppresses a foreground push while %s is signed in', async (_name, userId) => {
+  expoPushGateway.setRecipientId(userId)
 
-  emitResponse(buildResponse())
+  expect(await getForegroundBehavior()).toMatchObject({
+    shouldShowBanner: false,
+    shouldShowList: false,
+    shouldPlaySound: false,
+  })
+})
 
-  expect(handler.mock.calls).toEqual([[payload]])
+describe('the tap that launched the app', () => {
+  beforeEach(() => {
+    notifications.getLastNotificationResponse.mockReturnValueOnce(buildResponse())
+    expoPushGateway.onOpen(handler)
+  })
+
+  it('is cleared', () => {
+    expect(notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1)
+  })
+
+  it('is forwarded once when it also arrives as an event', () => {
+    emitResponse(buildResponse())
+
+    expect(handler.mock.calls).toEqual([[payload]])
+  })
 })
 
 it('forwards only the taps that have a payload', () => {

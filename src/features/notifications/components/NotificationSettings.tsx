@@ -70,7 +70,7 @@ export function NotificationSettings(): ReactNode {
           />
         )}
       </RowGroup>
-      {warning && (
+      {warning !== undefined && (
         <Banner
           isAnnounced
           tone="warning"

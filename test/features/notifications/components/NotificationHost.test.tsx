@@ -137,11 +137,17 @@ describe('socket', () => {
     expect(screen.getByLabelText('Total active: 1')).toBeOnTheScreen()
   })
 
-  it('is connected only in the foreground', async () => {
+  it('disconnects in the background', async () => {
     await runAndRender(() => changeAppState('background'))
+
     expect(fixture.device.liveUpdates.connections.size).toBe(0)
+  })
+
+  it('reconnects in the foreground', async () => {
+    await runAndRender(() => changeAppState('background'))
 
     await runAndRender(() => changeAppState('active'))
+
     expect(fixture.device.liveUpdates.connections.size).toBe(1)
   })
 
