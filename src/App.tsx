@@ -1,3 +1,5 @@
+// Fast Refresh would otherwise rerun the effects on a disposed store.
+// @refresh reset
 import { useEffect, useState, type ReactNode } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -9,6 +11,7 @@ import { CrashScreen } from '@/components/feedback/CrashScreen'
 import { RootNavigator } from '@/navigation/RootNavigator'
 import { ServicesContext, type AppServices } from '@/services/AppServices'
 import { createStore } from '@/store/createStore'
+import { disposeStore } from '@/store/disposeStore'
 import { startApp } from '@/store/startApp'
 import '@/theme/global.css'
 
@@ -16,6 +19,8 @@ export function App({ services }: { services: AppServices }): ReactNode {
   const [store] = useState(() => createStore(services))
 
   useEffect(() => store.dispatch(startApp()), [store])
+  // Android can recreate the activity in a running process. The previous store must not overwrite the new one's drafts.
+  useEffect(() => () => store.dispatch(disposeStore()), [store])
 
   return (
     <ServicesContext value={services}>
