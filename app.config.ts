@@ -15,6 +15,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
+  primaryColor: COLORS.light.brand,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker'
 import * as ImagePicker from 'expo-image-picker'
 
 import { AppError } from '../AppError'
+import { hasNativeErrorCode } from './nativeError'
 
 /** The system may not know a file's name, type or size. */
 export type PickedFile = { uri: string; fileName?: string; mimeType?: string; sizeBytes?: number }
@@ -31,7 +32,13 @@ export const expoFilePicker: FilePicker = {
   async takePhoto() {
     const { granted, status } = await ImagePicker.requestCameraPermissionsAsync()
     if (!granted) throw new AppError({ code: 'camera_denied', message: `Camera permission status=${status}` })
-    return toPickedFiles(await ImagePicker.launchCameraAsync(IMAGE_OPTIONS))
+    try {
+      return toPickedFiles(await ImagePicker.launchCameraAsync(IMAGE_OPTIONS))
+    } catch (error) {
+      // Up to Android 9, the picker also asks for the storage permission.
+      if (!hasNativeErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) throw error
+      throw new AppError({ code: 'camera_denied', message: String(error) })
+    }
   },
 
   async pickImages(maxCount) {

@@ -18,16 +18,13 @@ async function saveResizedImage(
   uri: string,
   { maxEdge, format, base64 }: ResizeOptions & { base64?: boolean },
 ): Promise<ImageResult> {
-  const context = ImageManipulator.manipulate(uri)
-  // The picker's dimensions can be 0 or precede EXIF rotation, so measure the decoded image.
-  const original = await context.renderAsync()
-  if (Math.max(original.width, original.height) > maxEdge) {
-    context.resize(original.width >= original.height ? { width: maxEdge } : { height: maxEdge })
-  }
-  const resized = await context.renderAsync()
-  const result = await resized.saveAsync({ format: SAVE_FORMATS[format], compress: JPEG_QUALITY, base64 })
-  // A decoded photo holds tens of megabytes of native memory until it is released or garbage collected.
-  for (const nativeObject of [original, resized, context]) nativeObject.release()
+  // These bounds apply while decoding. At full size, a 200-megapixel photo would need 800 MB.
+  const context = ImageManipulator.manipulate(uri, { maxWidth: maxEdge, maxHeight: maxEdge })
+  const image = await context.renderAsync()
+  const result = await image.saveAsync({ format: SAVE_FORMATS[format], compress: JPEG_QUALITY, base64 })
+  // A decoded photo holds megabytes of native memory until it is released or garbage collected.
+  image.release()
+  context.release()
   return result
 }
 

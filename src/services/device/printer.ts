@@ -1,5 +1,7 @@
 import { printAsync, printToFileAsync } from 'expo-print'
 
+import { hasNativeErrorCode } from './nativeError'
+
 export type Printer = {
   /** Returns the URI of a temporary PDF file. */
   createPdf: (html: string) => Promise<string>
@@ -13,7 +15,8 @@ export const expoPrinter: Printer = {
   async createPdf(html) {
     const { width, height, margin } = PDF_PAGE
     const margins = { top: margin, right: margin, bottom: margin, left: margin }
-    return (await printToFileAsync({ html, width, height, margins })).uri
+    // Without textZoom, Android's WebView scales the document's text by the device's font size.
+    return (await printToFileAsync({ html, width, height, margins, textZoom: 100 })).uri
   },
 
   async printPdf(uri) {
@@ -21,8 +24,7 @@ export const expoPrinter: Printer = {
       await printAsync({ uri })
     } catch (error) {
       // iOS rejects when the user cancels the print dialog.
-      const isCancelled = error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE'
-      if (!isCancelled) throw error
+      if (!hasNativeErrorCode(error, 'ERR_PRINT_INCOMPLETE')) throw error
     }
   },
 }

@@ -42,6 +42,14 @@ describe.each([
   })
 })
 
+it('treats a refused storage permission as a denied camera', async () => {
+  setPermissions(true)
+  const error = Object.assign(new Error('User rejected permissions'), { code: 'ERR_USER_REJECTED_PERMISSIONS' })
+  imagePicker.launchCameraAsync.mockRejectedValueOnce(error)
+
+  await expect(expoFilePicker.takePhoto()).rejects.toMatchObject({ code: 'camera_denied' })
+})
+
 it('picks documents without any permission', async () => {
   setPermissions(false)
   const assets = [{ uri: 'file:///a.pdf', name: 'plan.pdf', size: 7, lastModified: 0 }]

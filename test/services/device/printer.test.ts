@@ -10,7 +10,7 @@ function failPrintOnce(code: string) {
   jest.mocked(printAsync).mockRejectedValueOnce(Object.assign(new Error(code), { code }))
 }
 
-it('creates an A4 file with margins', async () => {
+it('creates the file with a fixed A4 layout', async () => {
   jest.mocked(printToFileAsync).mockResolvedValueOnce({ uri: URI, numberOfPages: 1 })
 
   expect(await expoPrinter.createPdf('<p>Fire</p>')).toBe(URI)
@@ -19,6 +19,7 @@ it('creates an A4 file with margins', async () => {
     width: 595,
     height: 842,
     margins: { top: 42, right: 42, bottom: 42, left: 42 },
+    textZoom: 100,
   })
 })
 
