@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import { clsx } from 'clsx'
 import { useState, type ReactNode } from 'react'
-import { Modal, Pressable, Text, useWindowDimensions, View } from 'react-native'
+import { Modal, Platform, Pressable, Text, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -9,6 +9,8 @@ import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { useColors } from '@/theme/useColors'
 
 const MAX_WIDTH = 560
+// On iOS, a Modal that is mounted or unmounted during a transition can leave a view that blocks every touch.
+const ANIMATION_TYPE = Platform.OS === 'ios' ? 'none' : 'fade'
 
 type Props = {
   title: string
@@ -28,7 +30,7 @@ export function Sheet(props: Props): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={props.title}
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={props.onClose}
     >
