@@ -23,6 +23,8 @@ function createProject(platform, testPatterns) {
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/support/emptyModule.ts',
+      // Metro bundles the source. In the CommonJS build, a worklet captures the whole react-native module.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^@/(.*)$': '<rootDir>/src/$1',
     },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`, '/@react-native/babel-preset/'],

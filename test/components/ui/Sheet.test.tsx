@@ -1,4 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
+import { Gesture } from 'react-native-gesture-handler'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { getAnimatedStyle } from 'react-native-reanimated'
 
 import { Sheet } from '@/components/ui/Sheet'
@@ -10,6 +12,8 @@ jest.unmock('@gorhom/bottom-sheet')
 const HANDLE_HEIGHT = 30
 const CONTENT_HEIGHT = 470
 const ANIMATION_DURATION_MS = 3000
+
+const onClose = jest.fn()
 
 const findViews = (propName: string) => screen.container.queryAll(({ props }) => props[propName] !== undefined)
 const buildLayoutEvent = (height: number) => ({ nativeEvent: { layout: { height } } })
@@ -23,27 +27,40 @@ async function setContainerHeight(height: number) {
   await advanceTime(ANIMATION_DURATION_MS)
 }
 
+async function renderSheet() {
+  await render(
+    <Sheet title="Filters" onClose={onClose}>
+      {null}
+    </Sheet>,
+  )
+  await setContainerHeight(844)
+}
+
 beforeEach(() => {
-  // In Jest a worklet captures the whole react-native module, and Reanimated reads every getter of a plain object.
-  Object.setPrototypeOf(jest.requireActual('react-native'), null)
-  // BottomSheet warns that its scroll view has no native node.
-  jest.mocked(console.warn).mockImplementation(() => {})
+  // The test renderer has no native nodes, and BottomSheet warns when its scroll view lacks one.
+  jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1)
 })
 
 it.each([
   ['still fits', 700, 200],
   ['no longer fits', 390, 8],
 ])('moves up when its container shrinks and the content %s', async (_name, containerHeight, expectedTop) => {
-  await render(
-    <Sheet title="Filters" onClose={jest.fn()}>
-      {null}
-    </Sheet>,
-  )
-  await setContainerHeight(844)
+  await renderSheet()
 
   await setContainerHeight(containerHeight)
 
   expect(findViews('jestAnimatedStyle').map(getAnimatedStyle)).toContainEqual(
     expect.objectContaining({ transform: [{ translateY: expectedTop }] }),
   )
+})
+
+it('closes when its handle is dragged down', async () => {
+  const createPan = Gesture.Pan
+  jest.spyOn(Gesture, 'Pan').mockImplementation(() => createPan().withTestId('handle'))
+  await renderSheet()
+
+  fireGestureHandler(getByGestureTestId('handle'), [{ translationY: 0 }, { translationY: 450, velocityY: 2000 }])
+  await advanceTime(ANIMATION_DURATION_MS)
+
+  expect(onClose).toHaveBeenCalledTimes(1)
 })
