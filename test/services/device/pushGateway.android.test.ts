@@ -83,6 +83,7 @@ it('keeps the token when no deletion is pending', async () => {
 it('does not return a token that is being deleted', async () => {
   const confirmDeletion = stallNextDeletion()
   void gateway.unregisterDevice()
+  await flushPromises()
   const registration = gateway.registerDevice()
   await flushPromises()
 
