@@ -5,6 +5,8 @@ export type StoredValue<Value> = {
   load: () => Promise<Value | null>
   loadOrThrow: () => Promise<Value | null>
   save: (value: Value) => Promise<void>
+  /** Ignores a failure, such as a full disk. For a value that the app can also work with from memory. */
+  trySave: (value: Value) => Promise<void>
   remove: () => Promise<void>
 }
 
@@ -16,10 +18,13 @@ export function createStoredValue<Value>(store: KeyValueStore, key: string): Sto
     return json === null ? null : (JSON.parse(json) as Value)
   }
 
+  const save = (value: Value): Promise<void> => store.setItem(key, JSON.stringify(value))
+
   return {
     load: () => loadOrThrow().catch(() => null),
     loadOrThrow,
-    save: (value) => store.setItem(key, JSON.stringify(value)),
+    save,
+    trySave: (value) => save(value).catch(() => undefined),
     remove: () => store.removeItem(key),
   }
 }

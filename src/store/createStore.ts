@@ -56,7 +56,7 @@ export function createStore(services: AppServices): AppStore {
   const storage = createAppStorage(services)
   const apiClient = createApiClient({
     httpClient: services.httpClient,
-    onTokensRenewed: (tokens) => void storage.tokens.save(tokens),
+    onTokensRenewed: (tokens) => void storage.tokens.trySave(tokens),
     onSessionError: (error) => void store.dispatch(handleSessionError(error)),
   })
   const extra: ThunkExtra = { services, storage, apiClient, uploadControllers: new Map() }

@@ -59,6 +59,6 @@ function saveClockOffset(offsetMs: number): AppThunk {
   return async (dispatch, getState, { storage }) => {
     if (Math.abs(offsetMs - selectClockOffsetMs(getState())) < CLOCK_TOLERANCE_MS) return
     dispatch(clockOffsetChanged(offsetMs))
-    await storage.clockOffsetMs.save(offsetMs)
+    await storage.clockOffsetMs.trySave(offsetMs)
   }
 }

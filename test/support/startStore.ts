@@ -1,6 +1,8 @@
-import { createStore } from '@/store/createStore'
+import { completeSignIn } from '@/features/auth/sessionThunks'
+import { createStore, type AppStore } from '@/store/createStore'
 import { startApp } from '@/store/startApp'
 
+import { issueTokens } from './api/accountRoutes'
 import { createServices, type Fixture } from './fixture'
 
 export const flushPromises = () => jest.advanceTimersByTimeAsync(0)
@@ -11,4 +13,8 @@ export async function startStore(fixture: Fixture) {
   store.dispatch(startApp())
   await flushPromises()
   return store
+}
+
+export function signInToStore(store: AppStore, { api, user }: Fixture) {
+  return store.dispatch(completeSignIn({ user, ...issueTokens(api.database, user) }))
 }

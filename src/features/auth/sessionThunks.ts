@@ -22,10 +22,11 @@ export function restoreSession(): AppThunk {
 
 export function completeSignIn({ user, ...tokens }: LoginResponse): AppThunk {
   return async (dispatch, _getState, { storage }) => {
-    // An interruption between the two saves must not pair this user with another account's tokens.
+    // If only one of the two saves succeeds, it must not be paired with another account's value.
     await storage.tokens.remove()
-    await storage.user.save(user)
-    await storage.tokens.save(tokens)
+    await storage.user.remove()
+    await storage.user.trySave(user)
+    await storage.tokens.trySave(tokens)
     await dispatch(startSession(user, tokens))
   }
 }
@@ -35,8 +36,9 @@ export function signOut(): AppThunk {
     const tokens = apiClient.getTokens()
     if (tokens === null) return
     await dispatch(endSession(null))
-    await storage.unrevokedTokens.save([...(await dispatch(loadUnrevokedTokens())), tokens.refreshToken])
-    await dispatch(revokeEndedSessions())
+    const unrevokedTokens = [...(await dispatch(loadUnrevokedTokens())), tokens.refreshToken]
+    await storage.unrevokedTokens.trySave(unrevokedTokens)
+    await dispatch(revokeSessions(unrevokedTokens))
   }
 }
 
@@ -66,7 +68,7 @@ export function saveUser(user: User): AppThunk {
       apiClient.setTokens(apiClient.getTokens())
       dispatch(roleChanged(user))
     }
-    await storage.user.save(user)
+    await storage.user.trySave(user)
   }
 }
 
@@ -88,8 +90,8 @@ function endSession(error: AppErrorData | null): AppThunk {
   return async (dispatch, _getState, { storage, apiClient }) => {
     apiClient.setTokens(null)
     dispatch(sessionEnded(error))
-    await storage.tokens.remove()
-    await storage.user.remove()
+    // Either removal prevents the session from being restored, and a failure must not prevent its revocation.
+    await Promise.allSettled([storage.tokens.remove(), storage.user.remove()])
   }
 }
 
@@ -106,8 +108,12 @@ function loadUnrevokedTokens(): AppThunk<Promise<string[]>> {
 }
 
 function revokeEndedSessions(): AppThunk {
+  return async (dispatch) => dispatch(revokeSessions(await dispatch(loadUnrevokedTokens())))
+}
+
+function revokeSessions(refreshTokens: string[]): AppThunk {
   return async (dispatch, _getState, { storage, apiClient }) => {
-    for (const refreshToken of await dispatch(loadUnrevokedTokens())) {
+    for (const refreshToken of refreshTokens) {
       try {
         const headers = createAuthorizationHeader(refreshToken)
         await apiClient.sendAnonymousRequest({ method: 'POST', url: '/auth/logout', headers })
@@ -115,7 +121,7 @@ function revokeEndedSessions(): AppThunk {
         if (!isSessionRejected(error)) return
       }
       const unrevokedTokens = await dispatch(loadUnrevokedTokens())
-      await storage.unrevokedTokens.save(unrevokedTokens.filter((token) => token !== refreshToken))
+      await storage.unrevokedTokens.trySave(unrevokedTokens.filter((token) => token !== refreshToken))
     }
   }
 }

@@ -24,12 +24,8 @@ export function useOfflineCache<Query extends QueryState>(name: string | null, q
   useEffect(() => {
     if (key === null) return
     const storedSnapshot = createStoredValue<Snapshot>(cacheDatabase, key)
-    const operation =
-      currentData === undefined
-        ? storedSnapshot.load().then((snapshot) => setCached({ key, snapshot }))
-        : storedSnapshot.save({ currentData, fulfilledTimeStamp })
-    // The query works without the cache, as on a device whose storage is full.
-    operation.catch(() => undefined)
+    if (currentData === undefined) void storedSnapshot.load().then((snapshot) => setCached({ key, snapshot }))
+    else void storedSnapshot.trySave({ currentData, fulfilledTimeStamp })
   }, [cacheDatabase, currentData, fulfilledTimeStamp, key])
 
   return currentData === undefined && cached?.key === key ? { ...query, ...cached.snapshot } : query

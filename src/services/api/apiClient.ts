@@ -38,6 +38,15 @@ export type ApiClient = {
   ensureFreshAccessToken: () => Promise<void>
 }
 
+/**
+ * Only a rejected refresh token ends the session. A renewed access token can expire before the server reads it,
+ * while the app is suspended or a proxy buffers a long upload.
+ */
+function rethrowRetryError(error: unknown): never {
+  if (getErrorCode(error) !== 'unauthorized') throw error
+  throw new AppError({ code: 'service_unavailable', message: 'The renewed access token was rejected' })
+}
+
 export function createApiClient({ httpClient, onTokensRenewed, onSessionError }: Options): ApiClient {
   let currentSession: Session | null = null
 
@@ -100,7 +109,7 @@ export function createApiClient({ httpClient, onTokensRenewed, onSessionError }:
         assertCurrentSession(session)
         const isAlreadyRenewed = session.tokens.accessToken !== accessToken
         if (!isAlreadyRenewed) await renewTokens(session)
-        return call(session.tokens.accessToken, session.controller.signal)
+        return call(session.tokens.accessToken, session.controller.signal).catch(rethrowRetryError)
       }
     })
   }

@@ -1,10 +1,10 @@
 import { authApi } from '@/features/auth/authApi'
 import { selectEndError, selectIsRestoring, selectUser } from '@/features/auth/sessionSlice'
-import { completeSignIn, signOut, syncSession } from '@/features/auth/sessionThunks'
+import { signOut, syncSession } from '@/features/auth/sessionThunks'
 import { draftActions, selectDrafts } from '@/features/drafts/draftsSlice'
 
-import { issueTokens } from '../../support/api/accountRoutes'
 import {
+  delayResponse,
   failConnection,
   failWithServerError,
   failWithTimeout,
@@ -12,8 +12,8 @@ import {
   respondFromProxy,
 } from '../../support/api/interceptors'
 import { buildReportDraft } from '../../support/factories'
-import { addUser, changeAppState, createSignedInFixture, type Fixture } from '../../support/fixture'
-import { flushPromises, startStore } from '../../support/startStore'
+import { addUser, changeAppState, createFixture, createSignedInFixture, type Fixture } from '../../support/fixture'
+import { flushPromises, signInToStore, startStore } from '../../support/startStore'
 
 let fixture: Fixture
 
@@ -99,9 +99,39 @@ it('signs a disabled user out on foreground', async () => {
   expect(selectEndError(store.getState())?.code).toBe('access_denied')
 })
 
+it('keeps the session when a renewed access token expires before its first use', async () => {
+  fixture.api.expireAccessTokens()
+  fixture.api.interceptNext('POST /auth/refresh', delayResponse(1000))
+  const store = await startStore(fixture)
+
+  fixture.api.expireAccessTokens()
+  await jest.advanceTimersByTimeAsync(1000)
+
+  expect(selectUser(store.getState())).toEqual(fixture.user)
+})
+
+it('signs in although the session cannot be stored', async () => {
+  fixture = createFixture()
+  const store = await startStore(fixture)
+  fixture.device.secureStore.setItem.mockRejectedValue(new Error('Disk is full'))
+
+  await signInToStore(store, fixture)
+
+  expect(selectUser(store.getState())).toEqual(fixture.user)
+})
+
 describe('signOut', () => {
   it('revokes the session on the server', async () => {
     const store = await startStore(fixture)
+
+    await store.dispatch(signOut())
+
+    expect(fixture.api.database.usersByRefreshToken.size).toBe(0)
+  })
+
+  it.each(['setItem', 'removeItem'] as const)('revokes the session although %s fails', async (methodName) => {
+    const store = await startStore(fixture)
+    jest.spyOn(fixture.device.secureStore, methodName).mockRejectedValue(new Error('Disk is full'))
 
     await store.dispatch(signOut())
 
@@ -136,7 +166,7 @@ describe('signOut', () => {
     const user = getNextUser()
 
     await store.dispatch(signOut())
-    await store.dispatch(completeSignIn({ user, ...issueTokens(fixture.api.database, user) }))
+    await signInToStore(store, { ...fixture, user })
 
     expect(selectDrafts(store.getState())).toHaveLength(expectedDraftCount)
   })

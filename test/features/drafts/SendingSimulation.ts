@@ -1,4 +1,4 @@
-import { completeSignIn, signOut } from '@/features/auth/sessionThunks'
+import { signOut } from '@/features/auth/sessionThunks'
 import { draftActions } from '@/features/drafts/draftsSlice'
 import { queueDraft, sendWithDeferredAttachments } from '@/features/drafts/outbox'
 import { pickAttachments } from '@/features/drafts/pickAttachments'
@@ -7,7 +7,6 @@ import type { User } from '@/services/api/types'
 import { createStore } from '@/store/createStore'
 import { startApp } from '@/store/startApp'
 
-import { issueTokens } from '../../support/api/accountRoutes'
 import {
   failConnection,
   failWithServerError,
@@ -17,7 +16,7 @@ import {
 } from '../../support/api/interceptors'
 import { buildPickedFile, buildReportDraft } from '../../support/factories'
 import { addUser, createFixture, createServices } from '../../support/fixture'
-import { flushPromises } from '../../support/startStore'
+import { flushPromises, signInToStore } from '../../support/startStore'
 
 const LATENCY_MS = 500
 
@@ -106,6 +105,6 @@ export class SendingSimulation {
   }
 
   private signIn(user: User) {
-    return this.store.dispatch(completeSignIn({ user, ...issueTokens(this.fixture.api.database, user) }))
+    return signInToStore(this.store, { ...this.fixture, user })
   }
 }
