@@ -17,7 +17,7 @@ export function pickAttachments(pick: PendingPick): AppThunk<Promise<RejectedFil
   return async (dispatch, getState, { services, storage }) => {
     // Android can kill the process while a picker is open, so persist the draft and the pick's target first.
     await dispatch(saveDrafts())
-    await storage.pendingPick.save(pick)
+    await storage.pendingPick.trySave(pick)
     const remainingCount = LIMITS.attachmentMaxCount - selectAttachments(getState(), pick.draftId).length
     const files = await openPicker(services.filePicker, pick.source, remainingCount)
     return dispatch(addAttachments(pick, files))
@@ -55,7 +55,9 @@ function addAttachments({ draftId, source }: PendingPick, files: PickedFile[]): 
       }
       try {
         const attachment = await importAttachment(services, { ...file, fileName }, source)
-        dispatch(draftActions.attachmentAdded({ draftId, attachment }))
+        // The user can close the form or be signed out during the import.
+        if (selectDraft(getState(), draftId)) dispatch(draftActions.attachmentAdded({ draftId, attachment }))
+        else await services.draftFileStore.deleteFile(attachment.localPath)
       } catch (error) {
         rejectedFiles.push({ fileName, errorCode: getErrorCode(error) })
       }

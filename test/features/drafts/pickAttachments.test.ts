@@ -1,5 +1,5 @@
 import { ATTACHMENT_MAX_BYTES } from '@/config/limits'
-import { selectAttachments } from '@/features/drafts/draftsSlice'
+import { draftActions, selectAttachments } from '@/features/drafts/draftsSlice'
 
 import { openDraft } from './openDraft'
 import { buildPickedFile, buildReportDraft } from '../../support/factories'
@@ -63,4 +63,23 @@ it('recovers the photo when Android kills the app while the camera is open', asy
   const restartedStore = await startStore(fixture)
 
   expect(selectAttachments(restartedStore.getState(), fixture.draft.id)).toMatchObject([{ fileName: 'Photo 1.jpg' }])
+})
+
+it('adds a file although the draft cannot be saved', async () => {
+  const { device, store, draft, pickFiles } = await openDraft()
+  device.localStore.setItem.mockRejectedValue(new Error('Database is full'))
+
+  await pickFiles('document', [buildPickedFile()])
+
+  expect(selectAttachments(store.getState(), draft.id)).toHaveLength(1)
+})
+
+it('keeps no file for a draft that was dropped during the import', async () => {
+  const { device, store, draft, pickFiles } = await openDraft(buildReportDraft({ isEdited: false }))
+  const pendingPick = pickFiles('document', [buildPickedFile()])
+
+  store.dispatch(draftActions.draftClosed({ draftId: draft.id }))
+  await pendingPick
+
+  expect(device.draftFileStore.paths.size).toBe(0)
 })
