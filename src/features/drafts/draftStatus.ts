@@ -14,6 +14,8 @@ export const UNSENT_MESSAGES: Record<Draft['kind'], string> = {
 }
 
 export function getDraftStatus(draft: Draft, { phase }: Submission, now: number): DraftStatus {
+  // "Report received" would hide that the server holds only an earlier version.
+  if (draft.refusal?.code === 'content_mismatch') return 'refused'
   if (draft.isReceived) return 'received'
   if (isRunningPhase(phase)) return 'sending'
   if (draft.refusal !== null) return 'refused'

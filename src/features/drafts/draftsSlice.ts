@@ -1,8 +1,9 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
 
-import { sessionEnded, sessionStarted } from '@/features/auth/sessionSlice'
+import { selectUser, sessionEnded, sessionStarted } from '@/features/auth/sessionSlice'
 import type { Draft, DraftAttachment } from '@/storage/draft'
+import type { RootState } from '@/store/createStore'
 
 type DraftsState = {
   /** The signed-in user's unsent reports and updates. */
@@ -148,11 +149,6 @@ export const draftsSlice = createSlice({
       state.items
         .filter((draft) => draft.kind === 'reply')
         .find((draft) => isResumable(draft) && draft.reportId === reportId),
-    /** All unsent drafts, or those that belong to one report. Compare results with shallowEqual. */
-    selectUnsentDraftIds: (state, reportId?: string) =>
-      state.items
-        .filter((draft) => draft.isEdited && (!reportId || (draft.kind !== 'report' && draft.reportId === reportId)))
-        .map(({ id }) => id),
     selectHasLoadFailed: (state) => state.hasLoadFailed,
     selectHasSaveFailed: (state) => state.hasSaveFailed,
   },
@@ -166,7 +162,19 @@ export const {
   selectReportDraft,
   selectUpdateDraft,
   selectReplyDraft,
-  selectUnsentDraftIds,
   selectHasLoadFailed,
   selectHasSaveFailed,
 } = draftsSlice.selectors
+
+/** Omits drafts from before a role change. They stay stored, but the current role has no screen for them. */
+export function selectDraftsForRole(state: RootState): Draft[] {
+  const kinds: Draft['kind'][] = selectUser(state)?.role === 'supplier' ? ['report', 'reply'] : ['update']
+  return selectDrafts(state).filter(({ kind }) => kinds.includes(kind))
+}
+
+/** All unsent drafts, or those that belong to one report. Compare results with shallowEqual. */
+export function selectUnsentDraftIds(state: RootState, reportId?: string): string[] {
+  return selectDraftsForRole(state)
+    .filter((draft) => draft.isEdited && (!reportId || (draft.kind !== 'report' && draft.reportId === reportId)))
+    .map(({ id }) => id)
+}

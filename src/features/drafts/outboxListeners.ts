@@ -1,10 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit'
 
 import { sessionStarted } from '@/features/auth/sessionSlice'
+import { clockOffsetChanged } from '@/store/clockSlice'
 import { isRetryTrigger, selectIsForeground } from '@/store/connectivitySlice'
 import type { RootState, StartListening } from '@/store/createStore'
 
-import { draftActions, selectDrafts } from './draftsSlice'
+import { draftActions, selectDraftsForRole } from './draftsSlice'
 import { listSendableDraftIds } from './outbox'
 import { selectSubmission } from './submissionsSlice'
 import { submitDraft } from './submitDraft'
@@ -17,7 +18,7 @@ const REMINDER_BODY = 'Open Flareline to send it. The app can only send while it
 
 function selectReminderTitle(state: RootState): string | null {
   if (selectIsForeground(state)) return null
-  const unsentKinds = selectDrafts(state)
+  const unsentKinds = selectDraftsForRole(state)
     .filter(({ id, queuedAt, refusal }) => {
       const { phase, error } = selectSubmission(state, id)
       return queuedAt !== null || refusal !== null || phase !== 'idle' || error !== null
@@ -32,6 +33,8 @@ export function addOutboxListeners(startListening: StartListening): void {
     matcher: isAnyOf(
       sessionStarted,
       isRetryTrigger,
+      // A wrong device clock can make a report seem old enough to need confirmation.
+      clockOffsetChanged,
       draftActions.draftQueued,
       draftActions.draftsRecovered,
       draftActions.attachmentsMoved,

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useState } from 'react'
 import type { DefaultValues } from 'react-hook-form'
+import { shallowEqual } from 'react-redux'
 import type * as z from 'zod'
 
 import { useSubmitForm, type SubmitForm } from '@/components/form/useSubmitForm'
@@ -27,6 +28,12 @@ export type DraftForm<Values extends Draft['values']> = SubmitForm<Values> & {
   attachmentPicker: AttachmentPicker
   /** Validates the form, then leaves the draft to the outbox. */
   queue: () => Promise<void>
+}
+
+/** A draft that was sent has also left the store. */
+function checkIsDiscarded(draftId: string): AppThunk<boolean> {
+  return (_dispatch, getState) =>
+    selectDraft(getState(), draftId) === undefined && selectSubmission(getState(), draftId).phase !== 'sent'
 }
 
 /** A form whose values are saved to a draft as they are typed, and whose submission outlives the screen. */
@@ -68,6 +75,17 @@ export function useDraftForm<Values extends Draft['values']>({
       dispatch(draftActions.draftClosed({ draftId }))
     }
   }, [dispatch, draftId, initialDraft, subscribe])
+
+  // A notification can open a screen over this form, in which the user edits or discards the same draft.
+  const syncWithDraft = useEffectEvent(() => {
+    const draft = dispatch(getDraft)
+    if (draft.id === draftId && !shallowEqual(draft.values, form.getValues())) form.reset(draft.values)
+    if (dispatch(checkIsDiscarded(draftId))) navigation.goBack()
+  })
+
+  useEffect(() => {
+    if (isFocused) syncWithDraft()
+  }, [isFocused])
 
   const handleSent = useEffectEvent((sentRecordId: string) => {
     haptics.signalSuccess()

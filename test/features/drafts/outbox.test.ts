@@ -1,3 +1,4 @@
+import { syncSession } from '@/features/auth/sessionThunks'
 import { draftActions, selectDrafts } from '@/features/drafts/draftsSlice'
 import { removeDraft } from '@/features/drafts/draftThunks'
 import { queueDraft, sendWithDeferredAttachments } from '@/features/drafts/outbox'
@@ -103,6 +104,19 @@ describe('a queued report', () => {
     expect(countCreateRequests()).toBe(2)
   })
 
+  it('is sent once the server has corrected a device clock that jumped two days ahead', async () => {
+    const clockErrorMs = 48 * 60 * 60_000
+    fixture.device.connectivity.setIsOnline(false)
+    await runThunk(queueDraft)
+    jest.setSystemTime(Date.now() + clockErrorMs)
+    fixture.api.clockOffsetMs = -clockErrorMs
+
+    fixture.device.connectivity.setIsOnline(true)
+    await flushPromises()
+
+    expect(getFileNamesByRecord()).toEqual([FILE_NAMES])
+  })
+
   it('is not retried after a permanent refusal', async () => {
     fixture.api.interceptNext('POST /reports', failWithError(422, 'validation_error'))
     await runThunk(queueDraft)
@@ -192,6 +206,17 @@ describe('the reminder', () => {
   const getReminderTitle = () => fixture.device.pushGateway.reminderTitle
 
   it('is not posted for a draft that is still being written', () => {
+    fixture.store.dispatch(appBackgrounded())
+
+    expect(getReminderTitle()).toBeNull()
+  })
+
+  it('is not posted for a report whose author has become a monitor', async () => {
+    fixture.api.interceptNext('POST /reports', failConnection)
+    await runThunk(queueDraft)
+    fixture.user.role = 'monitor'
+    await fixture.store.dispatch(syncSession())
+
     fixture.store.dispatch(appBackgrounded())
 
     expect(getReminderTitle()).toBeNull()

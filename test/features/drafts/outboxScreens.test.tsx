@@ -83,6 +83,17 @@ describe('a plain Submit', () => {
   })
 })
 
+it('says that queued changes were not sent when an earlier version had arrived', async () => {
+  fixture.api.interceptNext('POST /reports', loseResponse)
+  await pressButton('Submit')
+  await fillFields({ Description: 'Two people are trapped' })
+
+  await pressButton(QUEUE_LABEL)
+  await restartApp(fixture)
+
+  expect(screen.getByText(/Your latest changes were not/)).toBeOnTheScreen()
+})
+
 it('does not queue an invalid report', async () => {
   await setIsOnline(false)
   await fillFields({ Description: 'Smoke!' })
