@@ -10,7 +10,7 @@ function findDraftFileUri(localPath: string): ServiceThunk<Promise<string | null
   return (_dispatch, _getState, { services }) => services.draftFileStore.findUri(localPath)
 }
 
-/** Separate from baseApi, which delays invalidation while any of its queries runs. A download can take minutes. */
+/** Separate from baseApi, which refetches on each mount and foreground. A stored file never changes. */
 export const fileApi = createApi({
   reducerPath: 'files',
   baseQuery: fakeBaseQuery<AppErrorData>(),

@@ -11,6 +11,8 @@ const sendApiRequest: BaseQueryFn<ApiRequest, unknown, AppErrorData> = ({ body, 
 export const baseApi = createApi({
   baseQuery: sendApiRequest,
   tagTypes: ['ReportList', 'Report', 'User', 'NotificationRoute'],
+  // By default a refetch waits until no request is running, so one slow list would delay every live event.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
