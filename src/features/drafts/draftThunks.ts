@@ -32,6 +32,17 @@ export function removeDraft(draftId: string): AppThunk {
   }
 }
 
+/** For a user whose session has ended. The store would otherwise save its own copy of the drafts again. */
+export function removeStoredDrafts(userId: string): AppThunk {
+  return async (_dispatch, _getState, { services, storage }) => {
+    const storedDrafts = storage.getDrafts(userId)
+    const drafts = (await storedDrafts.load()) ?? []
+    const attachments = drafts.flatMap((draft) => [...draft.attachments, ...draft.deferredAttachments])
+    for (const { localPath } of attachments) await services.draftFileStore.deleteFile(localPath)
+    await storedDrafts.remove()
+  }
+}
+
 export function removeAttachment(draftId: string, localPath: string): AppThunk {
   return async (dispatch, _getState, { services }) => {
     dispatch(draftActions.attachmentRemoved({ draftId, localPath }))

@@ -62,7 +62,7 @@ export function requireUser<Body = never>(
 ) {
   return (request: ApiRequest<Body>) => {
     const user = request.database[tokenTable].get(request.token)
-    if (user === undefined) return createErrorResponse(401, 'unauthorized')
+    if (user === undefined || !request.database.users.includes(user)) return createErrorResponse(401, 'unauthorized')
     return user.status === 'active' ? handleRequest(request, user) : createErrorResponse(403, 'access_denied')
   }
 }

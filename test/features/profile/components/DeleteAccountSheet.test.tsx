@@ -36,7 +36,7 @@ describe('with the correct password', () => {
   })
 
   it('removes the draft and its file', async () => {
-    expect(await loadDrafts()).toEqual([])
+    expect(await loadDrafts()).toBeNull()
     expect(fixture.device.draftFileStore.paths.size).toBe(0)
   })
 })
