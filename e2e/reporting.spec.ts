@@ -49,16 +49,14 @@ test('a 20 MB file is refused inline', async ({ phone }) => {
 
 test('a retry after a lost response and a restart files one report', async ({ api, phone, openDevice }) => {
   const monitorPhone = await openDevice()
-  const registration = monitorPhone.page.waitForResponse('**/me/device')
-  await monitorPhone.signIn(await api.createUser('monitor'))
-  await registration
+  await monitorPhone.signInAndRegisterPush(await api.createUser('monitor'))
   await phone.draftFireReport()
   await phone.dropNextResponse('POST', '/reports')
   await phone.tapButton('Submit')
   await expect(phone.getText('Can’t reach the server')).toBeVisible()
 
   await phone.restartApp()
-  await phone.tapButton('New report')
+  await phone.tapButton('Continue')
   await phone.tapButton('Submit')
 
   await expect(phone.getTimelineEntries()).toHaveText([/Report filed/])

@@ -71,6 +71,12 @@ export class Device {
     await expect(this.page.getByRole('tab', { name: 'Profile' })).toBeVisible()
   }
 
+  async signInAndRegisterPush(credentials: Credentials): Promise<void> {
+    const registration = this.page.waitForResponse('**/me/device')
+    await this.signIn(credentials)
+    await registration
+  }
+
   async draftFireReport(description = 'Fire in the paint shop extraction duct.'): Promise<void> {
     await this.tapButton('New report')
     await this.selectChoice('Fire')

@@ -34,8 +34,9 @@ function markEdited(draft: Draft): void {
 }
 
 /** Whether a form that is opened without a draft id continues this draft. */
-function isResumable({ isEdited, queuedAt }: Draft): boolean {
-  return isEdited && queuedAt === null
+function isResumable({ isEdited, queuedAt, isReceived }: Draft): boolean {
+  // The server would refuse a new emergency under the `recordId` of a received report.
+  return isEdited && queuedAt === null && !isReceived
 }
 
 export const draftsSlice = createSlice({

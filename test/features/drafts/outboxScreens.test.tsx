@@ -63,23 +63,34 @@ describe('"files follow"', () => {
 })
 
 describe('a plain Submit', () => {
-  it('offers the outbox and the duty phone once it has failed', async () => {
-    fixture.api.interceptNext('POST /reports', failConnection)
+  it('does not offer the outbox before it has failed', () => {
     expect(queryButton(QUEUE_LABEL)).not.toBeOnTheScreen()
-
-    await pressButton('Submit')
-
-    expect(queryButton(QUEUE_LABEL)).toBeOnTheScreen()
-    expect(queryButton('Call the monitoring team')).toBeOnTheScreen()
   })
 
-  it('is shown as received when the list has it despite a lost response', async () => {
-    fixture.api.interceptNext('POST /reports', loseResponse)
+  it.each([QUEUE_LABEL, CALL_LABEL])('offers "%s" once it has failed', async (label) => {
+    fixture.api.interceptNext('POST /reports', failConnection)
+
     await pressButton('Submit')
 
-    await restartApp(fixture)
+    expect(queryButton(label)).toBeOnTheScreen()
+  })
 
-    expect(screen.getByText('Report received')).toBeOnTheScreen()
+  describe('that the list has despite a lost response', () => {
+    beforeEach(async () => {
+      fixture.api.interceptNext('POST /reports', loseResponse)
+      await pressButton('Submit')
+      await restartApp(fixture)
+    })
+
+    it('is shown as received', () => {
+      expect(screen.getByText('Report received')).toBeOnTheScreen()
+    })
+
+    it('is not reopened by the + button', async () => {
+      await pressButton('New report')
+
+      expect(screen.getByLabelText('Description')).toHaveDisplayValue('')
+    })
   })
 })
 
@@ -109,9 +120,12 @@ describe('a queued report', () => {
     await pressButton(QUEUE_LABEL)
   })
 
-  it('is listed as not sent, with the duty phone', () => {
+  it('is listed as not sent', () => {
     expect(screen.getByText('Not sent yet')).toBeOnTheScreen()
     expect(screen.getByText(/only while the app is open/)).toBeOnTheScreen()
+  })
+
+  it('offers the duty phone', () => {
     expect(queryButton(CALL_LABEL)).toBeOnTheScreen()
   })
 
