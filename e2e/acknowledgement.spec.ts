@@ -23,9 +23,7 @@ test('an escalation alerts a monitor and opens the queue, oldest first', async (
   const monitor = await api.createUser('monitor')
   await api.createUpdate(monitor, acknowledgedReport, { note: 'Calling the site' })
   const phone = await openDevice({ keepsBanners: true })
-  const registration = phone.page.waitForResponse('**/me/device')
-  await phone.signIn(monitor)
-  await registration
+  await phone.signInAndRegisterPush(monitor)
 
   await makeReportOverdue(overdueReport.id)
   await phone.tapButton(/^Notification: 1 report is still unacknowledged/)

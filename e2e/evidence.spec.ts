@@ -41,7 +41,7 @@ test.describe('the image viewer', () => {
     await expect(getPhoto(phone, firePhoto.name)).toBeInViewport({ ratio: 0.99 })
   })
 
-  test('shows the next photo after a swipe, and keeps it through a rotation', async ({ phone }) => {
+  test('keeps the photo that a swipe selected through a rotation', async ({ phone }) => {
     await dragFingers(phone.page, [{ fromX: 360, toX: 30 }])
     await expect(phone.getText('2 of 2')).toBeVisible()
 

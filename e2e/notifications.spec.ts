@@ -2,9 +2,7 @@ import { expect, test } from './support/fixtures'
 import { SocketProxy } from './support/SocketProxy'
 
 test('a monitor receives a push within seconds, and tapping it opens the report', async ({ api, phone }) => {
-  const registration = phone.page.waitForResponse('**/me/device')
-  await phone.signIn(await api.createUser('monitor'))
-  await registration
+  await phone.signInAndRegisterPush(await api.createUser('monitor'))
 
   const report = await api.createReport(await api.createUser('supplier'))
   await expect

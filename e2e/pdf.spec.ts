@@ -17,7 +17,17 @@ test.beforeEach(async ({ api }) => {
   report = await api.createReport(supplier, { attachmentPaths: await api.uploadFiles(supplier, [firePhoto]) })
 })
 
-test('a report can be shared as a PDF only once it is closed', async ({ api, browser, phone }) => {
+test('Generate PDF is not shown on an in-progress report', async ({ api, phone }) => {
+  await api.createUpdate(monitor, report, { toStatus: 'in_progress' })
+  await phone.signIn(monitor)
+
+  await phone.getReportCard(report).click()
+
+  await expect(phone.getButton('Post update')).toBeVisible()
+  await expect(phone.getButton('Generate PDF')).toBeHidden()
+})
+
+test('a closed report is shared as a PDF with its header, updates and photos', async ({ api, browser, phone }) => {
   const attachmentPaths = await api.uploadFiles(monitor, [smokePhoto, spreadsheet])
   await api.createUpdate(monitor, report, {
     toStatus: 'in_progress',
@@ -27,8 +37,6 @@ test('a report can be shared as a PDF only once it is closed', async ({ api, bro
   })
   await phone.signIn(monitor)
   await phone.getReportCard(report).click()
-  await expect(phone.getButton('Post update')).toBeVisible()
-  await expect(phone.getButton('Generate PDF')).toBeHidden()
 
   await phone.postStatusChange('Closed')
   await phone.tapButton('Generate PDF')

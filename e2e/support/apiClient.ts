@@ -20,7 +20,7 @@ import type {
   UserResponse,
 } from '../../src/services/api/generated'
 
-export type RegisteredUser = UserResponse & Pick<LoginRequest, 'password'>
+type RegisteredUser = UserResponse & Pick<LoginRequest, 'password'>
 export type ActiveUser = RegisteredUser & Pick<LoginResponse, 'accessToken'>
 
 type RequestOptions = Parameters<APIRequestContext['fetch']>[1] & { caller?: ActiveUser }

@@ -9,7 +9,7 @@ const BROWSER_NETWORK_LOG = /^Failed to load resource/
 
 type DeviceOptions = BrowserContextOptions & { user?: ActiveUser; keepsBanners?: boolean }
 
-interface Fixtures {
+type Fixtures = {
   /** Runs before every test, and leaves only the test administrator in the database. */
   emptyDatabase: void
   api: ApiClient

@@ -4,7 +4,7 @@ import { MAIL_SINK_URL } from './config'
 
 const CODE_PATTERN = /^\d{8}$/m
 
-interface MailMessage {
+type MailMessage = {
   to: string[]
   subject: string
   text: string

@@ -2,7 +2,7 @@ import path from 'node:path'
 
 import { SAMPLE_FILES_DIRECTORY } from './config'
 
-export interface SampleFile {
+export type SampleFile = {
   name: string
   path: string
 }

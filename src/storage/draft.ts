@@ -41,7 +41,7 @@ export type ReportDraftValues = ImpactAnswers & {
 export type ReportDraft = BaseDraft & { kind: 'report'; values: ReportDraftValues }
 
 /** `fromStatus` is the status that the author saw when choosing `toStatus`. */
-export type StatusChange = { fromStatus: ReportStatus; toStatus: ReportStatus }
+type StatusChange = { fromStatus: ReportStatus; toStatus: ReportStatus }
 export type UpdateDraftValues = { statusChange: StatusChange | null; action: string; note: string }
 export type UpdateDraft = BaseDraft & { kind: 'update'; reportId: string; values: UpdateDraftValues }
 

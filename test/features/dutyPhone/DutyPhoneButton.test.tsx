@@ -40,11 +40,11 @@ it('is offered with "Awaiting approval"', async () => {
 it('is offered on New Report once the device is offline', async () => {
   await signIn(fixture.user)
   await pressButton('New report')
-  expect(queryButton('Call the monitoring team')).not.toBeOnTheScreen()
+  expect(queryButton(CALL_LABEL)).not.toBeOnTheScreen()
 
   await runAndRender(() => fixture.device.connectivity.setIsOnline(false))
 
-  expect(queryButton('Call the monitoring team')).toBeOnTheScreen()
+  expect(queryButton(CALL_LABEL)).toBeOnTheScreen()
 })
 
 it('is offered after an offline restart', async () => {

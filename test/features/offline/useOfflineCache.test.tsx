@@ -29,8 +29,11 @@ describe('after a restart without a network', () => {
     await restartApp(fixture)
   })
 
-  it('shows the counts under an "Offline" banner with the time of the last refresh', () => {
+  it('shows the counts', () => {
     expect(screen.getByLabelText('Total active: 1')).toBeOnTheScreen()
+  })
+
+  it('shows an "Offline" banner with the time of the last refresh', () => {
     expect(screen.getByText(/Offline/)).toBeOnTheScreen()
     expect(screen.getByText(/Last updated: Today, 10:00/)).toBeOnTheScreen()
   })

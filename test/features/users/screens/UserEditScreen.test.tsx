@@ -11,7 +11,6 @@ let fixture: Fixture
 let supplier: User
 
 beforeEach(async () => {
-  setTimeZone('UTC')
   fixture = await createSignedInFixture({ role: 'admin' })
   supplier = addUser(fixture, { fullName: 'Ken Sato' })
 })
