@@ -25,6 +25,10 @@ async function startDeletion() {
   await flushPromises()
 }
 
+it('resolves although it ends its own session', async () => {
+  await expect(fixture.store.dispatch(deleteAccount({ password: PASSWORD }))).resolves.toBeUndefined()
+})
+
 describe('a confirmation that arrives after another request has ended the session', () => {
   beforeEach(async () => {
     fixture.api.interceptNext('POST /me/deletion', delayResponse(RESPONSE_DELAY_MS))
