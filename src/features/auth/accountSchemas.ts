@@ -10,6 +10,9 @@ const emailSchema = createTextSchema(LIMITS.emailMaxLength).regex(
   'Enter an email address, like name@company.com.',
 )
 
+// The server can send mail only to an address whose local part is ASCII.
+const newEmailSchema = emailSchema.regex(/^[!-~]+@/, 'Use an address with no accents or other scripts before the @.')
+
 const newPasswordSchema = z
   .string()
   .refine(
@@ -48,7 +51,7 @@ export const companySchema = z.object({
 export const registerSchema = z.object({
   ...profileSchema.shape,
   ...companySchema.shape,
-  email: emailSchema,
+  email: newEmailSchema,
   password: newPasswordSchema,
 })
 

@@ -29,6 +29,7 @@ it('sends the optional phone number', async () => {
 it.each([
   ['Full name', '  ', 'Enter your full name.'],
   ['Email', 'ken', 'Enter an email address, like name@company.com.'],
+  ['Email', '健@example.com', 'Use an address with no accents or other scripts before the @.'],
   ['Email', 'taken@example.com', 'An account with this email already exists.'],
   ['Phone number', 'call me', 'Enter a phone number, like +44 20 7946 0000.'],
   ['Password', '🔥🔥🔥🔥', 'Use at least 8 characters.'],
