@@ -17,7 +17,10 @@ const CLOCK_TOLERANCE_MS = 5000
 /** Connects the store to the device's events and restores the stored state. Returns the cleanup function. */
 export function startApp(): AppThunk<() => void> {
   return (dispatch, getState, { services }) => {
-    observeClockOffset(services.httpClient, (offsetMs) => void dispatch(saveClockOffset(offsetMs)))
+    const unsubscribeClock = observeClockOffset(
+      services.httpClient,
+      (offsetMs) => void dispatch(saveClockOffset(offsetMs)),
+    )
 
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'background') dispatch(appBackgrounded())
@@ -39,6 +42,7 @@ export function startApp(): AppThunk<() => void> {
     void dispatch(syncDutyPhone())
 
     return () => {
+      unsubscribeClock()
       appStateSubscription.remove()
       unsubscribeConnectivity()
       unsubscribeLinks()

@@ -1,7 +1,7 @@
 import { isAxiosError, type AxiosInstance, type AxiosResponse } from 'axios'
 
-/** Reports server time minus device time for each JSON response, error responses included. */
-export function observeClockOffset(httpClient: AxiosInstance, onOffset: (offsetMs: number) => void): void {
+/** Reports server time minus device time for each JSON response or error. Returns the unsubscribe function. */
+export function observeClockOffset(httpClient: AxiosInstance, onOffset: (offsetMs: number) => void): () => void {
   function readDateHeader(response: AxiosResponse): AxiosResponse {
     const serverTime = Date.parse(String(response.headers.date))
     const isFromApi = String(response.headers['content-type']).startsWith('application/json')
@@ -9,8 +9,9 @@ export function observeClockOffset(httpClient: AxiosInstance, onOffset: (offsetM
     return response
   }
 
-  httpClient.interceptors.response.use(readDateHeader, (error: unknown) => {
+  const interceptorId = httpClient.interceptors.response.use(readDateHeader, (error: unknown) => {
     if (isAxiosError(error) && error.response) readDateHeader(error.response)
     throw error
   })
+  return () => httpClient.interceptors.response.eject(interceptorId)
 }
