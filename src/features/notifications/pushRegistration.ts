@@ -5,7 +5,7 @@ import type { User } from '@/services/api/types'
 import { selectIsOnline } from '@/store/connectivitySlice'
 import type { AppThunk } from '@/store/createStore'
 
-import { pushStatusChanged, type PushStatus } from './notificationsSlice'
+import { pushStatusChanged, selectPushStatus, type PushStatus } from './notificationsSlice'
 
 /** Makes the server's record of this device match the user's choice and the system permission. */
 export function syncPushRegistration(): AppThunk {
@@ -36,8 +36,15 @@ export function setPushEnabled(isEnabled: boolean): AppThunk {
   return async (dispatch, getState, { services, storage }) => {
     const user = selectUser(getState())
     if (user === null) return
+    const wasOn = selectPushStatus(getState()) === 'on'
     dispatch(pushStatusChanged(isEnabled ? 'turningOn' : 'turningOff'))
-    await storage.getIsPushEnabled(user.id).save(isEnabled)
+    try {
+      await storage.getIsPushEnabled(user.id).save(isEnabled)
+    } catch {
+      // Returning to `unasked` would reopen the permission sheet, which blocks every screen.
+      dispatch(pushStatusChanged(wasOn ? 'on' : 'unavailable'))
+      return
+    }
     if (isEnabled) await services.pushGateway.requestPermission()
     await dispatch(syncPushRegistration())
   }

@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react'
 import { Button } from '@/components/ui/Button'
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet'
 import { signOut } from '@/features/auth/sessionThunks'
-import { selectUnsentDraftIds } from '@/features/drafts/draftsSlice'
+import { selectHasSaveFailed, selectUnsentDraftIds } from '@/features/drafts/draftsSlice'
+import type { RootState } from '@/store/createStore'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
 
 const DEFAULT_WARNING = {
@@ -16,16 +17,26 @@ const UNSENT_WARNING = {
     'You have something that has not been sent. It stays on this device, and can’t be sent until you sign in here again.',
 }
 
+const UNSAVED_WARNING = {
+  title: 'Sign out and lose your draft?',
+  message: 'It has not been sent, and this device couldn’t save it.',
+}
+
+function selectWarning(state: RootState): typeof DEFAULT_WARNING {
+  if (selectUnsentDraftIds(state).length === 0) return DEFAULT_WARNING
+  return selectHasSaveFailed(state) ? UNSAVED_WARNING : UNSENT_WARNING
+}
+
 export function SignOutButton(): ReactNode {
   const dispatch = useAppDispatch()
-  const hasUnsentDrafts = useAppSelector((state) => selectUnsentDraftIds(state).length > 0)
+  const warning = useAppSelector(selectWarning)
   const [isConfirming, setIsConfirming] = useState(false)
   return (
     <>
       <Button label="Sign out" icon="log-out-outline" variant="danger" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmSheet
-          {...(hasUnsentDrafts ? UNSENT_WARNING : DEFAULT_WARNING)}
+          {...warning}
           confirmLabel="Yes, sign out"
           onConfirm={() => dispatch(signOut())}
           onClose={() => setIsConfirming(false)}

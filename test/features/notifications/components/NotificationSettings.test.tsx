@@ -39,6 +39,15 @@ it('registers the device when turned back on', async () => {
   expect(fixture.api.database.usersByPushToken.size).toBe(1)
 })
 
+it('stays on when the choice to turn it off cannot be saved', async () => {
+  await openProfile(fixture)
+  fixture.device.localStore.setItem.mockRejectedValue(new Error('Disk is full'))
+
+  await setSwitch(false)
+
+  expect(getSwitch()).toBeChecked()
+})
+
 it('warns when the platform gives no token', async () => {
   jest.spyOn(fixture.device.pushGateway, 'registerDevice').mockRejectedValue(new Error('No credentials'))
 

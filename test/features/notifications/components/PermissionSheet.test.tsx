@@ -37,3 +37,11 @@ it('does not ask again after "Not now"', async () => {
 
   expect(queryButton('Turn on')).not.toBeOnTheScreen()
 })
+
+it('closes when the choice cannot be saved', async () => {
+  fixture.device.localStore.setItem.mockRejectedValue(new Error('Disk is full'))
+
+  await pressButton('Not now')
+
+  expect(queryButton('Turn on')).not.toBeOnTheScreen()
+})

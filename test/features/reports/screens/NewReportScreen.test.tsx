@@ -167,6 +167,17 @@ describe('a filled form', () => {
 
     expect(screen.getByText(/Draft not saved/)).toBeOnTheScreen()
   })
+
+  it('warns that signing out loses a draft that cannot be saved', async () => {
+    fixture.device.localStore.setItem.mockRejectedValue(new Error('Disk is full'))
+    await pressControl('radio', 'Flood')
+    await pressButton('Close')
+    await pressControl('tab', 'Profile')
+
+    await pressButton('Sign out')
+
+    expect(screen.getByText('Sign out and lose your draft?')).toBeOnTheScreen()
+  })
 })
 
 describe('with a device clock that is 20 minutes fast', () => {
