@@ -18,6 +18,6 @@ test('a monitor reads the supplier’s reply and its impact', async ({ api, phon
 
   await expect(phone.getTimelineEntries()).toHaveText([
     /Report filed.*Stopped/,
-    /Supplier reply.*Line 2 is back.*Reduced.*1 Mar 2030.*BRK-2210.*4 days/,
+    /Supplier reply.*Line 2 is back.*Reduced.*1 Mar 2030.*BRK-2210.*Days of stock4/,
   ])
 })

@@ -3,7 +3,6 @@ import { parseISO } from 'date-fns/parseISO'
 
 import type { Appearance } from '@/components/ui/Pill'
 import type { ProductionStatus, Report } from '@/services/api/types'
-import { formatCount } from '@/utils/text'
 
 export const PRODUCTION_STATUSES = ['running', 'reduced', 'stopped'] as const
 
@@ -38,7 +37,7 @@ function formatImpact(impact: Impact): Record<string, string | null> {
     Production: productionStatus && PRODUCTION_APPEARANCES[productionStatus].label,
     'Expected recovery': expectedRecoveryDate && formatRecoveryDate(expectedRecoveryDate),
     'Affected parts': impact.affectedParts,
-    'Stock cover': stockCoverDays === null ? null : formatCount(stockCoverDays, 'day'),
+    'Days of stock': stockCoverDays === null ? null : String(stockCoverDays),
   }
 }
 

@@ -15,7 +15,7 @@ async function openReport(role: User['role'], overrides: Partial<Report>) {
 it.each([
   [{ hasInjuries: false }, 'Anyone hurt', 'No'],
   [{ hasInjuries: true }, 'Anyone hurt', 'Yes'],
-  [{ stockCoverDays: 0 }, 'Stock cover', '0 days'],
+  [{ stockCoverDays: 0 }, 'Days of stock', '0'],
 ])('shows %j as "%s: %s"', async (impact, label, expectedValue) => {
   await openReport('monitor', impact)
 
@@ -23,7 +23,7 @@ it.each([
 })
 
 it.each([
-  [{}, 'Unknown: anyone hurt, production, expected recovery, affected parts, stock cover'],
+  [{}, 'Unknown: anyone hurt, production, expected recovery, affected parts, days of stock'],
   [{ hasInjuries: false, stockCoverDays: 0 }, 'Unknown: production, expected recovery, affected parts'],
 ])('lists the questions that %j leaves unanswered', async (impact, expectedText) => {
   await openReport('monitor', impact)
