@@ -1,7 +1,7 @@
 import type { Config } from 'tailwindcss'
 import plugin from 'tailwindcss/plugin'
 
-import { COLORS, FONT_SIZES, type Colors } from './src/theme/tokens'
+import { COLORS, FONT_SIZES, READABLE_WIDTH, type Colors } from './src/theme/tokens'
 
 function createColorVariables(colors: Colors): Record<string, string> {
   return Object.fromEntries(Object.entries(colors).map(([name, value]) => [`--color-${name}`, value]))
@@ -25,7 +25,7 @@ export default {
     extend: {
       colors: Object.fromEntries(Object.keys(COLORS.light).map((name) => [name, `var(--color-${name})`])),
       fontSize: FONT_SIZES,
-      maxWidth: { readable: '640px' },
+      maxWidth: { readable: `${READABLE_WIDTH}px` },
     },
   },
 } satisfies Config

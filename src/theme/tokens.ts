@@ -86,6 +86,8 @@ export const FONT_SIZES: Record<string, [string, string]> = {
   pill: ['12px', '16px'],
 }
 
+export const READABLE_WIDTH = 640
+
 export const SHADOWS = {
   card: { boxShadow: '0 1px 3px rgba(28, 25, 23, 0.06)' },
   tabBar: { boxShadow: '0 -2px 10px rgba(28, 25, 23, 0.08)' },

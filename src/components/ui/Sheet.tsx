@@ -6,9 +6,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { READABLE_WIDTH } from '@/theme/tokens'
 import { useColors } from '@/theme/useColors'
 
-const MAX_WIDTH = 560
 // On iOS, a Modal that is mounted or unmounted during a transition can leave a view that blocks every touch.
 const ANIMATION_TYPE = Platform.OS === 'ios' ? 'none' : 'fade'
 
@@ -72,10 +72,11 @@ function SheetContent({ title, message, trailing, isDismissible = true, onClose,
         handleComponent={isDismissible ? SheetHandle : null}
         backgroundComponent={null}
         style={{
-          marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2),
+          marginHorizontal: Math.max(0, (width - READABLE_WIDTH) / 2),
           backgroundColor: colors.surface,
           borderTopLeftRadius: 24,
           borderTopRightRadius: 24,
+          overflow: 'hidden',
         }}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">

@@ -10,7 +10,7 @@ import { useWindowLayout } from '@/theme/useWindowLayout'
 import { Screen } from './Screen'
 import { StateMessage } from './StateMessage'
 
-export type Selection = { selectedId: string | null; selectItem: (id: string) => void; clearSelection: () => void }
+type Selection = { selectedId: string | null; selectItem: (id: string) => void; clearSelection: () => void }
 
 /**
  * Selects in place where list and detail fit side by side, and otherwise calls `openDetailScreen`.

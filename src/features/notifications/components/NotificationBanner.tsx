@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton'
 import type { NotificationPayload } from '@/services/api/generated'
 import { useAppDispatch, useAppSelector } from '@/store/hooks'
 import { SHADOWS } from '@/theme/tokens'
+import { useWindowLayout } from '@/theme/useWindowLayout'
 
 import {
   allBannersDismissed,
@@ -22,6 +23,7 @@ const DISPLAY_DURATION_MS = 8000
 export function NotificationBanner({ payload }: { payload: NotificationPayload }): ReactNode {
   const dispatch = useAppDispatch()
   const insets = useSafeAreaInsets()
+  const { isNarrow } = useWindowLayout()
   const queuedCount = useAppSelector(selectQueuedBannerCount)
   const isUrgent = isUrgentNotification(payload)
 
@@ -44,7 +46,7 @@ export function NotificationBanner({ payload }: { payload: NotificationPayload }
           onPress={() => dispatch(openNotification(payload))}
           className="flex-1 flex-row items-center gap-3 py-2.5 pl-3 active:opacity-50"
         >
-          <IconBadge icon="notifications" tone={isUrgent ? 'error' : 'info'} size={40} />
+          {!isNarrow && <IconBadge icon="notifications" tone={isUrgent ? 'error' : 'info'} size={40} />}
           <View className="flex-1">
             <Text numberOfLines={2} className="text-body font-bold text-textPrimary">
               {payload.title}
