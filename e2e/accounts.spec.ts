@@ -85,3 +85,16 @@ test('a forgotten password is reset with an emailed code', async ({ api, phone, 
   await secondPhone.submitCredentials({ email, password })
   await expect(secondPhone.getHeading('My Reports')).toBeVisible()
 })
+
+test('a deleted account can no longer sign in', async ({ api, phone }) => {
+  const supplier = await api.createUser('supplier')
+  await phone.signIn(supplier)
+  await phone.openTab('Profile')
+  await phone.tapButton('Delete my account')
+  await phone.fillFields({ Password: supplier.password })
+  await phone.tapButton('Delete for good')
+
+  await phone.submitCredentials(supplier)
+
+  await expect(phone.getText('The email or password is incorrect.')).toBeVisible()
+})
