@@ -58,8 +58,8 @@ function TabButton({ label, icon, badge, isSelected, onPress }: TabButtonProps):
       aria-selected={isSelected}
       onPress={onPress}
       className={clsx(
-        'min-h-11 flex-1 items-center justify-center gap-1 active:opacity-50',
-        isCompact ? 'flex-row' : 'py-2.5',
+        'min-h-11 flex-1 items-center justify-center active:opacity-50',
+        isCompact ? 'flex-row gap-2' : 'gap-1 py-2.5',
       )}
     >
       <View

@@ -1,12 +1,18 @@
 import { clsx } from 'clsx'
 import type { ReactNode } from 'react'
-import { Pressable, Text, View, type PressableProps } from 'react-native'
+import { Pressable, Text, useWindowDimensions, View, type PressableProps } from 'react-native'
+
+import { useWindowLayout } from '@/theme/useWindowLayout'
 
 import { Icon, type IconName } from './Icon'
+
+const LABEL_MAX_WIDTH = 220
 
 type Props = PressableProps & { label: string; isSelected: boolean; trailingIcon?: IconName }
 
 export function Chip({ label, isSelected, trailingIcon, ...pressableProps }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions()
+  const { isNarrow } = useWindowLayout()
   return (
     <Pressable
       aria-label={label}
@@ -19,7 +25,11 @@ export function Chip({ label, isSelected, trailingIcon, ...pressableProps }: Pro
           isSelected ? 'border-brand bg-brand' : 'border-borderStrong bg-surface',
         )}
       >
-        <Text className={clsx('shrink text-secondary font-semibold', isSelected ? 'text-onBrand' : 'text-textPrimary')}>
+        <Text
+          numberOfLines={isNarrow ? 2 : 1}
+          style={{ maxWidth: LABEL_MAX_WIDTH * fontScale }}
+          className={clsx('shrink text-secondary font-semibold', isSelected ? 'text-onBrand' : 'text-textPrimary')}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={isSelected ? 'onBrand' : 'textMuted'} />}

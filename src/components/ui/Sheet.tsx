@@ -72,7 +72,7 @@ function SheetContent({ title, message, trailing, isDismissible = true, onClose,
         handleComponent={isDismissible ? SheetHandle : null}
         backgroundComponent={null}
         style={{
-          marginHorizontal: Math.max(0, (width - READABLE_WIDTH) / 2),
+          marginHorizontal: Math.max(insets.left, insets.right, (width - READABLE_WIDTH) / 2),
           backgroundColor: colors.surface,
           borderTopLeftRadius: 24,
           borderTopRightRadius: 24,

@@ -10,7 +10,6 @@ import { Field } from '@/components/ui/Field'
 import { isStaff, ROLE_APPEARANCES, ROLE_CHOICES } from '@/features/auth/roles'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import type { Role, User } from '@/services/api/types'
-import { joinDetails } from '@/utils/text'
 
 const ROLE_DESCRIPTIONS: Record<Role, string> = {
   supplier: 'Files reports and sees only their own.',
@@ -36,7 +35,7 @@ export function RoleSheet({ user, title, saveLabel, saveRole, onClose }: Props):
   return (
     <ConfirmSheet
       title={isConfirming ? `Give ${user.fullName} staff access?` : title}
-      message={joinDetails(user.companyName, user.email)}
+      message={`${user.companyName}\n${user.email}`}
       confirmLabel={isConfirming ? 'Yes, give access' : saveLabel}
       isLoading={save.isRunning}
       // Both steps have their button at the same position, so a double tap would otherwise confirm.
