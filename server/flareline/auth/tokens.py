@@ -1,9 +1,10 @@
 from dataclasses import dataclass
 from datetime import timedelta
-from typing import Any
+from typing import Literal
 from uuid import UUID
 
-from flask_jwt_extended import create_access_token, create_refresh_token, decode_token, get_jwt, verify_jwt_in_request
+from flask import request
+from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 
@@ -36,24 +37,23 @@ def create_token_pair(session: UserSession) -> TokenPair:
 
 
 def read_bearer_token(*, is_refresh_token: bool) -> TokenClaims:
-    """Verify the signature, expiry and type of the current request's token."""
-    try:
-        verify_jwt_in_request(refresh=is_refresh_token)
-    except (JWTExtendedException, PyJWTError):
-        raise ApiError(ErrorCode.UNAUTHORIZED, "The bearer token is missing, invalid or expired") from None
-    return _parse_claims(get_jwt())
+    """Verify the token in the current request's Authorization header."""
+    authorization = request.authorization
+    if authorization is None or authorization.type != "bearer" or not authorization.token:
+        raise ApiError(ErrorCode.UNAUTHORIZED, "The Authorization header has no bearer token")
+    return _verify_token(authorization.token, expected_type="refresh" if is_refresh_token else "access")
 
 
 def decode_access_token(token: str) -> TokenClaims:
-    """Verify the signature, expiry and type of a token that arrived outside an HTTP header."""
+    """Verify a token that arrived outside an HTTP header."""
+    return _verify_token(token, expected_type="access")
+
+
+def _verify_token(token: str, *, expected_type: Literal["access", "refresh"]) -> TokenClaims:
     try:
         claims = decode_token(token)
     except (JWTExtendedException, PyJWTError):
         raise ApiError(ErrorCode.UNAUTHORIZED, "token is invalid or expired") from None
-    if claims["type"] != "access":
-        raise ApiError(ErrorCode.UNAUTHORIZED, f"token has type={claims['type']}, expected access")
-    return _parse_claims(claims)
-
-
-def _parse_claims(claims: dict[str, Any]) -> TokenClaims:
+    if claims["type"] != expected_type:
+        raise ApiError(ErrorCode.UNAUTHORIZED, f"token has type={claims['type']}, expected {expected_type}")
     return TokenClaims(user_id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))
