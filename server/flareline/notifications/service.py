@@ -5,7 +5,7 @@ from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Boolean, Insert, bindparam, cast, func, insert, or_, select
+from sqlalchemy import ARRAY, Boolean, Insert, Uuid, bindparam, cast, func, insert, or_, select, true
 
 from flareline.auth.models import UserSession
 from flareline.auth.service import build_unexpired_condition
@@ -17,7 +17,6 @@ from flareline.notifications.payloads import build_test_payload, restore_payload
 from flareline.notifications.schemas import NotificationPayload, SharedPayload
 from flareline.settings import get_settings
 from flareline.task_queue import publish_task
-from flareline.users.models import User
 
 DISPATCH_TASK_NAME = "flareline.worker.dispatch_notifications"
 PAYLOAD_COLUMNS = (
@@ -30,7 +29,7 @@ PAYLOAD_COLUMNS = (
 
 
 def send(user_ids: Sequence[UUID], payload: SharedPayload, *, always_emails: bool = False) -> None:
-    """Queue payload for each user's sockets and devices.
+    """Queue payload for the sockets and devices of user_ids, which must be distinct.
 
     A user whom push cannot reach gets an email. With always_emails, every user does.
     """
@@ -64,8 +63,16 @@ def send_test_notification(*, session: UserSession) -> NotificationPayload:
 def _build_outbox_insert() -> Insert:
     """Insert one row for each user and channel. The payload is bound once, whatever the number of users."""
     always_emails = bindparam("always_emails", type_=Boolean)
-    devices = select(Device).join(UserSession).where(UserSession.user_id == User.id, build_unexpired_condition())
-    can_push = bindparam("has_relay", type_=Boolean) & devices.exists()
+    recipients = select(func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))).label("id")).subquery()
+    # A lateral join reads only the sessions of the recipients. With EXISTS, PostgreSQL scans those of every user.
+    first_device = (
+        select(Device.session_id)
+        .join(UserSession)
+        .where(UserSession.user_id == recipients.c.id, build_unexpired_condition())
+        .limit(1)
+        .lateral()
+    )
+    can_push = bindparam("has_relay", type_=Boolean) & first_device.c.session_id.is_not(None)
 
     channels = select(func.unnest(func.enum_range(cast(None, Notification.channel.type))).label("name")).subquery()
     is_push = channels.c.name == Channel.PUSH
@@ -74,9 +81,9 @@ def _build_outbox_insert() -> Insert:
 
     payload_values = [cast(bindparam(column.key), column.type) for column in PAYLOAD_COLUMNS]
     rows = (
-        select(User.id, channels.c.name, is_push & ~always_emails, *payload_values)
-        .join_from(User, channels, uses_channel)
-        .where(User.id.in_(bindparam("user_ids")))
+        select(recipients.c.id, channels.c.name, is_push & ~always_emails, *payload_values)
+        .outerjoin_from(recipients, first_device, true())
+        .join(channels, uses_channel)
     )
     columns = [Notification.user_id, Notification.channel, Notification.has_email_fallback, *PAYLOAD_COLUMNS]
     # Without "raw", the ORM would take the parameters for a row to insert.
