@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text, func, select
+from sqlalchemy import DateTime, Enum, MetaData, Text, text
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 # With the system's defaults, a machine that loses power keeps its locks on outbox rows for over two hours.
@@ -15,6 +15,8 @@ ENGINE_OPTIONS = {
     "pool_timeout": 10,
     "pool_pre_ping": True,
     "hide_parameters": True,
+    # By default, a flush that updates or deletes many rows makes one round trip for each.
+    "executemany_mode": "values_plus_batch",
     "connect_args": {"options": f"-c timezone=UTC {KEEPALIVE_OPTIONS}"},
 }
 
@@ -57,7 +59,7 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 def acquire_transaction_lock(name: str) -> None:
     """Wait for the advisory lock called name, and hold it until the transaction ends."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+    db.session.execute(text("SELECT pg_advisory_xact_lock(hashtextextended(:name, 0))"), {"name": name})
 
 
 def release_connection() -> None:

@@ -33,6 +33,7 @@ from flareline.users.models import User
 INITIAL_ACTION = "Report filed"
 RECENT_SEARCH_PERIOD = timedelta(days=14)
 FUTURE_TOLERANCE = timedelta(minutes=5)
+HEADER_LOAD_OPTIONS = (joinedload(Report.attachments), joinedload(Report.supplier).load_only(User.phone_number))
 
 
 def create_report(*, supplier: User, content: CreateReportRequest) -> tuple[Report, bool]:
@@ -168,7 +169,7 @@ def get_report(*, report_id: UUID, reader: User, for_update: bool = False) -> Re
     if for_update:
         statement = statement.with_for_update().execution_options(populate_existing=True)
     else:
-        statement = statement.options(joinedload(Report.attachments), joinedload(Report.supplier))
+        statement = statement.options(*HEADER_LOAD_OPTIONS)
     report = db.session.scalars(statement).unique().one_or_none()
     if report is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"report_id={report_id} does not exist")
