@@ -1,7 +1,6 @@
 """Validates requests, serializes responses and describes both in the OpenAPI document."""
 
 from collections.abc import Callable
-from typing import Any
 
 from flask import Request
 from flask.typing import ResponseReturnValue
@@ -21,12 +20,13 @@ class StrictFlaskPlugin(FlaskPlugin):
     """Raises ApiError for an invalid request. The base class treats an unreadable body as an empty one."""
 
     def request_validation(
-        self, request: Request, query: Any, json: Any, form: Any, headers: Any, cookies: Any
+        self, request: Request, query: object, json: object, form: object, headers: object, cookies: object
     ) -> None:
+        """Each parameter after request is the schema of that part of the request, or None."""
         is_form_request = request.mimetype in self.FORM_MIMETYPE
         if form and not is_form_request:
             raise ApiError(ErrorCode.VALIDATION_ERROR, "Content-Type must be multipart/form-data")
-        if json and (is_form_request or request.get_data()) and not has_json_object(request):
+        if json and (is_form_request or request.get_data()) and not _has_json_object(request):
             raise ApiError(ErrorCode.VALIDATION_ERROR, "The body must be a JSON object, sent as application/json")
         try:
             # SpecTree does not annotate this method.
@@ -36,7 +36,7 @@ class StrictFlaskPlugin(FlaskPlugin):
             raise InvalidFieldsError(field_errors) from None
 
 
-def has_json_object(request: Request) -> bool:
+def _has_json_object(request: Request) -> bool:
     try:
         return isinstance(request.get_json(), dict)
     except (BadRequest, UnsupportedMediaType, RecursionError):

@@ -70,23 +70,25 @@ def build_page(rows: Sequence[ItemT], *, limit: int, get_sort_key: Callable[[Ite
     return Page(items=items, next_cursor=next_cursor)
 
 
-def select_records(model: type[RecordT], *, order: SortOrder) -> Select[RecordT]:
-    if order == SortOrder.OLDEST:
-        return select(model).order_by(model.created_at, model.id)
-    return select(model).order_by(model.created_at.desc(), model.id.desc())
+def select_records(model: type[RecordT], *, order: SortOrder, cursor: str | None = None) -> Select[RecordT]:
+    """Select the records that follow cursor in order."""
+    columns = (model.created_at, model.id)
+    is_ascending = order == SortOrder.OLDEST
+    statement = select(model).order_by(*(column.asc() if is_ascending else column.desc() for column in columns))
+    if cursor:
+        sort_key, previous_key = tuple_(*columns), decode_cursor(cursor, RECORD_SORT_KEY)
+        statement = statement.where(sort_key > previous_key if is_ascending else sort_key < previous_key)
+    return statement
+
+
+def fetch_page(statement: Select[RecordT], *, limit: int) -> Page[RecordT]:
+    """Fetch the first page of a statement from select_records."""
+    rows = db.session.scalars(statement.limit(limit + 1)).all()
+    return build_page(rows, limit=limit, get_sort_key=lambda row: (row.created_at, row.id))
 
 
 def paginate_records(
-    model: type[RecordT],
-    *,
-    conditions: Sequence[ColumnElement[bool]],
-    query: CursorQuery,
-    order: SortOrder = SortOrder.NEWEST,
+    model: type[RecordT], *, conditions: Sequence[ColumnElement[bool]], query: CursorQuery
 ) -> Page[RecordT]:
-    statement = select_records(model, order=order).where(*conditions)
-    if query.cursor:
-        sort_key = tuple_(model.created_at, model.id)
-        previous_key = decode_cursor(query.cursor, RECORD_SORT_KEY)
-        statement = statement.where(sort_key > previous_key if order == SortOrder.OLDEST else sort_key < previous_key)
-    rows = db.session.scalars(statement.limit(query.limit + 1)).all()
-    return build_page(rows, limit=query.limit, get_sort_key=lambda row: (row.created_at, row.id))
+    statement = select_records(model, order=SortOrder.NEWEST, cursor=query.cursor).where(*conditions)
+    return fetch_page(statement, limit=query.limit)

@@ -19,7 +19,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from flareline.database import Record
 from flareline.report_records.attachments import Attachment
-from flareline.search import UNICODE_COLLATION, build_search_text, fold_case
+from flareline.search import UNICODE_COLLATION, build_search_text
 from flareline.users.models import User
 
 REFERENCE_PREFIX = "INC-"
@@ -121,7 +121,7 @@ class Report(ImpactColumns, Record):
         Index("ix_reports_unacknowledged", "created_at", "id", postgresql_where=text("acknowledged_at IS NULL")),
         Index("ix_reports_overview", "created_at", postgresql_include=["type", "acknowledged_at", "closed_at"]),
         Index("ix_reports_active", "created_at", "id", postgresql_where=text("status <> 'closed'")),
-        Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
+        Index("ix_reports_search_ngrams", text("build_ngram_vector(search_text)"), postgresql_using="gin"),
     )
 
     number: Mapped[int] = mapped_column(BigInteger, Identity(start=1001), unique=True)
@@ -140,7 +140,7 @@ class Report(ImpactColumns, Record):
     assigned_at: Mapped[datetime | None]
     assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     assignee_name: Mapped[str | None]
-    company_key: Mapped[str] = _define_computed_text(fold_case(literal_column("company_name")))
+    company_key: Mapped[str] = _define_computed_text(build_search_text(literal_column("company_name")))
     search_text: Mapped[str] = _define_computed_text(build_search_text(literal_column(SEARCHABLE_TEXT_SQL)))
 
     supplier: Mapped[User] = relationship(foreign_keys=supplier_id, viewonly=True)

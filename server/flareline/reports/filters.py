@@ -4,7 +4,7 @@ from flareline.report_records.access import build_read_condition
 from flareline.report_records.models import Report, ReportStatus
 from flareline.report_records.overdue import IS_UNACKNOWLEDGED
 from flareline.reports.schemas import ReportSelection
-from flareline.search import fold_case, match_substring
+from flareline.search import build_search_text, match_substring
 from flareline.users.models import User
 
 
@@ -21,7 +21,7 @@ def build_filter_conditions(*, reader: User, query: ReportSelection) -> list[Col
     if query.type:
         conditions.append(Report.type == query.type)
     if query.supplier:
-        conditions.append(Report.company_key == fold_case(query.supplier))
+        conditions.append(Report.company_key == build_search_text(query.supplier))
     if query.q:
         conditions.append(match_substring(Report.search_text, query.q))
     if query.is_unacknowledged is not None:

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from flareline.api.pagination import Page, SortOrder, paginate_records
+from flareline.api.pagination import Page, fetch_page, select_records
 from flareline.database import db, get_current_time
 from flareline.errors import ApiError, ErrorCode, InvalidFieldsError
 from flareline.files.service import attach_uploads
@@ -27,12 +27,13 @@ from flareline.reports.schemas import (
     Impact,
     ReportListQuery,
 )
+from flareline.reports.search import search_reports
 from flareline.reports.transitions import validate_transition
 from flareline.users.models import User
 
 INITIAL_ACTION = "Report filed"
-RECENT_SEARCH_PERIOD = timedelta(days=14)
 FUTURE_TOLERANCE = timedelta(minutes=5)
+# A constant, so that each request does not build the options again.
 HEADER_LOAD_OPTIONS = (joinedload(Report.attachments), joinedload(Report.supplier).load_only(User.phone_number))
 
 
@@ -177,14 +178,12 @@ def get_report(*, report_id: UUID, reader: User, for_update: bool = False) -> Re
 
 
 def list_reports(*, reader: User, query: ReportListQuery) -> Page[Report]:
-    conditions = build_filter_conditions(reader=reader, query=query)
-    if query.q and query.order == SortOrder.NEWEST:
-        # PostgreSQL reads every match of a common term that it takes for rare. Recent reports fill that term's page.
-        is_recent = Report.created_at > get_current_time() - RECENT_SEARCH_PERIOD
-        recent_page = paginate_records(Report, conditions=[*conditions, is_recent], query=query)
-        if recent_page.next_cursor:
-            return recent_page
-    return paginate_records(Report, conditions=conditions, query=query, order=query.order)
+    query_without_term = query.model_copy(update={"q": None})
+    conditions = build_filter_conditions(reader=reader, query=query_without_term)
+    statement = select_records(Report, order=query.order, cursor=query.cursor).where(*conditions)
+    if query.q:
+        return search_reports(statement, term=query.q, order=query.order, limit=query.limit)
+    return fetch_page(statement, limit=query.limit)
 
 
 def _build_update(kind: UpdateKind, *, report_id: UUID, author: User, **columns: object) -> ReportUpdate:
