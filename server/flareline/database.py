@@ -8,6 +8,8 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 # With the system's defaults, a machine that loses power keeps its locks on outbox rows for over two hours.
 KEEPALIVE_OPTIONS = "-c tcp_keepalives_idle=15 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3"
+# Fails a request whose database host drops packets. libpq ignores connect_timeout under the gevent wait callback.
+TCP_USER_TIMEOUT_MS = 10_000
 
 POOL_SIZE = 10
 ENGINE_OPTIONS = {
@@ -17,7 +19,7 @@ ENGINE_OPTIONS = {
     "hide_parameters": True,
     # By default, a flush that updates or deletes many rows makes one round trip for each.
     "executemany_mode": "values_plus_batch",
-    "connect_args": {"options": f"-c timezone=UTC {KEEPALIVE_OPTIONS}"},
+    "connect_args": {"options": f"-c timezone=UTC {KEEPALIVE_OPTIONS}", "tcp_user_timeout": TCP_USER_TIMEOUT_MS},
 }
 
 NAMING_CONVENTION = {
